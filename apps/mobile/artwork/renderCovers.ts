@@ -14,12 +14,16 @@ const SHARE_CROP_SIZE = { width: 1200, height: 630 }
 const DEFAULT_SHARE_CROP_TOP = 220
 /** Crop offsets, by cover key, for subjects that the default offset would cut. */
 const SHARE_CROP_TOPS: Partial<Record<string, number>> = {
-  beach: 240,
+  beach: 230,
+  books: 240,
   cliffs: 120,
   fair: 160,
-  fireworks: 215,
+  fireworks: 150,
   holiday: 200,
   lanterns: 205,
+  parade: 205,
+  sailing: 200,
+  street: 250,
   wedding: 260,
 }
 
