@@ -1,0 +1,93 @@
+from contextlib import contextmanager
+from datetime import datetime
+
+import pytest
+import time_machine
+from flask.testing import FlaskClient
+from sqlalchemy import event
+
+from dev.app import create_dev_app
+from dev.databases import create_temporary_database
+from dev.settings import DevSettings
+from tests.factories import EditorFactory
+from tests.state import reset_state
+from tidings.auth.tokens import issue_access_token
+from tidings.core.database import alembic, db
+
+# A Saturday.
+DEFAULT_TIME = datetime.fromisoformat("2027-07-10T10:00:00-04:00")
+
+
+class IsolatedClient(FlaskClient):
+    """Gives each request its own application context and session, as in production."""
+
+    def open(self, *args, **kwargs):
+        with self.application.app_context():
+            response = super().open(*args, **kwargs)
+        db.session.expire_all()
+        return response
+
+
+@pytest.fixture(scope="session")
+def app(tmp_path_factory):
+    with create_temporary_database(DevSettings().database_url) as database_url:
+        settings = DevSettings(
+            database_url=database_url,
+            public_url="https://tidings.example",
+            redis_url="memory://",
+            upload_directory=tmp_path_factory.mktemp("uploads"),
+            max_event_date="2027-12-31",
+            mail_default_sender="Tidings <hello@tidings.example>",
+            contact_email=None,
+        )
+        app = create_dev_app(settings)
+        app.testing = True
+        app.test_client_class = IsolatedClient
+        with app.app_context():
+            alembic.upgrade()
+        yield app
+
+
+@pytest.fixture(autouse=True)
+def clock():
+    with time_machine.travel(DEFAULT_TIME, tick=False) as traveller:
+        yield traveller
+
+
+@pytest.fixture(autouse=True)
+def app_context(app):
+    with app.app_context():
+        reset_state()
+        yield
+
+
+@pytest.fixture
+def client(app):
+    return app.test_client()
+
+
+@pytest.fixture
+def editor_client(app):
+    client = app.test_client()
+    client.environ_base["HTTP_AUTHORIZATION"] = f"Bearer {issue_access_token(EditorFactory())}"
+    return client
+
+
+@pytest.fixture
+def capture_queries():
+    """Return a context manager that collects the SQL statements of the default engine."""
+
+    @contextmanager
+    def capture():
+        statements = []
+
+        def record_statement(statement, **_kwargs):
+            statements.append(statement)
+
+        event.listen(db.engine, "before_cursor_execute", record_statement, named=True)
+        try:
+            yield statements
+        finally:
+            event.remove(db.engine, "before_cursor_execute", record_statement)
+
+    return capture

@@ -1,0 +1,58 @@
+import gzip
+
+from tests.factories import EventFactory, GuideFactory, WeekendFactory
+
+EVENTS_URL = "/events?from=2027-07-01&to=2027-07-31"
+
+
+def test_cache_hit_runs_no_content_query(client, capture_queries):
+    client.get(EVENTS_URL)
+
+    with capture_queries() as statements:
+        client.get(EVENTS_URL)
+
+    assert statements == []
+
+
+def test_read_after_write_is_fresh(client):
+    client.get(EVENTS_URL)
+
+    EventFactory()
+
+    assert len(client.get(EVENTS_URL).json) == 1
+
+
+def test_entry_expires_at_island_midnight(client, clock):
+    WeekendFactory(start_date="2027-07-10", end_date="2027-07-10")
+    client.get("/weekends")
+
+    clock.move_to("2027-07-11T00:00:00-04:00")
+
+    assert client.get("/weekends").json == []
+
+
+def test_unchanged_body_returns_304_after_an_unrelated_write(client):
+    etag = client.get(EVENTS_URL).headers["ETag"]
+
+    GuideFactory()
+
+    assert client.get(EVENTS_URL, headers={"If-None-Match": etag}).status_code == 304
+
+
+def test_changed_body_returns_200_for_the_previous_etag(client):
+    etag = client.get(EVENTS_URL).headers["ETag"]
+
+    EventFactory()
+
+    assert client.get(EVENTS_URL, headers={"If-None-Match": etag}).status_code == 200
+
+
+def test_compresses_when_gzip_is_accepted(client):
+    response = client.get(EVENTS_URL, headers={"Accept-Encoding": "gzip"})
+
+    assert response.headers["Content-Encoding"] == "gzip"
+    assert gzip.decompress(response.data) == b"[]"
+
+
+def test_does_not_compress_when_gzip_has_zero_quality(client):
+    assert client.get(EVENTS_URL, headers={"Accept-Encoding": "gzip;q=0"}).data == b"[]"

@@ -1,0 +1,35 @@
+"""The application factory."""
+
+from apiflask import APIFlask
+from werkzeug.middleware.proxy_fix import ProxyFix
+
+from tidings.auth.tokens import init_tokens
+from tidings.blueprints import BLUEPRINTS
+from tidings.core.database import init_database
+from tidings.core.errors import register_error_handlers
+from tidings.core.openapi import configure_openapi
+from tidings.core.response_cache import init_response_cache
+from tidings.core.settings import Settings
+
+# Routes that accept a file raise this through `request.max_content_length`.
+MAX_REQUEST_BYTES = 1024 * 1024
+
+
+def create_app(settings: Settings) -> APIFlask:
+    # docs_path=None: that page loads its scripts from a CDN.
+    app = APIFlask("tidings", title="Tidings API", version="1.0.0", docs_path=None)
+    app.extensions["settings"] = settings
+    app.config.update(
+        SECRET_KEY=settings.secret_key.get_secret_value(), MAX_CONTENT_LENGTH=MAX_REQUEST_BYTES
+    )
+    if proxy_count := settings.trusted_proxy_count:
+        app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
+
+    init_database(app, settings.database_url)
+    init_response_cache(app)
+    init_tokens(app)
+    configure_openapi(app)
+    register_error_handlers(app)
+    for blueprint in BLUEPRINTS:
+        app.register_blueprint(blueprint)
+    return app

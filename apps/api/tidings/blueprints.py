@@ -1,0 +1,19 @@
+"""Every blueprint that the application registers."""
+
+from tidings.events.routes import blueprint as events_blueprint
+from tidings.guides.routes import blueprint as guides_blueprint
+from tidings.holidays.routes import blueprint as holidays_blueprint
+from tidings.sponsors.routes import blueprint as sponsors_blueprint
+from tidings.system.routes import blueprint as system_blueprint
+from tidings.venues.routes import blueprint as venues_blueprint
+from tidings.weekends.routes import blueprint as weekends_blueprint
+
+BLUEPRINTS = [
+    events_blueprint,
+    guides_blueprint,
+    holidays_blueprint,
+    sponsors_blueprint,
+    system_blueprint,
+    venues_blueprint,
+    weekends_blueprint,
+]

@@ -1,0 +1,27 @@
+"""The content revision: one counter that versions all public content across processes."""
+
+from sqlalchemy import BigInteger, update
+from sqlalchemy.orm import Mapped, mapped_column
+
+from tidings.core.database import db
+from tidings.core.models import Model
+
+
+class ContentRevision(Model):
+    __tablename__ = "content_revision"
+
+    singleton: Mapped[bool] = mapped_column(primary_key=True)
+    revision: Mapped[int] = mapped_column(BigInteger)
+
+
+def read_content_revision() -> int:
+    with db.get_engine("autocommit").connect() as connection:
+        result = connection.exec_driver_sql("SELECT revision FROM content_revision")
+        revision: int = result.scalar_one()
+    return revision
+
+
+def commit_public_changes() -> None:
+    """Commit the session and invalidate the cached public responses of every process."""
+    db.session.execute(update(ContentRevision).values(revision=ContentRevision.revision + 1))
+    db.session.commit()

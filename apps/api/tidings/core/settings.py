@@ -1,0 +1,35 @@
+"""Server settings, read from the environment."""
+
+from datetime import date
+from pathlib import Path
+from typing import Annotated
+
+from flask import current_app
+from pydantic import AfterValidator, Field, SecretStr
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+
+class Settings(BaseSettings):
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+    database_url: Annotated[str, Field(pattern=r"^postgresql://")]
+    secret_key: Annotated[SecretStr, Field(min_length=32)]
+    public_url: Annotated[
+        str, Field(pattern=r"^https?://"), AfterValidator(lambda url: url.rstrip("/"))
+    ]
+    redis_url: str
+    upload_directory: Path
+    mail_server: str
+    mail_port: int
+    mail_default_sender: str
+    mail_username: str | None = None
+    mail_password: SecretStr | None = None
+    mail_use_tls: bool = True
+    contact_email: str | None = None
+    max_event_date: date = date(2027, 12, 31)
+    trusted_proxy_count: Annotated[int, Field(ge=0)] = 0
+
+
+def get_settings() -> Settings:
+    settings: Settings = current_app.extensions["settings"]
+    return settings

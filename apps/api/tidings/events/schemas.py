@@ -1,0 +1,57 @@
+from datetime import date, datetime
+from uuid import UUID
+
+from pydantic import Field, RootModel, ValidationInfo, field_validator
+
+from tidings.core.schemas import RequestSchema, ResponseSchema
+from tidings.core.statuses import ScheduleStatus
+from tidings.core.towns import Town
+from tidings.events.models import EventCategory
+
+MAX_RANGE_DAYS = 93
+
+
+class EventQuery(RequestSchema):
+    from_date: date = Field(alias="from", description="First island date, inclusive.")
+    to_date: date = Field(alias="to", description="Last island date, inclusive.")
+    town: Town | None = None
+    category: EventCategory | None = None
+
+    @field_validator("to_date")
+    @classmethod
+    def validate_range(cls, to_date: date, info: ValidationInfo) -> date:
+        from_date = info.data.get("from_date", to_date)
+        if to_date < from_date:
+            raise ValueError(f"to={to_date} is before from={from_date}.")
+        if (to_date - from_date).days >= MAX_RANGE_DAYS:
+            raise ValueError(f"from={from_date} and to={to_date} span over {MAX_RANGE_DAYS} days.")
+        return to_date
+
+
+class PublicEvent(ResponseSchema):
+    id: UUID
+    title: str
+    starts_at: datetime
+    ends_at: datetime | None
+    all_day: bool
+    first_date: date
+    last_date: date
+    town: Town
+    place: str
+    address: str | None
+    lat: float | None
+    lng: float | None
+    category: EventCategory
+    price_text: str | None
+    url: str | None
+    phone: str | None
+    description: str
+    schedule_status: ScheduleStatus
+    schedule_status_note: str | None
+    weekend_id: UUID | None
+    series_id: UUID | None
+    updated_at: datetime
+
+
+class PublicEventList(RootModel[list[PublicEvent]]):
+    pass
