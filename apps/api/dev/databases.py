@@ -44,6 +44,10 @@ def create_temporary_database(server_url: str) -> Iterator[str]:
             connection.execute(statement.format(sql.Identifier(name)))
 
 
+def add_database_suffix(database_url: str, suffix: str) -> str:
+    return _replace_database_name(database_url, f"{make_url(database_url).database}{suffix}")
+
+
 def _replace_database_name(database_url: str, name: str) -> str:
     return make_url(database_url).set(database=name).render_as_string(hide_password=False)
 
