@@ -1,14 +1,23 @@
 """Builds the application for development and tests, which need no service but PostgreSQL."""
 
 from apiflask import APIFlask
+from celery import Celery
 from flask_cors import CORS
+from flask_socketio import SocketIO
 
+from dev.mail_outbox import MailOutbox
 from dev.settings import DevSettings
 from tidings.app import create_app
+from tidings.services import Services
 
 
 def create_dev_app(settings: DevSettings | None = None) -> APIFlask:
-    app = create_app(settings or DevSettings())
+    celery = Celery("tidings")
+    celery.conf.update(task_always_eager=True, task_eager_propagates=True)
+    socketio = SocketIO(async_mode="threading", cors_allowed_origins="*")
+    services = Services(celery=celery, mail_transport=MailOutbox().deliver, socketio=socketio)
+    app = create_app(settings or DevSettings(), services)
+    socketio.init_app(app)
     # The browser preview is served from another port; a phone sends no Origin header.
     CORS(app)
     return app

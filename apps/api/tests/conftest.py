@@ -1,5 +1,6 @@
 from contextlib import contextmanager
 from datetime import datetime
+from unittest.mock import Mock
 
 import pytest
 import time_machine
@@ -8,6 +9,7 @@ from sqlalchemy import event
 
 from dev.app import create_dev_app
 from dev.databases import create_temporary_database
+from dev.mail_outbox import MailOutbox
 from dev.settings import DevSettings
 from tests.factories import EditorFactory
 from tests.state import reset_state
@@ -71,6 +73,27 @@ def editor_client(app):
     client = app.test_client()
     client.environ_base["HTTP_AUTHORIZATION"] = f"Bearer {issue_access_token(EditorFactory())}"
     return client
+
+
+@pytest.fixture
+def mail_outbox():
+    return MailOutbox()
+
+
+@pytest.fixture(autouse=True)
+def mail_transport(app, mail_outbox, monkeypatch):
+    """Deliver mail to `mail_outbox`. Set `side_effect` to an exception to fail deliveries."""
+    transport = Mock(wraps=mail_outbox.deliver)
+    monkeypatch.setitem(app.extensions, "mail_transport", transport)
+    return transport
+
+
+@pytest.fixture
+def socket_client(app):
+    """Return a connected Socket.IO client; `get_received()` lists its messages."""
+    client = app.extensions["socketio"].test_client(app)
+    yield client
+    client.disconnect()
 
 
 @pytest.fixture

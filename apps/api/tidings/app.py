@@ -7,15 +7,21 @@ from tidings.auth.tokens import init_tokens
 from tidings.blueprints import BLUEPRINTS
 from tidings.core.database import init_database
 from tidings.core.errors import register_error_handlers
+from tidings.core.jobs import init_jobs
+from tidings.core.live_updates import init_live_updates
+from tidings.core.mail import init_mail
 from tidings.core.openapi import configure_openapi
+from tidings.core.rate_limits import init_rate_limits
 from tidings.core.response_cache import init_response_cache
 from tidings.core.settings import Settings
+from tidings.periodic_tasks import PERIODIC_TASKS
+from tidings.services import Services
 
 # Routes that accept a file raise this through `request.max_content_length`.
 MAX_REQUEST_BYTES = 1024 * 1024
 
 
-def create_app(settings: Settings) -> APIFlask:
+def create_app(settings: Settings, services: Services) -> APIFlask:
     # docs_path=None: that page loads its scripts from a CDN.
     app = APIFlask("tidings", title="Tidings API", version="1.0.0", docs_path=None)
     app.extensions["settings"] = settings
@@ -27,6 +33,10 @@ def create_app(settings: Settings) -> APIFlask:
 
     init_database(app, settings.database_url)
     init_response_cache(app)
+    init_jobs(app, services.celery, PERIODIC_TASKS)
+    init_mail(app, settings, services.mail_transport)
+    init_live_updates(app, services.socketio)
+    init_rate_limits(app, settings.redis_url)
     init_tokens(app)
     configure_openapi(app)
     register_error_handlers(app)

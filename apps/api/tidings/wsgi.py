@@ -1,6 +1,8 @@
 """Production entry for gunicorn and the `flask` command."""
 
 from tidings.app import create_app
-from tidings.core.settings import Settings
+from tidings.core.settings import load_settings
+from tidings.services import create_production_services
 
-app = create_app(Settings())
+settings = load_settings()
+app = create_app(settings, create_production_services(settings.redis_url))

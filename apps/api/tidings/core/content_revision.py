@@ -4,6 +4,7 @@ from sqlalchemy import BigInteger, update
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tidings.core.database import db
+from tidings.core.live_updates import emit_content_changed
 from tidings.core.models import Model
 
 
@@ -22,6 +23,7 @@ def read_content_revision() -> int:
 
 
 def commit_public_changes() -> None:
-    """Commit the session and invalidate the cached public responses of every process."""
+    """Commit the session, invalidate every process's cached responses and notify open apps."""
     db.session.execute(update(ContentRevision).values(revision=ContentRevision.revision + 1))
     db.session.commit()
+    emit_content_changed()

@@ -5,7 +5,7 @@ from pathlib import Path
 from typing import Annotated
 
 from flask import current_app
-from pydantic import AfterValidator, Field, SecretStr
+from pydantic import AfterValidator, Field, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -28,6 +28,18 @@ class Settings(BaseSettings):
     contact_email: str | None = None
     max_event_date: date = date(2027, 12, 31)
     trusted_proxy_count: Annotated[int, Field(ge=0)] = 0
+
+
+def load_settings() -> Settings:
+    """Read the settings from the environment, or exit with one line per missing or invalid one."""
+    try:
+        return Settings()
+    except ValidationError as error:
+        lines = ["Tidings cannot start. Fix these environment variables:"]
+        for detail in error.errors():
+            problem = "not set" if detail["type"] == "missing" else detail["msg"]
+            lines.append(f"  {str(detail['loc'][0]).upper()}: {problem}")
+        raise SystemExit("\n".join(lines)) from None
 
 
 def get_settings() -> Settings:

@@ -1,0 +1,9 @@
+"""Every task that runs on a schedule.
+
+A run that falls due during an outage is dropped, so each task finds its work in the database and
+daily work is checked hourly.
+"""
+
+from tidings.core.jobs import PeriodicTask
+
+PERIODIC_TASKS: list[PeriodicTask] = []

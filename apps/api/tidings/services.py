@@ -1,0 +1,34 @@
+"""The collaborators that differ between production and development."""
+
+from dataclasses import dataclass
+
+from celery import Celery
+from flask_socketio import SocketIO
+from socketio import RedisManager
+
+from tidings.core.mail import MailTransport
+from tidings.core.redis_options import REQUEST_REDIS_OPTIONS
+from tidings.core.smtp import deliver_over_smtp
+
+SOCKET_CHANNEL = "tidings-live-updates"
+
+
+@dataclass(frozen=True)
+class Services:
+    celery: Celery
+    mail_transport: MailTransport
+    socketio: SocketIO
+
+
+def create_production_services(redis_url: str) -> Services:
+    celery = Celery("tidings", broker=redis_url)
+    celery.conf.update(
+        broker_transport_options={**REQUEST_REDIS_OPTIONS, "max_retries": 0},
+        task_publish_retry=False,
+    )
+    # This instance only publishes; the process in tidings.realtime holds the connections.
+    publisher = RedisManager(
+        redis_url, SOCKET_CHANNEL, write_only=True, redis_options=REQUEST_REDIS_OPTIONS
+    )
+    socketio = SocketIO(message_queue=redis_url, client_manager=publisher, async_mode="threading")
+    return Services(celery=celery, mail_transport=deliver_over_smtp, socketio=socketio)
