@@ -1,7 +1,6 @@
 """Builds the application for development and tests, which need no service but PostgreSQL."""
 
 from apiflask import APIFlask
-from celery import Celery
 from flask_cors import CORS
 from flask_socketio import SocketIO
 
@@ -12,10 +11,9 @@ from tidings.services import Services
 
 
 def create_dev_app(settings: DevSettings | None = None) -> APIFlask:
-    celery = Celery("tidings")
-    celery.conf.update(task_always_eager=True, task_eager_propagates=True)
+    celery_config: dict[str, object] = {"task_always_eager": True, "task_eager_propagates": True}
     socketio = SocketIO(async_mode="threading", cors_allowed_origins="*")
-    services = Services(celery=celery, mail_transport=MailOutbox().deliver, socketio=socketio)
+    services = Services(celery_config, MailOutbox().deliver, socketio)
     app = create_app(settings or DevSettings(), services)
     socketio.init_app(app)
     # The browser preview is served from another port; a phone sends no Origin header.

@@ -33,7 +33,7 @@ def create_app(settings: Settings, services: Services) -> APIFlask:
 
     init_database(app, settings.database_url)
     init_response_cache(app)
-    init_jobs(app, services.celery, PERIODIC_TASKS)
+    init_jobs(app, services.celery_config, PERIODIC_TASKS)
     init_mail(app, settings, services.mail_transport)
     init_live_updates(app, services.socketio)
     init_rate_limits(app, settings.redis_url)

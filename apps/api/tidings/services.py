@@ -2,7 +2,6 @@
 
 from dataclasses import dataclass
 
-from celery import Celery
 from flask_socketio import SocketIO
 from socketio import RedisManager
 
@@ -15,20 +14,20 @@ SOCKET_CHANNEL = "tidings-live-updates"
 
 @dataclass(frozen=True)
 class Services:
-    celery: Celery
+    celery_config: dict[str, object]
     mail_transport: MailTransport
     socketio: SocketIO
 
 
 def create_production_services(redis_url: str) -> Services:
-    celery = Celery("tidings", broker=redis_url)
-    celery.conf.update(
-        broker_transport_options={**REQUEST_REDIS_OPTIONS, "max_retries": 0},
-        task_publish_retry=False,
-    )
+    celery_config = {
+        "broker_url": redis_url,
+        "broker_transport_options": {**REQUEST_REDIS_OPTIONS, "max_retries": 0},
+        "task_publish_retry": False,
+    }
     # This instance only publishes; the process in tidings.realtime holds the connections.
     publisher = RedisManager(
         redis_url, SOCKET_CHANNEL, write_only=True, redis_options=REQUEST_REDIS_OPTIONS
     )
     socketio = SocketIO(message_queue=redis_url, client_manager=publisher, async_mode="threading")
-    return Services(celery=celery, mail_transport=deliver_over_smtp, socketio=socketio)
+    return Services(celery_config, deliver_over_smtp, socketio)

@@ -1,6 +1,6 @@
 """Background jobs. Features define them with Celery's `shared_task`."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Mapping
 from dataclasses import dataclass
 from datetime import timedelta
 from typing import Any
@@ -17,13 +17,16 @@ class PeriodicTask:
     interval: timedelta
 
 
-def init_jobs(app: Flask, celery: Celery, periodic_tasks: Iterable[PeriodicTask]) -> None:
+def init_jobs(
+    app: Flask, celery_config: Mapping[str, object], periodic_tasks: Iterable[PeriodicTask]
+) -> None:
     class AppContextTask(Task):  # type: ignore[type-arg]
         def __call__(self, *args: Any, **kwargs: Any) -> Any:
             with app.app_context():
                 return self.run(*args, **kwargs)
 
-    celery.Task = AppContextTask
+    celery = Celery(app.name, task_cls=AppContextTask)
+    celery.config_from_object(celery_config)
     celery.conf.beat_schedule = {
         entry.task.name: {"task": entry.task.name, "schedule": entry.interval}
         for entry in periodic_tasks
