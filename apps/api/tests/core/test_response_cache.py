@@ -1,6 +1,7 @@
 import gzip
 
 from tests.factories import EventFactory, GuideFactory, WeekendFactory
+from tidings.core.response_cache import serve_cached_chunks
 
 EVENTS_URL = "/events?from=2027-07-01&to=2027-07-31"
 
@@ -56,3 +57,12 @@ def test_compresses_when_gzip_is_accepted(client):
 
 def test_does_not_compress_when_gzip_has_zero_quality(client):
     assert client.get(EVENTS_URL, headers={"Accept-Encoding": "gzip;q=0"}).data == b"[]"
+
+
+def test_uncompressed_response_joins_all_chunks(app):
+    chunks = [b"a" * 100_000, b"b" * 100_000]
+
+    with app.test_request_context("/chunks"):
+        response = serve_cached_chunks(lambda: chunks, "text/plain")
+
+    assert (response.content_length, response.get_data()) == (200_000, b"".join(chunks))

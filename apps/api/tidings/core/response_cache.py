@@ -1,15 +1,16 @@
 """A per-process cache of compressed public responses, keyed by the content revision."""
 
 import gzip
-from collections.abc import Callable, Hashable
+import hashlib
+from collections.abc import Callable, Hashable, Iterable
 from dataclasses import dataclass
 from http import HTTPStatus
+from io import BytesIO
 from threading import Lock
 
 from cachetools import LRUCache
 from flask import Flask, Response, current_app, request
 from pydantic import BaseModel
-from werkzeug.http import generate_etag
 
 from tidings.core.content_revision import read_content_revision
 from tidings.core.island_time import get_current_date
@@ -18,16 +19,29 @@ MAX_CACHE_BYTES = 16 * 1024 * 1024
 # Approximate size of a key and its bookkeeping; it bounds the number of tiny entries.
 ENTRY_OVERHEAD_BYTES = 2048
 GZIP_LEVEL = 4
+DECOMPRESSION_CHUNK_BYTES = 64 * 1024
 
 
 @dataclass(frozen=True)
 class CacheEntry:
     gzip_body: bytes
+    uncompressed_length: int
     etag: str
 
     @property
     def byte_count(self) -> int:
         return len(self.gzip_body) + ENTRY_OVERHEAD_BYTES
+
+
+def build_cache_entry(chunks: Iterable[bytes]) -> CacheEntry:
+    buffer = BytesIO()
+    digest = hashlib.sha1(usedforsecurity=False)
+    with gzip.GzipFile(fileobj=buffer, mode="wb", compresslevel=GZIP_LEVEL, mtime=0) as gzip_file:
+        for chunk in chunks:
+            gzip_file.write(chunk)
+            digest.update(chunk)
+        uncompressed_length = gzip_file.tell()
+    return CacheEntry(buffer.getvalue(), uncompressed_length, digest.hexdigest())
 
 
 class ResponseCache:
@@ -37,12 +51,13 @@ class ResponseCache:
             MAX_CACHE_BYTES, getsizeof=lambda entry: entry.byte_count
         )
 
-    def get_or_render(self, key: Hashable, render_body: Callable[[], bytes]) -> CacheEntry:
+    def get_or_render(
+        self, key: Hashable, render_chunks: Callable[[], Iterable[bytes]]
+    ) -> CacheEntry:
         with self._lock:
             entry = self._entries.get(key)
         if entry is None:
-            body = render_body()
-            entry = CacheEntry(gzip.compress(body, GZIP_LEVEL), generate_etag(body))
+            entry = build_cache_entry(render_chunks())
             if entry.byte_count <= MAX_CACHE_BYTES:
                 with self._lock:
                     self._entries[key] = entry
@@ -67,10 +82,17 @@ def serve_cached(
     The body may depend only on the request path, `parameters`, the island date and data that is
     committed with `commit_public_changes`.
     """
+    return serve_cached_chunks(lambda: [render_body()], mimetype, parameters)
+
+
+def serve_cached_chunks(
+    render_chunks: Callable[[], Iterable[bytes]], mimetype: str, parameters: Hashable = None
+) -> Response:
+    """Like `serve_cached`, for a body that is too large to hold in memory uncompressed."""
     # The revision is read before the content, so an entry is never older than its key.
     key = (read_content_revision(), get_current_date(), request.path, parameters)
     cache: ResponseCache = current_app.extensions["response_cache"]
-    entry = cache.get_or_render(key, render_body)
+    entry = cache.get_or_render(key, render_chunks)
 
     # The ETag is weak because the gzip and identity encodings share it.
     headers = {"ETag": f'W/"{entry.etag}"', "Cache-Control": "no-cache", "Vary": "Accept-Encoding"}
@@ -79,4 +101,7 @@ def serve_cached(
     if request.accept_encodings["gzip"]:
         headers["Content-Encoding"] = "gzip"
         return Response(entry.gzip_body, mimetype=mimetype, headers=headers)
-    return Response(gzip.decompress(entry.gzip_body), mimetype=mimetype, headers=headers)
+    headers["Content-Length"] = str(entry.uncompressed_length)
+    gzip_file = gzip.GzipFile(fileobj=BytesIO(entry.gzip_body))
+    chunks = iter(lambda: gzip_file.read(DECOMPRESSION_CHUNK_BYTES), b"")
+    return Response(chunks, mimetype=mimetype, headers=headers)
