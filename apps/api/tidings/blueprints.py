@@ -3,15 +3,21 @@
 from tidings.events.routes import blueprint as events_blueprint
 from tidings.guides.routes import blueprint as guides_blueprint
 from tidings.holidays.routes import blueprint as holidays_blueprint
+from tidings.sharing.app_link_routes import blueprint as app_links_blueprint
+from tidings.sharing.feed_routes import blueprint as feeds_blueprint
+from tidings.sharing.page_routes import blueprint as share_pages_blueprint
 from tidings.sponsors.routes import blueprint as sponsors_blueprint
 from tidings.system.routes import blueprint as system_blueprint
 from tidings.venues.routes import blueprint as venues_blueprint
 from tidings.weekends.routes import blueprint as weekends_blueprint
 
 BLUEPRINTS = [
+    app_links_blueprint,
     events_blueprint,
+    feeds_blueprint,
     guides_blueprint,
     holidays_blueprint,
+    share_pages_blueprint,
     sponsors_blueprint,
     system_blueprint,
     venues_blueprint,

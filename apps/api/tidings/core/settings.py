@@ -8,6 +8,8 @@ from flask import current_app
 from pydantic import AfterValidator, Field, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
+FINGERPRINT_PATTERN = r"[0-9A-F]{2}(:[0-9A-F]{2}){31}"
+
 
 class Settings(BaseSettings):
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
@@ -28,6 +30,13 @@ class Settings(BaseSettings):
     contact_email: str | None = None
     max_event_date: date = date(2027, 12, 31)
     trusted_proxy_count: Annotated[int, Field(ge=0)] = 0
+    # "<team id>.<bundle identifier>"
+    apple_app_id: Annotated[str, Field(pattern=r"^[A-Z0-9]{10}\.[\w.-]+$")] | None = None
+    android_package_name: str | None = None
+    # SHA-256 fingerprints ("AB:CD:..."), separated by commas.
+    android_certificate_fingerprints: (
+        Annotated[str, Field(pattern=rf"^{FINGERPRINT_PATTERN}(, *{FINGERPRINT_PATTERN})*$")] | None
+    ) = None
 
 
 def load_settings() -> Settings:

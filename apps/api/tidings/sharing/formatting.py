@@ -1,0 +1,77 @@
+"""Labels, dates, times and locations as visitors read them. Datetimes must be in island time."""
+
+from datetime import date, datetime, time
+
+from tidings.core.statuses import ScheduleStatus
+from tidings.core.towns import TOWN_NAMES, Town
+from tidings.events.models import EventCategory
+from tidings.events.schemas import PublicEvent
+from tidings.guides.models import GuideCategory
+
+ISLAND_NAME = "Martha’s Vineyard"
+
+EVENT_CATEGORY_LABELS = {
+    EventCategory.MUSIC: "Music",
+    EventCategory.ART: "Art",
+    EventCategory.TALK: "Talks",
+    EventCategory.KIDS: "Kids",
+    EventCategory.MARKET: "Markets",
+    EventCategory.OTHER: "Other",
+}
+
+GUIDE_CATEGORY_LABELS = {
+    GuideCategory.FIRST_VISIT: "First visit",
+    GuideCategory.ITINERARY: "Itineraries",
+    GuideCategory.WEDDING: "Weddings",
+    GuideCategory.KIDS: "Kids",
+    GuideCategory.RAINY_DAY: "Rainy day",
+}
+
+# A scheduled record has no label.
+SCHEDULE_STATUS_LABELS = {
+    ScheduleStatus.CANCELED: "Canceled",
+    ScheduleStatus.POSTPONED: "Postponed",
+}
+
+
+def format_title_with_status(title: str, status: ScheduleStatus) -> str:
+    label = SCHEDULE_STATUS_LABELS.get(status)
+    return f"{label}: {title}" if label else title
+
+
+def format_town(town: Town | None) -> str:
+    return TOWN_NAMES[town] if town else ISLAND_NAME
+
+
+def format_location(town: Town | None, place: str | None = None, address: str | None = None) -> str:
+    return ", ".join(filter(None, [place, address, format_town(town), "MA"]))
+
+
+def format_date(day: date) -> str:
+    return f"{day:%a, %b} {day.day}"
+
+
+def format_date_range(first_date: date, last_date: date) -> str:
+    end_text = f"{format_date(last_date)}, {last_date.year}"
+    return end_text if first_date == last_date else f"{format_date(first_date)} – {end_text}"
+
+
+def format_time(value: datetime | time) -> str:
+    minutes = f":{value:%M}" if value.minute else ""
+    return f"{value.hour % 12 or 12}{minutes} {value:%p}"
+
+
+def format_schedule_time(iso_time: str) -> str:
+    return format_time(time.fromisoformat(iso_time))
+
+
+def format_event_times(event: PublicEvent) -> str:
+    if event.all_day:
+        return "All day"
+    start_text = format_time(event.starts_at)
+    if event.ends_at is None:
+        return f"{start_text} ET"
+    end_text = format_time(event.ends_at)
+    if event.first_date == event.last_date:
+        return f"{start_text} – {end_text} ET"
+    return f"{event.starts_at:%a} {start_text} – {event.ends_at:%a} {end_text} ET"
