@@ -11,6 +11,7 @@ from werkzeug.serving import is_running_from_reloader
 from dev.app import create_dev_app
 from dev.databases import DatabaseSetupError, add_database_suffix, ensure_database
 from dev.editor_login import TEST_EDITOR_EMAIL, TEST_EDITOR_PASSWORD, ensure_test_editor
+from dev.scheduler import start_periodic_tasks
 from dev.settings import DevSettings
 from tidings.core.database import alembic
 
@@ -36,6 +37,8 @@ def run_dev_server(host: str, port: int, empty: bool, setup_only: bool) -> None:
         click.echo(f"API:        {settings.public_url}")
         click.echo(f"Database:   {make_url(settings.database_url)}")
         click.echo(f"Test login: {TEST_EDITOR_EMAIL} / {TEST_EDITOR_PASSWORD}")
+    else:
+        start_periodic_tasks(app)
 
     # Werkzeug's access log, at level INFO, includes client IP addresses.
     logging.getLogger("werkzeug").setLevel(logging.WARNING)

@@ -1,5 +1,7 @@
 """Every blueprint that the application registers."""
 
+from tidings.analytics.routes import blueprint as analytics_blueprint
+from tidings.auth.routes import blueprint as auth_blueprint
 from tidings.events.routes import blueprint as events_blueprint
 from tidings.guides.routes import blueprint as guides_blueprint
 from tidings.holidays.routes import blueprint as holidays_blueprint
@@ -13,6 +15,8 @@ from tidings.weekends.routes import blueprint as weekends_blueprint
 
 BLUEPRINTS = [
     app_links_blueprint,
+    analytics_blueprint,
+    auth_blueprint,
     events_blueprint,
     feeds_blueprint,
     guides_blueprint,

@@ -7,7 +7,7 @@ from apiflask import HTTPTokenAuth
 from flask import Flask
 from flask_jwt_extended import JWTManager, create_access_token, decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
-from jwt import InvalidTokenError
+from jwt import InvalidTokenError, Key
 
 from tidings.auth.models import Editor
 from tidings.core.database import db
@@ -19,6 +19,7 @@ editor_auth = HTTPTokenAuth()
 
 def init_tokens(app: Flask) -> None:
     app.config["JWT_ACCESS_TOKEN_EXPIRES"] = TOKEN_LIFETIME
+    app.config["JWT_SECRET_KEY"] = Key.load(app.config["SECRET_KEY"], "HS256")
     JWTManager(app)
     editor_auth.verify_token(_authenticate_token)
 
@@ -28,6 +29,13 @@ def issue_access_token(editor: Editor) -> str:
         str(editor.id), additional_claims={"version": editor.token_version}
     )
     return token
+
+
+def get_current_editor() -> Editor:
+    """Return the signed-in editor. The route must be protected by `editor_auth`."""
+    editor = editor_auth.current_user
+    assert isinstance(editor, Editor)
+    return editor
 
 
 def _authenticate_token(token: str) -> Editor | None:

@@ -29,6 +29,8 @@ def init_rate_limits(app: Flask, redis_url: str) -> None:
         RATELIMIT_STORAGE_OPTIONS=REQUEST_REDIS_OPTIONS,
         # While Redis is down, each process counts on its own.
         RATELIMIT_IN_MEMORY_FALLBACK_ENABLED=True,
+        # That fallback does not cover a counter that is incremented after the response.
+        RATELIMIT_SWALLOW_ERRORS=True,
     )
     limiter.init_app(app)
     app.register_error_handler(RateLimitExceeded, _handle_rate_limit_error)
