@@ -17,3 +17,7 @@ def get_current_date() -> date:
 def combine_island_time(day: date, time_of_day: time = time.min) -> datetime:
     """Return the instant at which island clocks show `time_of_day` on `day`."""
     return datetime.combine(day, time_of_day, ISLAND_TIME_ZONE)
+
+
+def get_island_date(timestamp: datetime) -> date:
+    return timestamp.astimezone(ISLAND_TIME_ZONE).date()

@@ -2,7 +2,7 @@
 
 from datetime import datetime
 from enum import StrEnum
-from typing import ClassVar
+from typing import ClassVar, TypeVar
 from uuid import UUID, uuid4
 
 from pydantic.alias_generators import to_snake
@@ -26,6 +26,9 @@ class Record(Model):
     updated_at: Mapped[datetime] = mapped_column(
         default=get_current_time, onupdate=get_current_time
     )
+
+
+RecordT = TypeVar("RecordT", bound=Record)
 
 
 def build_enum_type(enum_class: type[StrEnum]) -> Enum:

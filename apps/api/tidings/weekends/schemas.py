@@ -8,17 +8,20 @@ from tidings.core.statuses import ScheduleStatus
 from tidings.core.towns import Town
 
 
-class PublicScheduleItem(ResponseSchema):
+class BaseScheduleItem(ResponseSchema):
     id: UUID
     weekend_id: UUID
     day: date
     time: str | None
     title: str
     place: str | None
+
+
+class PublicScheduleItem(BaseScheduleItem):
     public_event_id: UUID | None = Field(alias="eventId")
 
 
-class PublicWeekend(ResponseSchema):
+class BaseWeekend(ResponseSchema):
     id: UUID
     title: str
     start_date: date
@@ -33,8 +36,11 @@ class PublicWeekend(ResponseSchema):
     schedule_status: ScheduleStatus
     schedule_status_note: str | None
     sponsor_id: UUID | None
-    schedule: list[PublicScheduleItem]
     updated_at: datetime
+
+
+class PublicWeekend(BaseWeekend):
+    schedule: list[PublicScheduleItem]
 
 
 class PublicWeekendList(RootModel[list[PublicWeekend]]):

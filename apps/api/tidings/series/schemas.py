@@ -1,0 +1,35 @@
+from datetime import date, datetime
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import AfterValidator, Field
+
+from tidings.core.fields import IslandDate
+from tidings.core.schemas import RequestSchema, ResponseSchema
+from tidings.events.editor_schemas import EditorEvent, EventInput
+
+MAX_OCCURRENCE_COUNT = 366
+
+
+def _sort_unique_dates(dates: list[date]) -> list[date]:
+    return sorted(set(dates))
+
+
+OccurrenceDates = Annotated[
+    list[IslandDate],
+    Field(min_length=1, max_length=MAX_OCCURRENCE_COUNT),
+    AfterValidator(_sort_unique_dates),
+]
+
+
+class SeriesInput(RequestSchema):
+    """To replace a series, `event.updatedAt` is the latest `updatedAt` among its events."""
+
+    event: EventInput
+    occurrence_dates: OccurrenceDates
+
+
+class EditorSeries(ResponseSchema):
+    id: UUID
+    events: list[EditorEvent]
+    updated_at: datetime
