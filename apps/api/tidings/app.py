@@ -16,6 +16,7 @@ from tidings.core.response_cache import init_response_cache
 from tidings.core.settings import Settings
 from tidings.periodic_tasks import PERIODIC_TASKS
 from tidings.services import Services
+from tidings.uploads.operations import init_uploads
 
 # Routes that accept a file raise this through `request.max_content_length`.
 MAX_REQUEST_BYTES = 1024 * 1024
@@ -38,6 +39,7 @@ def create_app(settings: Settings, services: Services) -> APIFlask:
     init_live_updates(app, services.socketio)
     init_rate_limits(app, settings.redis_url)
     init_tokens(app)
+    init_uploads(app, settings)
     configure_openapi(app)
     register_error_handlers(app)
     for blueprint in BLUEPRINTS:

@@ -40,10 +40,20 @@ def find_for_update(model: type[RecordT], record_id: UUID) -> RecordT | None:
     return db.session.get(model, record_id, with_for_update=True)
 
 
+def is_current_version(stored_updated_at: datetime, loaded_updated_at: datetime | None) -> bool:
+    return _is_equal(stored_updated_at, loaded_updated_at)
+
+
 def check_version(stored_updated_at: datetime, loaded_updated_at: datetime | None) -> None:
-    if not _is_equal(stored_updated_at, loaded_updated_at):
+    if not is_current_version(stored_updated_at, loaded_updated_at):
         message = "This was changed after you opened it. Load the latest version and try again."
         raise HTTPError(HTTPStatus.CONFLICT, message)
+
+
+def check_not_deleted(loaded_updated_at: datetime | None) -> None:
+    """Call before an insert: a request that carries a version was editing a deleted record."""
+    if loaded_updated_at:
+        raise HTTPError(HTTPStatus.CONFLICT, "This was deleted after you opened it.")
 
 
 def find_changes(row: Model, values: Mapping[str, object]) -> dict[str, object]:

@@ -10,6 +10,8 @@ MESSAGE_TEMPLATES = {
     "string_too_short": "Use at least {min_length} characters.",
     "string_too_long": "Use at most {max_length:,} characters.",
     "too_long": "Add at most {max_length:,}.",
+    "greater_than_equal": "Enter a number no lower than {ge:g}.",
+    "less_than_equal": "Enter a number no higher than {le:g}.",
     "enum": "Choose one of {expected}.",
     "date_from_datetime_parsing": "Enter a valid date.",
     "datetime_from_date_parsing": "Enter a valid date and time.",
