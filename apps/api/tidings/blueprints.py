@@ -7,10 +7,10 @@ from tidings.events.routes import blueprint as events_blueprint
 from tidings.guides.editor_routes import blueprint as editor_guides_blueprint
 from tidings.guides.routes import blueprint as guides_blueprint
 from tidings.holidays.routes import blueprint as holidays_blueprint
+from tidings.series.routes import blueprint as series_blueprint
 from tidings.sharing.app_link_routes import blueprint as app_links_blueprint
 from tidings.sharing.feed_routes import blueprint as feeds_blueprint
 from tidings.sharing.page_routes import blueprint as share_pages_blueprint
-from tidings.series.routes import blueprint as series_blueprint
 from tidings.sponsors.editor_routes import blueprint as editor_sponsors_blueprint
 from tidings.sponsors.routes import blueprint as sponsors_blueprint
 from tidings.system.routes import blueprint as system_blueprint
