@@ -5,6 +5,7 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 
 from tidings.auth.tokens import init_tokens
 from tidings.blueprints import BLUEPRINTS
+from tidings.core.api_request import ApiRequest
 from tidings.core.database import init_database
 from tidings.core.errors import register_error_handlers
 from tidings.core.jobs import init_jobs
@@ -25,6 +26,7 @@ MAX_REQUEST_BYTES = 1024 * 1024
 def create_app(settings: Settings, services: Services) -> APIFlask:
     # docs_path=None: that page loads its scripts from a CDN.
     app = APIFlask("tidings", title="Tidings API", version="1.0.0", docs_path=None)
+    app.request_class = ApiRequest
     app.extensions["settings"] = settings
     app.config.update(
         SECRET_KEY=settings.secret_key.get_secret_value(), MAX_CONTENT_LENGTH=MAX_REQUEST_BYTES
