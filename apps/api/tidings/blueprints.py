@@ -7,12 +7,14 @@ from tidings.events.routes import blueprint as events_blueprint
 from tidings.guides.editor_routes import blueprint as editor_guides_blueprint
 from tidings.guides.routes import blueprint as guides_blueprint
 from tidings.holidays.routes import blueprint as holidays_blueprint
+from tidings.review.routes import blueprint as review_blueprint
 from tidings.series.routes import blueprint as series_blueprint
 from tidings.sharing.app_link_routes import blueprint as app_links_blueprint
 from tidings.sharing.feed_routes import blueprint as feeds_blueprint
 from tidings.sharing.page_routes import blueprint as share_pages_blueprint
 from tidings.sponsors.editor_routes import blueprint as editor_sponsors_blueprint
 from tidings.sponsors.routes import blueprint as sponsors_blueprint
+from tidings.submissions.routes import blueprint as submissions_blueprint
 from tidings.system.routes import blueprint as system_blueprint
 from tidings.uploads.routes import blueprint as uploads_blueprint
 from tidings.venues.editor_routes import blueprint as editor_venues_blueprint
@@ -33,9 +35,11 @@ BLUEPRINTS = [
     feeds_blueprint,
     guides_blueprint,
     holidays_blueprint,
+    review_blueprint,
     share_pages_blueprint,
     series_blueprint,
     sponsors_blueprint,
+    submissions_blueprint,
     system_blueprint,
     uploads_blueprint,
     venues_blueprint,

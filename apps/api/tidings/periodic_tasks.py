@@ -8,7 +8,17 @@ from datetime import timedelta
 
 from tidings.auth.tasks import send_reset_codes
 from tidings.core.jobs import PeriodicTask
+from tidings.review.tasks import send_review_reminders
+from tidings.submissions.tasks import (
+    erase_expired_contacts,
+    erase_expired_rate_limit_keys,
+    send_decision_mails,
+)
 
 PERIODIC_TASKS = [
     PeriodicTask(send_reset_codes, timedelta(minutes=1)),
+    PeriodicTask(send_decision_mails, timedelta(minutes=1)),
+    PeriodicTask(send_review_reminders, timedelta(hours=1)),
+    PeriodicTask(erase_expired_contacts, timedelta(hours=1)),
+    PeriodicTask(erase_expired_rate_limit_keys, timedelta(hours=1)),
 ]
