@@ -5,11 +5,10 @@ from dataclasses import dataclass
 from flask_socketio import SocketIO
 from socketio import RedisManager
 
+from tidings.core.live_updates import REDIS_CHANNEL
 from tidings.core.mail import MailTransport
 from tidings.core.redis_options import REQUEST_REDIS_OPTIONS
 from tidings.core.smtp import deliver_over_smtp
-
-SOCKET_CHANNEL = "tidings-live-updates"
 
 
 @dataclass(frozen=True)
@@ -27,7 +26,7 @@ def create_production_services(redis_url: str) -> Services:
     }
     # This instance only publishes; the process in tidings.realtime holds the connections.
     publisher = RedisManager(
-        redis_url, SOCKET_CHANNEL, write_only=True, redis_options=REQUEST_REDIS_OPTIONS
+        redis_url, REDIS_CHANNEL, write_only=True, redis_options=REQUEST_REDIS_OPTIONS
     )
     socketio = SocketIO(message_queue=redis_url, client_manager=publisher, async_mode="threading")
     return Services(celery_config, deliver_over_smtp, socketio)

@@ -19,7 +19,7 @@ editor_auth = HTTPTokenAuth()
 
 def init_tokens(app: Flask) -> None:
     app.config["JWT_ACCESS_TOKEN_EXPIRES"] = TOKEN_LIFETIME
-    app.config["JWT_SECRET_KEY"] = Key.load(app.config["SECRET_KEY"], "HS256")
+    app.config["JWT_SECRET_KEY"] = Key.from_secret(app.config["SECRET_KEY"], "HS256")
     JWTManager(app)
     editor_auth.verify_token(_authenticate_token)
 

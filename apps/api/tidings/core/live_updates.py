@@ -3,6 +3,8 @@
 from flask import Flask, current_app
 from flask_socketio import SocketIO
 
+REDIS_CHANNEL = "tidings-live-updates"
+
 
 def init_live_updates(app: Flask, socketio: SocketIO) -> None:
     app.extensions["live_updates"] = socketio

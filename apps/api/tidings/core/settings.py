@@ -1,5 +1,6 @@
 """Server settings, read from the environment."""
 
+import sys
 from datetime import date
 from pathlib import Path
 from typing import Annotated
@@ -8,6 +9,8 @@ from flask import current_app
 from pydantic import AfterValidator, Field, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
+# gunicorn stops on this exit code of a worker; on most others it restarts the worker forever.
+BOOT_FAILURE_EXIT_CODE = 3
 FINGERPRINT_PATTERN = r"[0-9A-F]{2}(:[0-9A-F]{2}){31}"
 
 
@@ -19,7 +22,7 @@ class Settings(BaseSettings):
     public_url: Annotated[
         str, Field(pattern=r"^https?://"), AfterValidator(lambda url: url.rstrip("/"))
     ]
-    redis_url: str
+    redis_url: Annotated[str, Field(pattern=r"^rediss?://")]
     upload_directory: Path
     mail_server: str
     mail_port: int
@@ -48,7 +51,8 @@ def load_settings() -> Settings:
         for detail in error.errors():
             problem = "not set" if detail["type"] == "missing" else detail["msg"]
             lines.append(f"  {str(detail['loc'][0]).upper()}: {problem}")
-        raise SystemExit("\n".join(lines)) from None
+        print("\n".join(lines), file=sys.stderr)
+        sys.exit(BOOT_FAILURE_EXIT_CODE)
 
 
 def get_settings() -> Settings:
