@@ -16,6 +16,7 @@ from tidings.core.rate_limits import init_rate_limits
 from tidings.core.response_cache import init_response_cache
 from tidings.core.settings import Settings
 from tidings.periodic_tasks import PERIODIC_TASKS
+from tidings.seed.commands import seed_database
 from tidings.services import Services
 from tidings.uploads.operations import init_uploads
 
@@ -46,4 +47,5 @@ def create_app(settings: Settings, services: Services) -> APIFlask:
     register_error_handlers(app)
     for blueprint in BLUEPRINTS:
         app.register_blueprint(blueprint)
+    app.cli.add_command(seed_database)
     return app
