@@ -5,6 +5,7 @@ from flask_cors import CORS
 from flask_socketio import SocketIO
 
 from dev.mail_outbox import MailOutbox
+from dev.sample_data.sponsors import banners_blueprint
 from dev.settings import DevSettings
 from tidings.app import create_app
 from tidings.services import Services
@@ -16,6 +17,7 @@ def create_dev_app(settings: DevSettings | None = None) -> APIFlask:
     services = Services(celery_config, MailOutbox().deliver, socketio)
     app = create_app(settings or DevSettings(), services)
     socketio.init_app(app)
+    app.register_blueprint(banners_blueprint)
     # The browser preview is served from another port; a phone sends no Origin header.
     CORS(app)
     return app

@@ -11,6 +11,8 @@ from werkzeug.serving import is_running_from_reloader
 from dev.app import create_dev_app
 from dev.databases import DatabaseSetupError, add_database_suffix, ensure_database
 from dev.editor_login import TEST_EDITOR_EMAIL, TEST_EDITOR_PASSWORD, ensure_test_editor
+from dev.sample_data.loader import has_content, load_sample_data
+from dev.sample_data.sponsors import update_banner_urls
 from dev.scheduler import start_periodic_tasks
 from dev.settings import DevSettings
 from tidings.core.database import alembic
@@ -31,7 +33,7 @@ def run_dev_server(host: str, port: int, empty: bool, setup_only: bool) -> None:
     # The reloader runs this command again in a child process, which inherits the open port.
     if not is_running_from_reloader():
         _check_port(host, port)
-        _set_up_database(app, settings.database_url)
+        _set_up_database(app, settings.database_url, with_sample_data=not empty)
         if setup_only:
             return
         click.echo(f"API:        {settings.public_url}")
@@ -54,7 +56,7 @@ def _check_port(host: str, port: int) -> None:
         ) from error
 
 
-def _set_up_database(app: Flask, database_url: str) -> None:
+def _set_up_database(app: Flask, database_url: str, *, with_sample_data: bool) -> None:
     try:
         ensure_database(database_url)
     except DatabaseSetupError as error:
@@ -62,3 +64,6 @@ def _set_up_database(app: Flask, database_url: str) -> None:
     with app.app_context():
         alembic.upgrade()
         ensure_test_editor()
+        if with_sample_data and not has_content():
+            load_sample_data()
+        update_banner_urls()
