@@ -1,7 +1,7 @@
 import gzip
 
 from tests.factories import EventFactory, GuideFactory, WeekendFactory
-from tidings.core.response_cache import serve_cached_chunks
+from tidings.core.response_cache import ResponseCache, serve_cached_chunks
 
 EVENTS_URL = "/events?from=2027-07-01&to=2027-07-31"
 
@@ -66,3 +66,12 @@ def test_uncompressed_response_joins_all_chunks(app):
         response = serve_cached_chunks(lambda: chunks, "text/plain")
 
     assert (response.content_length, response.get_data()) == (200_000, b"".join(chunks))
+
+
+def test_newer_revision_evicts_entries():
+    cache = ResponseCache()
+    cache.get_or_render("key", lambda: [b"old"])
+
+    cache.evict_older_revisions(1)
+
+    assert gzip.decompress(cache.get_or_render("key", lambda: [b"new"]).gzip_body) == b"new"

@@ -174,7 +174,7 @@ def test_guide_lists_places_with_their_actions(client):
     [
         ({"cover_url": "https://tidings.example/uploads/a.webp"}, "/uploads/a.webp"),
         ({"cover_url": "https://other.example/uploads/a.webp"}, "/assets/covers/fair.webp"),
-        ({"illustration_key": "unknown"}, "/assets/covers/harbor.webp"),
+        ({"illustration_key": "unknown"}, "/assets/covers/ferry.webp"),
     ],
 )
 def test_cover_is_on_own_host(client, fields, expected):

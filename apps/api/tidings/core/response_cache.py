@@ -47,9 +47,17 @@ def build_cache_entry(chunks: Iterable[bytes]) -> CacheEntry:
 class ResponseCache:
     def __init__(self) -> None:
         self._lock = Lock()
+        self._latest_revision = 0
         self._entries: LRUCache[Hashable, CacheEntry] = LRUCache(
             MAX_CACHE_BYTES, getsizeof=lambda entry: entry.byte_count
         )
+
+    def evict_older_revisions(self, revision: int) -> None:
+        """Free the entries that can no longer be served once `revision` exists."""
+        with self._lock:
+            if revision > self._latest_revision:
+                self._latest_revision = revision
+                self._entries.clear()
 
     def get_or_render(
         self, key: Hashable, render_chunks: Callable[[], Iterable[bytes]]
@@ -90,8 +98,10 @@ def serve_cached_chunks(
 ) -> Response:
     """Like `serve_cached`, for a body that is too large to hold in memory uncompressed."""
     # The revision is read before the content, so an entry is never older than its key.
-    key = (read_content_revision(), get_current_date(), request.path, parameters)
+    revision = read_content_revision()
+    key = (revision, get_current_date(), request.path, parameters)
     cache: ResponseCache = current_app.extensions["response_cache"]
+    cache.evict_older_revisions(revision)
     entry = cache.get_or_render(key, render_chunks)
 
     # The ETag is weak because the gzip and identity encodings share it.

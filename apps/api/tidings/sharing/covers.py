@@ -12,7 +12,7 @@ from tidings.weekends.schemas import PublicWeekend
 
 COVER_DIRECTORY = Path(__file__).parent / "static" / "covers"
 ILLUSTRATION_KEYS = {path.stem for path in COVER_DIRECTORY.glob("*.webp")}
-DEFAULT_ILLUSTRATION_KEY = "harbor"
+DEFAULT_ILLUSTRATION_KEY = "ferry"
 
 CATEGORY_ILLUSTRATION_KEYS = {
     EventCategory.MUSIC: "lanterns",

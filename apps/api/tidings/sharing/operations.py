@@ -23,7 +23,7 @@ from tidings.weekends.schemas import PublicWeekend
 
 # A calendar client deletes an entry as soon as the feed omits it, so feeds include recent ones.
 FEED_HISTORY = timedelta(days=30)
-FEED_BATCH_SIZE = 500
+FEED_BATCH_SIZE = 200
 
 
 def stream_feed_events(query: FeedQuery) -> Iterator[PublicEvent]:
