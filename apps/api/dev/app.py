@@ -8,13 +8,14 @@ from dev.mail_outbox import MailOutbox
 from dev.sample_data.sponsors import banners_blueprint
 from dev.settings import DevSettings
 from tidings.app import create_app
+from tidings.imports.sources.fetcher import FeedFetcher
 from tidings.services import Services
 
 
 def create_dev_app(settings: DevSettings | None = None) -> APIFlask:
     celery_config: dict[str, object] = {"task_always_eager": True, "task_eager_propagates": True}
     socketio = SocketIO(async_mode="threading", cors_allowed_origins="*")
-    services = Services(celery_config, MailOutbox().deliver, socketio)
+    services = Services(celery_config, MailOutbox().deliver, socketio, FeedFetcher().fetch_feed)
     app = create_app(settings or DevSettings(), services)
     socketio.init_app(app)
     app.register_blueprint(banners_blueprint)

@@ -88,6 +88,25 @@ def mail_transport(app, mail_outbox, monkeypatch):
     return transport
 
 
+@pytest.fixture(autouse=True)
+def feed_transport(app, monkeypatch):
+    """Replace the feed fetcher, so that no test fetches a URL. `return_value` is the body."""
+    transport = Mock(return_value=b"")
+    monkeypatch.setitem(app.extensions, "feed_transport", transport)
+    return transport
+
+
+@pytest.fixture
+def refresh_source(editor_client, feed_transport):
+    """Return a function that refreshes an import source from `content`."""
+
+    def refresh(source, content):
+        feed_transport.return_value = content
+        return editor_client.post(f"/import-sources/{source.id}/refresh").json
+
+    return refresh
+
+
 @pytest.fixture
 def socket_client(app):
     """Return a connected Socket.IO client; `get_received()` lists its messages."""

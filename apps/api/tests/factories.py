@@ -11,6 +11,7 @@ from tidings.core.content_revision import commit_public_changes
 from tidings.core.database import db
 from tidings.events.models import Event
 from tidings.guides.models import Guide, GuidePlace
+from tidings.imports.models import ImportSource
 from tidings.sponsors.models import Sponsor
 from tidings.venues.models import Venue
 from tidings.weekends.models import ScheduleItem, Weekend
@@ -75,6 +76,16 @@ class GuidePlaceFactory(ModelFactory):
 
     name = "Gay Head Light"
     sort_index = factory.Sequence(int)
+
+
+class ImportSourceFactory(ModelFactory):
+    class Meta:
+        model = ImportSource
+
+    name = "Island Library"
+    url = "https://library.example/events.ics"
+    town = "edgartown"
+    category = "other"
 
 
 class SponsorFactory(ModelFactory):

@@ -29,6 +29,7 @@ def create_app(settings: Settings, services: Services) -> APIFlask:
     app = APIFlask("tidings", title="Tidings API", version="1.0.0", docs_path=None)
     app.request_class = ApiRequest
     app.extensions["settings"] = settings
+    app.extensions["feed_transport"] = services.feed_transport
     app.config.update(
         SECRET_KEY=settings.secret_key.get_secret_value(), MAX_CONTENT_LENGTH=MAX_REQUEST_BYTES
     )

@@ -7,6 +7,8 @@ from tidings.events.routes import blueprint as events_blueprint
 from tidings.guides.editor_routes import blueprint as editor_guides_blueprint
 from tidings.guides.routes import blueprint as guides_blueprint
 from tidings.holidays.routes import blueprint as holidays_blueprint
+from tidings.imports.routes import blueprint as imports_blueprint
+from tidings.imports.sources.routes import blueprint as import_sources_blueprint
 from tidings.review.routes import blueprint as review_blueprint
 from tidings.series.routes import blueprint as series_blueprint
 from tidings.sharing.app_link_routes import blueprint as app_links_blueprint
@@ -36,6 +38,8 @@ BLUEPRINTS = [
     guides_blueprint,
     holidays_blueprint,
     review_blueprint,
+    import_sources_blueprint,
+    imports_blueprint,
     share_pages_blueprint,
     series_blueprint,
     sponsors_blueprint,

@@ -8,6 +8,7 @@ from datetime import timedelta
 
 from tidings.auth.tasks import send_reset_codes
 from tidings.core.jobs import PeriodicTask
+from tidings.imports.sources.tasks import refresh_due_feeds
 from tidings.review.tasks import send_review_reminders
 from tidings.submissions.tasks import (
     erase_expired_contacts,
@@ -16,6 +17,7 @@ from tidings.submissions.tasks import (
 )
 
 PERIODIC_TASKS = [
+    PeriodicTask(refresh_due_feeds, timedelta(minutes=15)),
     PeriodicTask(send_reset_codes, timedelta(minutes=1)),
     PeriodicTask(send_decision_mails, timedelta(minutes=1)),
     PeriodicTask(send_review_reminders, timedelta(hours=1)),

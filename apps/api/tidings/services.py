@@ -9,6 +9,7 @@ from tidings.core.live_updates import REDIS_CHANNEL
 from tidings.core.mail import MailTransport
 from tidings.core.redis_options import REQUEST_REDIS_OPTIONS
 from tidings.core.smtp import deliver_over_smtp
+from tidings.imports.sources.fetcher import FeedFetcher, FeedTransport
 
 
 @dataclass(frozen=True)
@@ -16,6 +17,7 @@ class Services:
     celery_config: dict[str, object]
     mail_transport: MailTransport
     socketio: SocketIO
+    feed_transport: FeedTransport
 
 
 def create_production_services(redis_url: str) -> Services:
@@ -29,4 +31,4 @@ def create_production_services(redis_url: str) -> Services:
         redis_url, REDIS_CHANNEL, write_only=True, redis_options=REQUEST_REDIS_OPTIONS
     )
     socketio = SocketIO(message_queue=redis_url, client_manager=publisher, async_mode="threading")
-    return Services(celery_config, deliver_over_smtp, socketio)
+    return Services(celery_config, deliver_over_smtp, socketio, FeedFetcher().fetch_feed)

@@ -9,12 +9,11 @@ from tidings.core.database import db
 from tidings.core.fields import MAX_SHORT_TEXT_LENGTH, NORMALIZE_TEXT
 from tidings.core.models import RecordT
 from tidings.core.schemas import RequestSchema, ResponseSchema
+from tidings.core.text import IGNORED_CHARACTER_PATTERN
 
 DEFAULT_PAGE_SIZE = 50
 MAX_PAGE_SIZE = 200
 MAX_PAGE_NUMBER = 100_000
-# Combining accents and every style of apostrophe.
-IGNORED_CHARACTER_PATTERN = "[\u0300-\u036f'‘’`\u02bc]"
 
 ItemT = TypeVar("ItemT", bound=ResponseSchema)
 PageT = TypeVar("PageT", bound=ResponseSchema)

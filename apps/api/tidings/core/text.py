@@ -10,6 +10,8 @@ ENTITY_PATTERN = re.compile(r"&(#\d{1,7};|#[xX][0-9a-fA-F]{1,6};|[A-Za-z][A-Za-z
 MAX_ENCODING_DEPTH = 5
 # PostgreSQL cannot store NUL or a lone surrogate.
 UNSTORABLE_CHARACTER_PATTERN = re.compile(r"[\x00\ud800-\udfff]")
+# Combining accents and every style of apostrophe, which searching and matching ignore.
+IGNORED_CHARACTER_PATTERN = "[\u0300-\u036f'‘’`\u02bc]"
 
 
 def normalize_text(text: str) -> str:

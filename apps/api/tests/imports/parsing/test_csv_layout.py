@@ -1,0 +1,101 @@
+import pytest
+
+from tests.imports.builders import list_skip_reasons, list_starts, parse_content, parse_rows
+from tidings.imports.errors import SourceError
+
+
+@pytest.mark.parametrize("encoding", ["utf-8", "utf-8-sig", "windows-1252", "utf-16"])
+def test_keeps_accents_and_line_breaks_in_each_encoding(encoding):
+    text = 'title,date,description\r\nSão João Feast – Kids’ Hour,7/14/2027,"Soup\r\nMusic"\r\n'
+
+    values = parse_content(text.encode(encoding)).entries[0].values
+
+    assert (values.title, values.description) == ("São João Feast – Kids’ Hour", "Soup\nMusic")
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "title;date;start time\nClams, Corn;7/14/2027;7 PM",
+        "title\tdate\tstart time\rClams, Corn\t7/14/2027\t7 PM",
+        "sep=|\ntitle|date|start time\nClams, Corn|7/14/2027|7 PM",
+        'START_TIME,Notes,Date,Title\n7 PM,ask Jo,7/14/2027,"Clams, Corn"',
+        'Subject, Start Date, Time (ET)\n "Clams, Corn", 7/14/2027, 7 PM',
+        'July events,,\n\ntitle,date,start time\n,,\n\n"Clams, Corn",7/14/2027,7 PM,,\n,,\n',
+    ],
+)
+def test_reads_each_usual_layout(text):
+    calendar = parse_rows(text)
+
+    assert calendar.entries[0].values.title == "Clams, Corn"
+    assert (list_starts(calendar), list_skip_reasons(calendar)) == (["2027-07-14T23:00Z"], [])
+
+
+def test_numbers_rows_as_a_spreadsheet_does():
+    calendar = parse_rows("July", "title,date,description", 'Fair,7/14/2027,"a\nb"', "", "Talk,,")
+
+    assert list_skip_reasons(calendar) == ["Row 5, date: this is required."]
+
+
+@pytest.mark.parametrize(
+    ("row", "expected_reason"),
+    [
+        (",7/14/2027,,,", "Row 2, title: this is required."),
+        ("5K,7/14/2027,,,", "Row 2, title: “5K” is too short. Use at least 3 characters."),
+        ("A\0B,7/14/2027,,,", "Row 2, title: “A\0B” has a character that can’t be saved."),
+        ("Fair,7/14/2027,Gosnold,,", "Row 2, town: “Gosnold” isn’t one of the island’s six towns."),
+        (
+            "Fair,7/14/2027,,soon,",
+            "Row 2, url: “soon” isn’t valid. Enter a web address, like https://example.com.",
+        ),
+        (
+            "Fair,7/14/2027,,,555",
+            "Row 2, phone: “555” isn’t valid. Enter a phone number, like 508-555-0142.",
+        ),
+        (
+            "Fair,7/14/2027,,,,extra",
+            "Row 2 has more cells than the header. Put quotation marks around text with commas.",
+        ),
+    ],
+)
+def test_skips_an_invalid_row_with_its_position(row, expected_reason):
+    calendar = parse_rows("title,date,town,url,phone", row)
+
+    assert list_skip_reasons(calendar) == [expected_reason]
+
+
+def test_reads_a_placeholder_as_a_blank_cell():
+    assert parse_rows("title,date,url", "Fair,7/14/2027,N/A").entries[0].values.url is None
+
+
+def test_skips_a_repeated_row():
+    calendar = parse_rows("title,date", "Fair,7/14/2027", "Fair,2027-07-14")
+
+    assert list_skip_reasons(calendar) == ["This event is listed twice."]
+
+
+def test_keeps_rows_that_differ_only_in_place():
+    calendar = parse_rows("title,date,place", "Yoga,7/14/2027,Beach", "Yoga,7/14/2027,Barn")
+
+    assert [entry.values.location for entry in calendar.entries] == ["Beach", "Barn"]
+
+
+@pytest.mark.parametrize(
+    ("content", "expected_message"),
+    [
+        (b" \n", "This file is empty."),
+        (b"title,when\nFair,7/14/2027", "with the columns “title” and “date”"),
+        (b"title,date,Date\nFair,7/14/2027,7/15/2027", "more than one “date” column"),
+        (b'title,date\n"Fair,7/14/2027\nTalk,7/15/2027', "Row 2 has a quotation mark"),
+        (b"PK\x03\x04\x14\x00", "Save the sheet as CSV"),
+        (b"\x89PNG\r\n\x1a\n\x00\x81", "This isn’t an iCalendar file"),
+    ],
+)
+def test_refuses_an_unreadable_file_with_the_cause(content, expected_message):
+    with pytest.raises(SourceError, match=expected_message):
+        parse_content(content)
+
+
+def test_refuses_too_many_rows():
+    with pytest.raises(SourceError, match="more than 20,000 events"):
+        parse_rows("title,date", *["Fair,7/14/2027"] * 20_001)

@@ -1,0 +1,92 @@
+import pytest
+
+from tests.imports.builders import list_skip_reasons, list_starts, parse_rows
+
+HEADER = "title;date;start time;end time;end date"
+
+
+@pytest.mark.parametrize(
+    "date_text",
+    [
+        *("9/4/2027", "09/04/27", "2027-09-04", "9-4-2027", "4-Sep-27", "4 September 2027"),
+        *("Sept. 4th, 2027", "Saturday, September 4, 2027", "Sat 9/4/27", "2027-09-04 00:00:00"),
+    ],
+)
+def test_reads_each_us_spelling_of_a_date(date_text):
+    assert list_starts(parse_rows(HEADER, f"Fair;{date_text};7 PM")) == ["2027-09-04T23:00Z"]
+
+
+@pytest.mark.parametrize(
+    ("time_text", "expected_utc_time"),
+    [
+        *((text, "23:30") for text in ("7:30 PM", "7:30pm", "7:30\u202fp.m.", "7:30:00 PM")),
+        ("19:30", "23:30"),
+        ("07:30", "11:30"),
+        ("7p", "23:00"),
+        ("Noon", "16:00"),
+        ("12:15 AM", "04:15"),
+    ],
+)
+def test_reads_each_us_spelling_of_a_time(time_text, expected_utc_time):
+    calendar = parse_rows(HEADER, f"Fair;7/14/2027;{time_text}")
+
+    assert list_starts(calendar) == [f"2027-07-14T{expected_utc_time}Z"]
+
+
+@pytest.mark.parametrize("text", ["7/14/2027 7:00 PM", "2027-07-14T19:00", "July 14, 2027 at 7pm"])
+def test_reads_a_time_in_the_date_column(text):
+    assert list_starts(parse_rows(HEADER, f"Fair;{text}")) == ["2027-07-14T23:00Z"]
+
+
+def test_reads_a_morning_time_in_a_file_of_24_hour_times():
+    calendar = parse_rows(HEADER, "Fair;7/14/2027;10:30", "Talk;7/14/2027;19:00")
+
+    assert list_starts(calendar) == ["2027-07-14T14:30Z", "2027-07-14T23:00Z"]
+
+
+@pytest.mark.parametrize(
+    ("cells", "expected"),
+    [
+        (";;", (True, "2027-07-15 04:00")),
+        ("All day;;7/16/2027", (True, "2027-07-17 04:00")),
+        ("9 PM;midnight;", (False, "2027-07-15 04:00")),
+        ("9 PM;1 AM;7/15/2027", (False, "2027-07-15 05:00")),
+        ("9 AM;;7/16/2027", (False, "2027-07-17 04:00")),
+    ],
+)
+def test_computes_the_exclusive_end(cells, expected):
+    values = parse_rows(HEADER, f"Fair;7/14/2027;{cells}").entries[0].values
+
+    assert (values.all_day, f"{values.ends_at:%Y-%m-%d %H:%M}") == expected
+
+
+@pytest.mark.parametrize(
+    ("cells", "expected_prefix"),
+    [
+        ("7/14/2027;7:30", "Row 2, start time: “7:30” needs AM or PM."),
+        ("7/14/2027;10:30", "Row 2, start time: “10:30” needs AM or PM."),
+        ("7/14/2027;7", "Row 2, start time: “7” needs AM or PM."),
+        ("7/14/2027;7-9 PM", "Row 2, start time: “7-9 PM” isn’t one time of day."),
+        ("7/14/2027;;9 PM", "Row 2, start time: this is required when there is an end time."),
+        ("7/14/2027;9 PM;1 AM", "Row 2, end time: “1 AM” isn’t after the start time."),
+        ("7/14/2027;;;7/13/2027", "Row 2, end date: “7/13/2027” is before the event’s date."),
+        ("7/14/2027;;;12/31/9999", "Row 2, end date: “12/31/9999” is too far in the future."),
+        ("July 14-16", "Row 2, date: “July 14-16” isn’t one date with a month, day and year."),
+        ("July 14", "Row 2, date: “July 14” isn’t one date with a month, day and year."),
+        ("2/30/2027", "Row 2, date: “2/30/2027” isn’t one date with a month, day and year."),
+        ("14/7/2027", "Row 2, date: “14/7/2027” has the day first."),
+        ("Fri 7/14/2027", "Row 2, date: “Fri 7/14/2027” names the wrong weekday"),
+        ("1/8/2027", "Its date has passed."),
+        ("1/1/2028", "It’s after December 31, 2027"),
+    ],
+)
+def test_skips_a_row_instead_of_guessing(cells, expected_prefix):
+    [reason] = list_skip_reasons(parse_rows(HEADER, f"Fair;{cells}"))
+
+    assert reason.startswith(expected_prefix)
+
+
+def test_skips_a_reversible_date_when_another_row_has_the_day_first():
+    calendar = parse_rows(HEADER, "Fair;5/7/2027", "Talk;14/7/2027")
+
+    assert calendar.skipped[0].reason.startswith("Row 2, date: “5/7/2027” could be in May or July")

@@ -1,0 +1,45 @@
+"""Decodes a file and passes it to the parser of its format."""
+
+import re
+
+from bs4.dammit import UnicodeDammit
+
+from tidings.imports.errors import SourceError
+from tidings.imports.parsing.entries import DateWindow, ParsedCalendar, TownResolver
+from tidings.imports.parsing.ical.process import ParseRequest, parse_in_child_process
+from tidings.imports.parsing.spreadsheet.rows import parse_csv
+
+ICALENDAR_START_PATTERN = re.compile(r"^\s{0,9}BEGIN:VCALENDAR", re.IGNORECASE | re.MULTILINE)
+FOLDED_LINE_PATTERN = re.compile(rb"\r?\n[ \t]")
+# ZIP (.xlsx, .numbers, .ods) and OLE (.xls).
+WORKBOOK_SIGNATURES = (b"PK\x03\x04", b"\xd0\xcf\x11\xe0")
+
+
+def parse_file(content: bytes, window: DateWindow, resolve_town: TownResolver) -> ParsedCalendar:
+    """Parse an uploaded iCalendar or CSV file. The content decides the format, not the name."""
+    if content.startswith(WORKBOOK_SIGNATURES):
+        raise SourceError(
+            "This is a workbook or a ZIP archive. Save the sheet as CSV, or unzip the calendar."
+        )
+    text = _decode(content)
+    if not text.strip():
+        raise SourceError("This file is empty.")
+    if ICALENDAR_START_PATTERN.search(text):
+        return parse_icalendar(content, window, feed_url=None)
+    return parse_csv(text, window, resolve_town)
+
+
+def parse_icalendar(content: bytes, window: DateWindow, feed_url: str | None) -> ParsedCalendar:
+    # Lines are unfolded before decoding, because a fold can split a multi-byte character.
+    text = _decode(FOLDED_LINE_PATTERN.sub(b"", content))
+    start = ICALENDAR_START_PATTERN.search(text)
+    if not start:
+        raise SourceError(
+            "This address didn’t return a calendar. Look for the venue’s iCal or .ics link."
+        )
+    request = ParseRequest(text=text[start.start() :].strip(), window=window, feed_url=feed_url)
+    return parse_in_child_process(request)
+
+
+def _decode(content: bytes) -> str:
+    return UnicodeDammit(content, user_encodings=["utf-8", "windows-1252"]).unicode_markup or ""

@@ -1,0 +1,142 @@
+"""Converts iCalendar text to source entries."""
+
+import re
+from collections import defaultdict
+from collections.abc import Iterator
+
+from icalendar import Calendar, Component, vUTCOffset
+
+from tidings.imports.errors import SourceError
+from tidings.imports.limits import check_event_count
+from tidings.imports.parsing.entries import (
+    ParsedCalendar,
+    SkippedEntry,
+    SourceEntry,
+    describe_entry_error,
+)
+from tidings.imports.parsing.ical.keys import build_event_key
+from tidings.imports.parsing.ical.process import ParseRequest
+from tidings.imports.parsing.ical.properties import (
+    get_label,
+    get_text,
+    get_timestamp,
+    is_private,
+    read_source_values,
+)
+from tidings.imports.parsing.ical.recurrence import Occurrence, expand_event
+
+# Without a VTIMEZONE, icalendar reads these names as no zone, or "EST" as a zone without DST.
+EASTERN_TZID_PATTERN = re.compile(
+    r';TZID="?(?:\((?:UTC|GMT)-0?5[:.]00\) ?)?'
+    r'(?:E[SD]T|Eastern(?: Standard| Daylight)? Time(?: \(US (?:&|and) Canada\))?)"?(?=[:;])'
+)
+TIME_ZONE_DEFINITION_PATTERN = re.compile(r"BEGIN:VTIMEZONE.*?END:VTIMEZONE", re.DOTALL)
+CALENDAR_END_PATTERN = re.compile("END:VCALENDAR", re.IGNORECASE)
+# What icalendar raises on malformed input.
+SYNTAX_ERRORS = (ValueError, AttributeError, LookupError, TypeError, AssertionError)
+PRIVATE_MESSAGE = "It’s a private entry."
+
+# iCloud exports invalid historical offsets, such as TZOFFSETFROM:+5328.
+vUTCOffset.ignore_exceptions = True
+
+
+def parse_calendars(request: ParseRequest) -> ParsedCalendar:
+    result = ParsedCalendar()
+    for calendar in _load_calendars(request.text):
+        for event, overrides in _group_components(calendar):
+            _add_event(result, request, calendar, event, overrides)
+            check_event_count(len(result.entries))
+    result.make_keys_unique()
+    return result
+
+
+def _load_calendars(text: str) -> list[Calendar]:
+    calendar_ends = list(CALENDAR_END_PATTERN.finditer(text))
+    if not calendar_ends:
+        raise SourceError("This calendar is cut off before its end. Download it again.")
+    # Web caches append comments after the last line.
+    text = EASTERN_TZID_PATTERN.sub(";TZID=America/New_York", text[: calendar_ends[-1].end()])
+    try:
+        # Bytes, because icalendar may treat a string as a file path.
+        return Calendar.from_ical(text.encode(), multiple=True)
+    except SYNTAX_ERRORS as error:
+        cause = "its time zone definition is invalid" if _has_invalid_time_zone(text) else error
+        raise SourceError(f"This calendar is damaged: {cause!s:.200}.") from error
+
+
+def _has_invalid_time_zone(text: str) -> bool:
+    try:
+        for definition in TIME_ZONE_DEFINITION_PATTERN.findall(text):
+            Component.from_ical(definition.encode())
+    except SYNTAX_ERRORS:
+        return True
+    return False
+
+
+def _group_components(calendar: Calendar) -> Iterator[tuple[Component, list[Component]]]:
+    """Yield each event with the components that override single occurrences of it."""
+    components_by_uid: dict[str, list[Component]] = defaultdict(list)
+    for component in calendar.walk("VEVENT"):
+        if uid := get_text(component, "UID"):
+            components_by_uid[uid].append(component)
+        else:
+            yield component, []
+
+    for components in components_by_uid.values():
+        overrides = [component for component in components if "RECURRENCE-ID" in component]
+        events = [component for component in components if "RECURRENCE-ID" not in component]
+        if not events:
+            yield from ((override, []) for override in overrides)
+            continue
+        # A higher SEQUENCE supersedes a lower one. Equal ones are distinct events that reuse a
+        # UID, of which recurring-ical-events would keep only one.
+        latest_sequence = max(map(_get_sequence, events))
+        yield from (
+            (event, overrides) for event in events if _get_sequence(event) == latest_sequence
+        )
+
+
+def _get_sequence(event: Component) -> int:
+    sequence = event.get("SEQUENCE")
+    return sequence if isinstance(sequence, int) else 0
+
+
+def _add_event(
+    result: ParsedCalendar,
+    request: ParseRequest,
+    calendar: Calendar,
+    event: Component,
+    overrides: list[Component],
+) -> None:
+    try:
+        occurrences = expand_event(calendar, event, overrides, request.window)
+    except ValueError as error:
+        result.skipped.append(SkippedEntry(title=get_label(event), reason=str(error)))
+        return
+    if not occurrences:
+        reason = request.window.describe_exclusion(get_timestamp(event, "DTSTART"))
+        result.out_of_range.append(SkippedEntry(title=get_label(event), reason=reason))
+    elif is_private(event):
+        result.skipped.append(SkippedEntry(title=get_label(event), reason=PRIVATE_MESSAGE))
+    else:
+        event_key = build_event_key(calendar, event, request.feed_url)
+        for occurrence in occurrences:
+            _add_occurrence(result, event_key, occurrence)
+
+
+def _add_occurrence(result: ParsedCalendar, event_key: str, occurrence: Occurrence) -> None:
+    component = occurrence.component
+    if is_private(component):
+        result.skipped.append(SkippedEntry(title=get_label(component), reason=PRIVATE_MESSAGE))
+        return
+    try:
+        entry = SourceEntry(key=event_key, values=read_source_values(component))
+    except ValueError as error:
+        reason = describe_entry_error(error)
+        result.skipped.append(SkippedEntry(title=get_label(component), reason=reason))
+        return
+    if occurrence.original_date:
+        # The date and not the time, so that the key survives a new start time for the series.
+        entry.key += f"|{occurrence.original_date}"
+        entry.series_key = event_key
+    result.entries.append(entry)

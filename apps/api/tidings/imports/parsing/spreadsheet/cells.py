@@ -1,0 +1,37 @@
+"""Parses one cell, and names its position when that fails."""
+
+from collections.abc import Callable
+from dataclasses import dataclass
+from typing import TypeVar
+
+from tidings.imports.parsing.plain_text import shorten_text
+from tidings.imports.parsing.spreadsheet.table import Column, Row
+
+# What people and programs write in a cell that has no value.
+PLACEHOLDERS = {"-", "--", "–", "—", "n/a", "#n/a", "na", "nan", "none", "null"}
+MAX_QUOTED_LENGTH = 60
+
+ValueT = TypeVar("ValueT")
+
+
+@dataclass(frozen=True)
+class Cell:
+    row_number: int
+    column: Column
+    text: str
+
+    def parse(self, parse_text: Callable[[str], ValueT]) -> ValueT | None:
+        """Return None for a blank cell."""
+        try:
+            return parse_text(self.text) if self.text else None
+        except ValueError as error:
+            raise self.build_error(str(error)) from error
+
+    def build_error(self, predicate: str) -> ValueError:
+        subject = f"“{shorten_text(self.text, MAX_QUOTED_LENGTH)}”" if self.text else "this"
+        return ValueError(f"Row {self.row_number}, {self.column}: {subject} {predicate}")
+
+
+def get_cell(row: Row, column: Column) -> Cell:
+    text = row.cells.get(column, "")
+    return Cell(row.number, column, "" if text.lower() in PLACEHOLDERS else text)

@@ -1,0 +1,138 @@
+"""Splits CSV text into rows of named cells."""
+
+import csv
+import io
+from collections.abc import Iterator
+from dataclasses import dataclass
+from enum import StrEnum
+from itertools import islice
+
+from tidings.imports.errors import SourceError
+from tidings.imports.limits import MAX_FILE_BYTES, check_event_count
+from tidings.imports.matching.names import normalize_name
+
+
+class Column(StrEnum):
+    TITLE = "title"
+    DATE = "date"
+    START_TIME = "start time"
+    END_TIME = "end time"
+    END_DATE = "end date"
+    TOWN = "town"
+    PLACE = "place"
+    CATEGORY = "category"
+    PRICE = "price"
+    URL = "url"
+    PHONE = "phone"
+    DESCRIPTION = "description"
+
+
+# An alias applies only when no header has the column's own name.
+COLUMN_ALIASES = {
+    Column.TITLE: ["event title", "event name", "event", "subject", "name"],
+    Column.DATE: ["start date", "event date"],
+    Column.START_TIME: ["time", "start", "starts"],
+    Column.END_TIME: ["end", "ends"],
+    Column.PLACE: ["venue", "location"],
+    Column.PRICE: ["cost", "admission"],
+    Column.URL: ["website", "link"],
+    Column.PHONE: ["phone number", "telephone"],
+    Column.DESCRIPTION: ["details"],
+}
+REQUIRED_COLUMNS = {Column.TITLE, Column.DATE}
+SEPARATORS = ",;\t|"
+MAX_HEADER_ROW_NUMBER = 30
+
+# The default of 128 KB would refuse a file for one long description.
+csv.field_size_limit(MAX_FILE_BYTES)
+
+
+@dataclass(frozen=True)
+class Row:
+    # Counted from 1, as a spreadsheet shows it.
+    number: int
+    # Only the cells that are not blank.
+    cells: dict[Column, str]
+    has_extra_cells: bool
+
+
+@dataclass(frozen=True)
+class Header:
+    row_number: int
+    separator: str
+    cell_count: int
+    column_indexes: dict[Column, int]
+
+
+def read_rows(text: str) -> list[Row]:
+    header = _find_header(text)
+    rows: list[Row] = []
+    for number, values in islice(_split_records(text, header.separator), header.row_number, None):
+        if not any(values):
+            continue
+        cells = {
+            column: cell
+            for column, index in header.column_indexes.items()
+            if index < len(values) and (cell := values[index].strip())
+        }
+        if cells:
+            has_extra_cells = any(value.strip() for value in values[header.cell_count :])
+            rows.append(Row(number, cells, has_extra_cells))
+            check_event_count(len(rows))
+    return rows
+
+
+def _find_header(text: str) -> Header:
+    """Find the separator under which a row holds the required headers.
+
+    csv.Sniffer often fails on files with a title row or prose in their cells.
+    """
+    for separator in SEPARATORS:
+        reader = csv.reader(_open_text(text), delimiter=separator, skipinitialspace=True)
+        for number, values in enumerate(islice(reader, MAX_HEADER_ROW_NUMBER), start=1):
+            names = [_normalize_header(value) for value in values]
+            column_indexes = _find_column_indexes(names)
+            if column_indexes.keys() >= REQUIRED_COLUMNS:
+                _check_unique_columns(names, column_indexes)
+                return Header(number, separator, len(values), column_indexes)
+    raise SourceError(
+        "This isn’t an iCalendar file, or a CSV file with the columns “title” and “date”. "
+        "The template shows the layout."
+    )
+
+
+def _normalize_header(header: str) -> str:
+    """Convert "Start_Time (ET)" to "starttime"."""
+    return normalize_name(header.partition("(")[0]).replace(" ", "")
+
+
+def _find_column_indexes(names: list[str]) -> dict[Column, int]:
+    column_indexes: dict[Column, int] = {}
+    for column in Column:
+        for candidate in map(_normalize_header, [column, *COLUMN_ALIASES.get(column, [])]):
+            if candidate in names:
+                column_indexes.setdefault(column, names.index(candidate))
+    return column_indexes
+
+
+def _check_unique_columns(names: list[str], column_indexes: dict[Column, int]) -> None:
+    for column, index in column_indexes.items():
+        if names.count(names[index]) > 1:
+            raise SourceError(f"This file has more than one “{column}” column. Keep only one.")
+
+
+def _split_records(text: str, separator: str) -> Iterator[tuple[int, list[str]]]:
+    # Without strict=True, an unclosed quote would merge all later rows into one cell.
+    reader = csv.reader(_open_text(text), delimiter=separator, skipinitialspace=True, strict=True)
+    number = 0
+    try:
+        for number, values in enumerate(reader, start=1):
+            yield number, values
+    except csv.Error as error:
+        message = f"Row {number + 1} has a quotation mark that is out of place or never closed."
+        raise SourceError(message) from error
+
+
+def _open_text(text: str) -> io.StringIO:
+    # newline=None translates CR and CRLF, also inside quoted cells.
+    return io.StringIO(text, newline=None)

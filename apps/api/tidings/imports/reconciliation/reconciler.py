@@ -1,0 +1,136 @@
+"""Compares a parsed calendar with earlier imports. It never changes a listed event."""
+
+from collections.abc import Iterable
+
+from tidings.core.concurrency import acquire_editor_write_lock, apply_changes, find_changes
+from tidings.core.statuses import ReviewStatus
+from tidings.events.models import Event
+from tidings.imports.models import ImportRecord
+from tidings.imports.parsing.entries import (
+    EntryStatus,
+    ParsedCalendar,
+    SkippedEntry,
+    SourceEntry,
+    SourceValues,
+    build_skipped_entry,
+)
+from tidings.imports.reconciliation.mapping import find_changed_details, sort_details
+from tidings.imports.reconciliation.proposals import load_pending_updates, propose_change
+from tidings.imports.reconciliation.records import (
+    ImportContext,
+    build_record_values,
+    find_removed_records,
+    hash_key,
+    insert_pending_events,
+    match_records,
+)
+from tidings.imports.schemas import (
+    EventDetail,
+    ImportCounts,
+    ImportedItem,
+    ImportResult,
+    SkippedItem,
+)
+
+
+def reconcile_calendar(context: ImportContext, calendar: ParsedCalendar) -> ImportResult:
+    """Write the pending events and source updates for `calendar`. The caller commits."""
+    # Held until the commit, so that a concurrent import sees this import's records.
+    acquire_editor_write_lock()
+    entries = sorted(calendar.entries, key=lambda entry: entry.values.starts_at)
+    records_by_key = match_records(context, entries)
+    reconciler = Reconciler(context)
+    for entry in entries:
+        if record := records_by_key.get(entry.key):
+            reconciler.add_known_entry(entry, record)
+        else:
+            reconciler.add_new_entry(entry)
+    # A file can be any excerpt of a calendar, so only a feed's omissions mean anything.
+    if context.source_id:
+        for record, values in find_removed_records(context.source_id, entries):
+            reconciler.add_removal(record, values)
+    insert_pending_events(context, reconciler.new_entries)
+    return reconciler.build_result(calendar)
+
+
+class Reconciler:
+    def __init__(self, context: ImportContext) -> None:
+        self.new_entries: list[SourceEntry] = []
+        self._context = context
+        self._pending_updates = load_pending_updates()
+        self._changed: list[ImportedItem] = []
+        self._unchanged: list[ImportedItem] = []
+        self._skipped: list[SkippedEntry] = []
+
+    def add_new_entry(self, entry: SourceEntry) -> None:
+        if entry.values.status is EntryStatus.CANCELED:
+            self._skip_entry(entry, "It’s canceled.")
+        else:
+            self.new_entries.append(entry)
+
+    def add_known_entry(self, entry: SourceEntry, record: ImportRecord) -> None:
+        if record.event is None:
+            self._skip_entry(entry, "It was imported before, and deleted.")
+        elif record.event.status is ReviewStatus.REJECTED:
+            self._skip_entry(entry, "It was imported before, and rejected.")
+        elif record.source_id not in (None, self._context.source_id):
+            # Two sources that disagree would otherwise propose changes back and forth.
+            self._skip_entry(entry, f"It already comes from {record.source_name}.")
+        else:
+            record.source_key = hash_key(entry.key)
+            self._compare_values(record, record.event, entry.values)
+
+    def add_removal(self, record: ImportRecord, values: SourceValues) -> None:
+        if record.event and record.event.status is not ReviewStatus.REJECTED:
+            self._compare_values(record, record.event, values)
+
+    def build_result(self, calendar: ParsedCalendar) -> ImportResult:
+        skipped = [*calendar.skipped, *self._skipped, *calendar.out_of_range]
+        return ImportResult(
+            counts=ImportCounts(
+                new=len(self.new_entries),
+                changed=len(self._changed),
+                unchanged=len(self._unchanged),
+                skipped=len(skipped),
+            ),
+            new=[self._build_item(entry.values) for entry in self.new_entries],
+            changed=self._changed,
+            unchanged=self._unchanged,
+            skipped=[SkippedItem.model_validate(entry) for entry in skipped],
+        )
+
+    def _skip_entry(self, entry: SourceEntry, reason: str) -> None:
+        self._skipped.append(build_skipped_entry(entry, reason))
+
+    def _compare_values(self, record: ImportRecord, event: Event, values: SourceValues) -> None:
+        last_values = SourceValues.model_validate(record.source_values)
+        # Both are mapped with today's venues and defaults, so only the source's changes differ.
+        last_event_values = self._context.mapper.build_event_values(last_values)
+        event_values = self._context.mapper.build_event_values(values)
+        details = find_changed_details(last_event_values, event_values)
+        if values.status is not last_values.status:
+            details.add(EventDetail.SCHEDULE_STATUS)
+
+        if details:
+            pending_update = self._pending_updates.get(event.id)
+            propose_change(
+                event, pending_update, last_event_values, event_values, details, values.status
+            )
+            self._changed.append(self._build_item(values, details))
+        else:
+            self._unchanged.append(self._build_item(values))
+        record_values = build_record_values(self._context, values)
+        if EventDetail.LOCATION not in details:
+            # A venue that was added since does not correct the event, so its flag must stay.
+            del record_values["assumed_town"]
+        apply_changes(record, find_changes(record, record_values))
+
+    def _build_item(
+        self, values: SourceValues, changed_details: Iterable[EventDetail] = ()
+    ) -> ImportedItem:
+        mapper = self._context.mapper
+        return ImportedItem(
+            **dict(mapper.build_event_values(values)),
+            is_location_unmatched=mapper.get_assumed_town(values) is not None,
+            changed_details=sort_details(changed_details),
+        )
