@@ -23,6 +23,9 @@ class Services:
 def create_production_services(redis_url: str) -> Services:
     celery_config = {
         "broker_url": redis_url,
+        # A worker reconnects for as long as an outage lasts.
+        "broker_connection_max_retries": None,
+        # A request does not retry: periodic tasks find its work in the database.
         "broker_transport_options": {**REQUEST_REDIS_OPTIONS, "max_retries": 0},
         "task_publish_retry": False,
     }
@@ -30,5 +33,6 @@ def create_production_services(redis_url: str) -> Services:
     publisher = RedisManager(
         redis_url, REDIS_CHANNEL, write_only=True, redis_options=REQUEST_REDIS_OPTIONS
     )
+    # message_queue makes Flask-SocketIO initialize without an application.
     socketio = SocketIO(message_queue=redis_url, client_manager=publisher, async_mode="threading")
     return Services(celery_config, deliver_over_smtp, socketio, FeedFetcher().fetch_feed)

@@ -1,6 +1,7 @@
 """The content revision: one counter that versions all public content across processes."""
 
 from sqlalchemy import BigInteger, update
+from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tidings.core.database import db
@@ -16,6 +17,16 @@ class ContentRevision(Model):
 
 
 def read_content_revision() -> int:
+    try:
+        return _select_revision()
+    except OperationalError as error:
+        if not error.connection_invalidated:
+            raise
+        # The engine saves a round trip by not pinging, so a pooled connection can be stale.
+        return _select_revision()
+
+
+def _select_revision() -> int:
     with db.get_engine("autocommit").connect() as connection:
         result = connection.exec_driver_sql("SELECT revision FROM content_revision")
         revision: int = result.scalar_one()
