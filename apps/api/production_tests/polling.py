@@ -1,0 +1,15 @@
+import time
+
+# Generous, because it only bounds a failing test; it also covers the one-minute beat interval.
+TIMEOUT_SECONDS = 150
+POLL_INTERVAL_SECONDS = 0.1
+
+
+def wait_until(get_result, description):
+    """Call `get_result` until it returns a truthy value, and return that value."""
+    deadline = time.monotonic() + TIMEOUT_SECONDS
+    while not (result := get_result()):
+        if time.monotonic() > deadline:
+            raise TimeoutError(f"Waited {TIMEOUT_SECONDS} s for {description}")
+        time.sleep(POLL_INTERVAL_SECONDS)
+    return result
