@@ -1,3 +1,4 @@
+import gzip
 from datetime import timedelta
 from uuid import uuid4
 
@@ -89,6 +90,12 @@ def test_only_pending_date_of_a_series_is_an_event_item(editor_client):
     [item] = editor_client.get("/review").json
 
     assert (item["kind"], item["id"]) == ("event", str(event.id))
+
+
+def test_compresses_the_queue_when_the_client_accepts_gzip(editor_client):
+    response = editor_client.get("/review", headers={"Accept-Encoding": "gzip"})
+
+    assert (response.content_encoding, gzip.decompress(response.data)) == ("gzip", b"[]")
 
 
 def test_query_count_does_not_depend_on_the_item_count(editor_client, capture_queries):

@@ -2,18 +2,16 @@
 
 from collections import defaultdict
 from collections.abc import Sequence
-from dataclasses import dataclass, field
-from datetime import date, datetime
-from typing import NamedTuple
+from datetime import date
 from uuid import UUID
 
 from rapidfuzz import fuzz, process
 from rapidfuzz.utils import default_process
-from sqlalchemy import and_, or_, select
+from sqlalchemy import ARRAY, ColumnElement, Date, Text, and_, func, literal, select, union_all
+from sqlalchemy.orm import Mapped, aliased
 
 from tidings.core.database import db
 from tidings.core.statuses import ReviewStatus
-from tidings.core.towns import Town
 from tidings.events.editor_schemas import EditorEvent
 from tidings.events.models import Event
 from tidings.review.schemas import PossibleDuplicate
@@ -23,92 +21,102 @@ from tidings.weekends.models import Weekend
 MIN_TITLE_SIMILARITY = 85
 
 
-class ListedEvent(NamedTuple):
-    id: UUID
-    title: str
-    starts_at: datetime
-    first_date: date
-    last_date: date
-    town: Town
-    place: str
-
-
-@dataclass
-class DayIndex:
-    """The listed events of one island date."""
-
-    by_title: dict[str, ListedEvent] = field(default_factory=dict)
-    by_venue_and_time: dict[tuple[Town, str, datetime], ListedEvent] = field(default_factory=dict)
-
-    def add_event(self, event: ListedEvent) -> None:
-        self.by_title[default_process(event.title)] = event
-        self.by_venue_and_time[_get_venue_and_time(event)] = event
-
-    def find_match(self, event: EditorEvent) -> ListedEvent | None:
-        if similar_title := _find_similar_title(event.title, list(self.by_title)):
-            return self.by_title[similar_title]
-        # All-day events all start at midnight, which says nothing about their time.
-        return None if event.all_day else self.by_venue_and_time.get(_get_venue_and_time(event))
-
-
-def find_event_duplicates(events: Sequence[EditorEvent]) -> dict[UUID, PossibleDuplicate]:
-    """Map event ids to a listed event with a similar title that day, or the same venue and time."""
-    if not events:
-        return {}
-    day_indexes = _index_listed_events({event.first_date for event in events})
-    return {
-        event.id: PossibleDuplicate(id=match.id, title=match.title, day=event.first_date)
-        for event in events
-        if (match := day_indexes[event.first_date].find_match(event))
-    }
+def find_event_duplicates(pending_events: Sequence[EditorEvent]) -> dict[UUID, PossibleDuplicate]:
+    """Map pending event ids to a listed event. A title match takes precedence."""
+    return _match_by_venue_and_time() | _match_by_day_and_title(pending_events)
 
 
 def find_weekend_duplicate(
     weekend: Weekend, listed_weekends: Sequence[Weekend]
 ) -> PossibleDuplicate | None:
     """Return a listed weekend that overlaps `weekend` and has a similar title."""
-    overlapping_by_title = {
-        default_process(listed.title): listed
+    candidates = [
+        listed
         for listed in listed_weekends
         if listed.start_date <= weekend.end_date and listed.end_date >= weekend.start_date
-    }
-    similar_title = _find_similar_title(weekend.title, list(overlapping_by_title))
-    if not similar_title:
+    ]
+    normalized_titles = [default_process(candidate.title) for candidate in candidates]
+    index = _find_similar_title_index(weekend.title, normalized_titles)
+    if index is None:
         return None
-    match = overlapping_by_title[similar_title]
+    match = candidates[index]
     first_shared_date = max(match.start_date, weekend.start_date)
     return PossibleDuplicate(id=match.id, title=match.title, day=first_shared_date)
 
 
-def _index_listed_events(days: set[date]) -> defaultdict[date, DayIndex]:
-    is_multi_day_in_range = and_(
-        Event.first_date < Event.last_date,
-        Event.first_date <= max(days),
-        Event.last_date >= min(days),
+def _match_by_venue_and_time() -> dict[UUID, PossibleDuplicate]:
+    pending, listed = aliased(Event), aliased(Event)
+    is_same_venue_and_time = and_(
+        # Implied by starts_at, but only first_date is indexed.
+        listed.first_date == pending.first_date,
+        listed.starts_at == pending.starts_at,
+        listed.town == pending.town,
+        _normalize_place(listed.place) == _normalize_place(pending.place),
     )
-    statement = select(*(Event.__table__.c[name] for name in ListedEvent._fields)).where(
-        Event.status == ReviewStatus.APPROVED,
-        or_(Event.first_date.in_(days), is_multi_day_in_range),
+    statement = (
+        select(pending.id, listed.id, listed.title, listed.first_date)
+        .join_from(pending, listed, is_same_venue_and_time)
+        .where(pending.status == ReviewStatus.PENDING, listed.status == ReviewStatus.APPROVED)
+        # All-day events all start at midnight, which says nothing about their time.
+        .where(~pending.all_day)
     )
-    day_indexes: defaultdict[date, DayIndex] = defaultdict(DayIndex)
-    for event in map(ListedEvent._make, db.session.execute(statement).all()):
-        day_indexes[event.first_date].add_event(event)
-        if event.first_date < event.last_date:
-            for day in days:
-                if event.first_date < day <= event.last_date:
-                    day_indexes[day].add_event(event)
-    return day_indexes
+    return {
+        pending_id: PossibleDuplicate(id=listed_id, title=title, day=day)
+        for pending_id, listed_id, title, day in db.session.execute(statement)
+    }
 
 
-def _find_similar_title(title: str, normalized_titles: list[str]) -> str | None:
+def _match_by_day_and_title(events: Sequence[EditorEvent]) -> dict[UUID, PossibleDuplicate]:
+    events_by_day: defaultdict[date, list[EditorEvent]] = defaultdict(list)
+    for event in events:
+        events_by_day[event.first_date].append(event)
+
+    duplicates = {}
+    for day, ids, titles in _load_listed_titles(list(events_by_day)):
+        normalized_titles = [default_process(title) for title in titles]
+        for event in events_by_day[day]:
+            index = _find_similar_title_index(event.title, normalized_titles)
+            if index is not None:
+                match = PossibleDuplicate(id=UUID(ids[index]), title=titles[index], day=day)
+                duplicates[event.id] = match
+    return duplicates
+
+
+def _load_listed_titles(days: list[date]) -> Sequence[tuple[date, Sequence[str], Sequence[str]]]:
+    """Return each of `days` that has listed events, with their ids and their titles.
+
+    Two text arrays per day load several times faster than one row per event.
+    """
+    day = func.unnest(literal(days, ARRAY(Date))).column_valued("day")
+    listed = select(day.label("day"), Event.id, Event.title).where(
+        Event.status == ReviewStatus.APPROVED
+    )
+    # Equivalent to one BETWEEN, which would compare every day with every single-day event.
+    rows = union_all(
+        listed.where(Event.first_date == day),
+        listed.where(
+            Event.first_date < Event.last_date, Event.first_date < day, day <= Event.last_date
+        ),
+    ).subquery()
+    statement = select(
+        rows.c.day, func.array_agg(rows.c.id.cast(Text)), func.array_agg(rows.c.title)
+    ).group_by(rows.c.day)
+    return db.session.execute(statement).all()
+
+
+def _find_similar_title_index(title: str, normalized_titles: list[str]) -> int | None:
     match = process.extractOne(
         default_process(title),
         normalized_titles,
         scorer=fuzz.token_set_ratio,
         score_cutoff=MIN_TITLE_SIMILARITY,
     )
-    return match[0] if match else None
+    if match is None:
+        return None
+    _title, _score, index = match
+    return index
 
 
-def _get_venue_and_time(event: ListedEvent | EditorEvent) -> tuple[Town, str, datetime]:
-    return event.town, default_process(event.place).removeprefix("the "), event.starts_at
+def _normalize_place(place: Mapped[str]) -> ColumnElement[str]:
+    """Return an SQL expression for `place` in lowercase, without "the" or punctuation."""
+    return func.translate(func.replace(func.lower(place), "the ", ""), "’'.,", "")

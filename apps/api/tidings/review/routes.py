@@ -1,8 +1,10 @@
 from uuid import UUID
 
 from apiflask import APIBlueprint
+from flask import Response
 
 from tidings.auth.tokens import editor_auth
+from tidings.core.compression import serve_compressed_json
 from tidings.core.statuses import ReviewStatus
 from tidings.review.decisions import decide_items
 from tidings.review.queue import load_review_queue
@@ -24,9 +26,9 @@ blueprint = APIBlueprint("review", __name__)
 @blueprint.get("/review")
 @blueprint.auth_required(editor_auth)
 @blueprint.output(ReviewQueue)
-def list_review_items() -> ReviewQueue:
+def list_review_items() -> Response:
     """List the items that wait for a decision, oldest first."""
-    return load_review_queue()
+    return serve_compressed_json(load_review_queue())
 
 
 @blueprint.post("/review/<uuid:id>/approve")
