@@ -10,6 +10,7 @@ from tidings.core.database import db
 from tidings.core.island_time import get_current_time
 from tidings.core.mail import PermanentMailError, TemporaryMailError, send_mail
 from tidings.core.settings import get_settings
+from tidings.core.statuses import ReviewStatus
 from tidings.submissions.models import Submission, SubmissionStatus
 from tidings.submissions.receipts import build_receipt
 
@@ -40,7 +41,9 @@ def erase_expired_contacts() -> None:
     is_expired = Submission.decided_at <= get_current_time() - CONTACT_RETENTION
     # A record that was deleted while pending never gets a decision.
     is_orphaned = and_(
-        Submission.decided_at.is_(None), ~Submission.events.any(), ~Submission.weekend.has()
+        Submission.decided_at.is_(None),
+        ~Submission.events.any(status=ReviewStatus.PENDING),
+        ~Submission.weekend.has(status=ReviewStatus.PENDING),
     )
     db.session.execute(
         update(Submission)
