@@ -98,6 +98,10 @@ def test_compresses_the_queue_when_the_client_accepts_gzip(editor_client):
     assert (response.content_encoding, gzip.decompress(response.data)) == ("gzip", b"[]")
 
 
+def test_forbids_caching_the_queue(editor_client):
+    assert editor_client.get("/review").headers["Cache-Control"] == "no-store"
+
+
 def test_query_count_does_not_depend_on_the_item_count(editor_client, capture_queries):
     def count_queries_after_adding(item_count):
         EventFactory.create_batch(item_count, status="pending")

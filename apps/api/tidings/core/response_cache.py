@@ -74,6 +74,7 @@ class ResponseCache:
 
 def init_response_cache(app: Flask) -> None:
     app.extensions["response_cache"] = ResponseCache()
+    app.after_request(_set_default_cache_control)
 
 
 def serve_cached_json(load_body: Callable[[], BaseModel], parameters: Hashable = None) -> Response:
@@ -115,3 +116,9 @@ def serve_cached_chunks(
     gzip_file = gzip.GzipFile(fileobj=BytesIO(entry.gzip_body))
     chunks = iter(lambda: gzip_file.read(DECOMPRESSION_CHUNK_BYTES), b"")
     return Response(chunks, mimetype=mimetype, headers=headers)
+
+
+def _set_default_cache_control(response: Response) -> Response:
+    # A phone's HTTP cache must not keep a submitter's contact or serve an outdated receipt.
+    response.headers.setdefault("Cache-Control", "no-store")
+    return response
