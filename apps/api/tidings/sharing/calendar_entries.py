@@ -12,7 +12,7 @@ from tidings.weekends.schemas import PublicWeekend
 ONE_DAY = timedelta(days=1)
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(frozen=True)
 class CalendarEntry:
     # Independent of PUBLIC_URL, so that a change of host duplicates nothing for subscribers.
     uid: str

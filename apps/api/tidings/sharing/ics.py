@@ -1,12 +1,9 @@
 """The iCalendar (RFC 5545) builder behind every feed and download."""
 
-import hashlib
 import re
 from collections.abc import Iterable, Iterator
 from datetime import timedelta
-from threading import Lock
 
-from cachetools import LRUCache, cached
 from icalendar import Calendar, Event, vDuration, vText
 
 from tidings.core.statuses import ScheduleStatus
@@ -16,8 +13,6 @@ from tidings.sharing.formatting import format_title_with_status
 CALENDAR_MIMETYPE = "text/calendar"
 CALENDAR_END_LINE = b"END:VCALENDAR\r\n"
 FEED_REFRESH_INTERVAL = timedelta(hours=1)
-# Holds a year of 5,000 events, so a feed rebuilt after an edit serializes only the edited ones.
-MAX_ENTRY_CACHE_BYTES = 5 * 1024 * 1024
 # The control characters that a TEXT value can neither contain nor escape.
 CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\x7f]")
 
@@ -58,12 +53,6 @@ def serialize_calendar(
     yield CALENDAR_END_LINE
 
 
-def _hash_entry(entry: CalendarEntry) -> bytes:
-    # As a cache key, the entry itself would take more memory than its serialized form.
-    return hashlib.sha256(repr(entry).encode()).digest()
-
-
-@cached(LRUCache(MAX_ENTRY_CACHE_BYTES, getsizeof=len), key=_hash_entry, lock=Lock())
 def _serialize_entry(entry: CalendarEntry) -> bytes:
     component = Event()
     component.add("uid", entry.uid)
