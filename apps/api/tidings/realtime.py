@@ -13,7 +13,6 @@ from tidings.core.settings import load_settings
 # Apps send only handshakes and heartbeats.
 MAX_MESSAGE_BYTES = 1024
 
-configure_logging()
 app = Flask(__name__)
 SocketIO(
     app,
@@ -26,3 +25,4 @@ SocketIO(
     cors_allowed_origins="*",
     max_http_buffer_size=MAX_MESSAGE_BYTES,
 )
+configure_logging()

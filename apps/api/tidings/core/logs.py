@@ -25,11 +25,11 @@ class RedactingFormatter(logging.Formatter):
 
 
 def configure_logging() -> None:
-    """Log to standard error, and redact the output of gunicorn's handlers too."""
+    """Redact all log output of this process. Call it after the application is created."""
     logging.basicConfig(level=logging.INFO)
-    # Without a level, these loggers add an unredacted handler of their own.
-    for logger_name in ["socketio.server", "engineio.server"]:
-        logging.getLogger(logger_name).setLevel(logging.ERROR)
+    # These libraries add an unredacted handler of their own when they initialize.
+    for logger_name in ["alembic", "sqlalchemy", "engineio.server", "socketio.server"]:
+        logging.getLogger(logger_name).handlers.clear()
     for logger_name in ["root", "gunicorn.error", "gunicorn.access"]:
         for handler in logging.getLogger(logger_name).handlers:
             handler.setFormatter(RedactingFormatter(LOG_FORMAT))
