@@ -84,6 +84,7 @@ def test_keeps_rows_that_differ_only_in_place():
     ("content", "expected_message"),
     [
         (b" \n", "This file is empty."),
+        (b"title,date\n", "This file has no events."),
         (b"title,when\nFair,7/14/2027", "with the columns “title” and “date”"),
         (b"title,date,Date\nFair,7/14/2027,7/15/2027", "more than one “date” column"),
         (b'title,date\n"Fair,7/14/2027\nTalk,7/15/2027', "Row 2 has a quotation mark"),

@@ -75,6 +75,7 @@ def test_computes_the_exclusive_end(cells, expected):
         ("July 14", "Row 2, date: “July 14” isn’t one date with a month, day and year."),
         ("2/30/2027", "Row 2, date: “2/30/2027” isn’t one date with a month, day and year."),
         ("14/7/2027", "Row 2, date: “14/7/2027” has the day first."),
+        ("03.08.2027", "Row 2, date: “03.08.2027” could be in March or August."),
         ("Fri 7/14/2027", "Row 2, date: “Fri 7/14/2027” names the wrong weekday"),
         ("1/8/2027", "Its date has passed."),
         ("1/1/2028", "It’s after December 31, 2027"),

@@ -24,6 +24,13 @@ def test_decodes_a_character_that_a_line_fold_splits():
     assert parse_content(content).entries[0].values.title == "Café"
 
 
+@pytest.mark.parametrize("line_ending", [b"\n", b"\r", b"  \r\n", b"\r\r\n"])
+def test_accepts_each_line_ending(line_ending):
+    content = build_calendar(build_vevent()).replace(b"\r\n", line_ending)
+
+    assert parse_content(content).entries[0].values.title == "Shellfish Talk"
+
+
 def test_ignores_text_around_the_calendar():
     content = b"Notice: cache miss\n" + build_calendar(build_vevent()) + b"\n<!-- cached -->"
 

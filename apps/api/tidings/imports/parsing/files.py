@@ -9,8 +9,9 @@ from tidings.imports.parsing.entries import DateWindow, ParsedCalendar, TownReso
 from tidings.imports.parsing.ical.process import ParseRequest, parse_in_child_process
 from tidings.imports.parsing.spreadsheet.rows import parse_csv
 
-ICALENDAR_START_PATTERN = re.compile(r"^\s{0,9}BEGIN:VCALENDAR", re.IGNORECASE | re.MULTILINE)
-FOLDED_LINE_PATTERN = re.compile(rb"\r?\n[ \t]")
+ICALENDAR_START_PATTERN = re.compile(r"(?<!\S)BEGIN:VCALENDAR\s", re.IGNORECASE)
+FOLDED_LINE_PATTERN = re.compile(rb"(?:\r\n|\r|\n)[ \t]")
+LINE_BREAK_PATTERN = re.compile(r"[\r\n]+")
 # ZIP (.xlsx, .numbers, .ods) and OLE (.xls).
 WORKBOOK_SIGNATURES = (b"PK\x03\x04", b"\xd0\xcf\x11\xe0")
 
@@ -25,8 +26,12 @@ def parse_file(content: bytes, window: DateWindow, resolve_town: TownResolver) -
     if not text.strip():
         raise SourceError("This file is empty.")
     if ICALENDAR_START_PATTERN.search(text):
-        return parse_icalendar(content, window, feed_url=None)
-    return parse_csv(text, window, resolve_town)
+        calendar = parse_icalendar(content, window, feed_url=None)
+    else:
+        calendar = parse_csv(text, window, resolve_town)
+    if not (calendar.entries or calendar.skipped or calendar.out_of_range):
+        raise SourceError("This file has no events.")
+    return calendar
 
 
 def parse_icalendar(content: bytes, window: DateWindow, feed_url: str | None) -> ParsedCalendar:
@@ -37,8 +42,9 @@ def parse_icalendar(content: bytes, window: DateWindow, feed_url: str | None) ->
         raise SourceError(
             "This address didn’t return a calendar. Look for the venue’s iCal or .ics link."
         )
-    request = ParseRequest(text=text[start.start() :].strip(), window=window, feed_url=feed_url)
-    return parse_in_child_process(request)
+    # icalendar accepts neither a lone CR as a line break nor a space after a value.
+    text = "\n".join(line.rstrip() for line in LINE_BREAK_PATTERN.split(text[start.start() :]))
+    return parse_in_child_process(ParseRequest(text=text, window=window, feed_url=feed_url))
 
 
 def _decode(content: bytes) -> str:

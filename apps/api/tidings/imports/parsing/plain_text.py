@@ -74,5 +74,5 @@ def _append_link_target(anchor: lxml.html.HtmlElement) -> None:
         href = unquote(redirect[1])
     if link := LINK_PATTERN.match(href):
         target = link[1] or link[2]
-        if target.rstrip("/") not in anchor.text_content():
+        if target.rstrip("/").lower() not in anchor.text_content().lower():
             anchor.tail = f" ({target}){anchor.tail or ''}"

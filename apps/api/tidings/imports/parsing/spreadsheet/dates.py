@@ -12,7 +12,7 @@ WEEKDAY_PATTERN = re.compile(r"(mon|tue|wed|thu|fri|sat|sun)[a-z]*[\s.,]+")
 ORDINAL_SUFFIX_PATTERN = re.compile(r"(?<=\d)(?:st|nd|rd|th)\b(?: of\b)?")
 NUMERIC_DATE_PATTERN = re.compile(r"\b(\d\d?)[-/.](\d\d?)[-/.](?:\d{4}|\d\d)\b")
 DATE_WITH_TIME_PATTERN = re.compile(
-    r"(.*?\d)(?:T|,? (?:at |@ )?)(\d\d?(?::\d\d| ?[ap]\.?m).*)", re.IGNORECASE
+    r"(.*?\d)(?:T|,? (?:at |@ )?)(\d\d?(?::\d\d| ?[ap]\.?m).*)", re.IGNORECASE | re.DOTALL
 )
 # After a month name, a two-digit year is accepted only in Excel's own "14-Jul-27".
 DATE_FORMATS = [
@@ -49,11 +49,11 @@ def parse_date(text: str, *, file_has_day_first_dates: bool = False) -> date:
     day = _parse_known_format(" ".join(spelling.split()))
 
     is_reversible = day.day <= MONTH_COUNT and day.day != day.month
-    if file_has_day_first_dates and is_reversible and NUMERIC_DATE_PATTERN.search(spelling):
-        raise ValueError(
-            f"could be in {day:%B} or {calendar.month_name[day.day]}, because other rows have "
-            "the day first. Write the month’s name."
-        )
+    # Spreadsheets write dots only in locales that put the day first.
+    is_order_unclear = file_has_day_first_dates or "." in spelling
+    if is_reversible and is_order_unclear and NUMERIC_DATE_PATTERN.search(spelling):
+        other_month = calendar.month_name[day.day]
+        raise ValueError(f"could be in {day:%B} or {other_month}. Write the month’s name.")
     if weekday and weekday[1] != f"{day:%a}".lower():
         raise ValueError(f"names the wrong weekday: that date is a {day:%A}.")
     return day
