@@ -5,17 +5,17 @@ from flask_cors import CORS
 from flask_socketio import SocketIO
 
 from dev.mail_outbox import MailOutbox
+from dev.sample_data.feeds import fetch_dev_feed
 from dev.sample_data.sponsors import banners_blueprint
 from dev.settings import DevSettings
 from tidings.app import create_app
-from tidings.imports.sources.fetcher import FeedFetcher
 from tidings.services import Services
 
 
 def create_dev_app(settings: DevSettings | None = None) -> APIFlask:
     celery_config: dict[str, object] = {"task_always_eager": True, "task_eager_propagates": True}
     socketio = SocketIO(async_mode="threading", cors_allowed_origins="*")
-    services = Services(celery_config, MailOutbox().deliver, socketio, FeedFetcher().fetch_feed)
+    services = Services(celery_config, MailOutbox().deliver, socketio, fetch_dev_feed)
     app = create_app(settings or DevSettings(), services)
     socketio.init_app(app)
     app.register_blueprint(banners_blueprint)

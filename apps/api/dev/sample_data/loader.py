@@ -5,6 +5,7 @@ from datetime import date, time, timedelta
 from sqlalchemy import select
 
 from dev.sample_data.events import build_series_events, build_single_events
+from dev.sample_data.imports import add_import_sources
 from dev.sample_data.sponsors import add_sponsors
 from dev.sample_data.submissions import add_submissions
 from dev.sample_data.templates import read_data_file
@@ -30,7 +31,7 @@ def has_content() -> bool:
 
 
 def load_sample_data() -> None:
-    """Add and commit the sample data. Its ids and dates depend only on the current island date."""
+    """Add and commit the sample data. Its public ids and dates depend only on the island date."""
     today = get_current_date()
     max_event_date = get_settings().max_event_date
     venues = _add_venues()
@@ -41,6 +42,7 @@ def load_sample_data() -> None:
     db.session.add_all(build_single_events(today, max_event_date, venues))
     db.session.add_all(build_series_events(today, max_event_date, venues))
     add_submissions(today, venues)
+    add_import_sources(today, venues)
     # With these rows, `flask seed` adds nothing to this database.
     db.session.add_all(
         SeededRecord(id=record.id) for record in [*venues.values(), *guides, *weekends]

@@ -52,6 +52,20 @@ class SubmissionTemplate(EventTemplate):
     contact: str | None = None
 
 
+class FeedEventTemplate(EventTemplate):
+    """An event in a feed, where `venue` is free text."""
+
+    # The start and end under which the event is listed, if the feed has moved it since.
+    listed_times: tuple[time, time] | None = None
+
+
+class FeedTemplate(Template):
+    # The defaults of the import source, which is named after the venue.
+    venue: str
+    category: EventCategory
+    events: list[FeedEventTemplate]
+
+
 class WeekendTemplate(Template):
     title: str
     start_date: date

@@ -18,20 +18,24 @@ from tidings.imports.schemas import ImportInput, ImportResult
 
 def import_file(upload: ImportInput) -> ImportResult:
     mapper = EventMapper(upload.town, upload.category)
-    calendar = parse_file(upload.file.read(), _get_date_window(), mapper.resolve_town)
+    calendar = parse_file(upload.file.read(), get_date_window(), mapper.resolve_town)
     file_name = UNSTORABLE_CHARACTER_PATTERN.sub("", upload.file.filename or "Uploaded file")
     return reconcile_calendar(ImportContext(mapper, file_name[:MAX_TITLE_LENGTH]), calendar)
 
 
 def import_feed(source: ImportSource, content: bytes) -> ImportResult:
-    calendar = parse_icalendar(content, _get_date_window(), source.url)
+    calendar = parse_icalendar(content, get_date_window(), source.url)
     acquire_editor_write_lock()
     # The source may have been edited or deleted while its feed was fetched and parsed.
     if not db.session.get(ImportSource, source.id, populate_existing=True):
         raise SourceError("This calendar feed no longer exists.")
+    return reconcile_calendar(build_feed_context(source), calendar)
+
+
+def build_feed_context(source: ImportSource) -> ImportContext:
     mapper = EventMapper(source.town, source.category, source.venue)
-    return reconcile_calendar(ImportContext(mapper, source.name, source.id), calendar)
+    return ImportContext(mapper, source.name, source.id)
 
 
-def _get_date_window() -> DateWindow:
+def get_date_window() -> DateWindow:
     return DateWindow(first_date=get_current_date(), last_date=get_settings().max_event_date)
