@@ -5,7 +5,6 @@ from functools import partial
 import psycopg
 import pytest
 from celery import Celery
-from tidings.submissions.tasks import DECISION_MAIL_DELAY
 
 from dev.databases import create_temporary_database
 from dev.settings import DevSettings
@@ -13,6 +12,7 @@ from production_tests.api_client import ApiClient, build_submission, generate_em
 from production_tests.deployment import Deployment
 from production_tests.polling import wait_until
 from tests.smtp_sink import SmtpSink
+from tidings.submissions.tasks import DECISION_MAIL_DELAY
 
 
 @pytest.fixture(scope="session")

@@ -15,6 +15,7 @@ from tests.factories import EditorFactory
 from tests.state import reset_state
 from tidings.auth.tokens import issue_access_token
 from tidings.core.database import alembic, db
+from tidings.imports.parsing.ical.calendars import parse_calendars
 
 # A Saturday.
 DEFAULT_TIME = datetime.fromisoformat("2027-07-10T10:00:00-04:00")
@@ -94,6 +95,12 @@ def feed_transport(app, monkeypatch):
     transport = Mock(return_value=b"")
     monkeypatch.setitem(app.extensions, "feed_transport", transport)
     return transport
+
+
+@pytest.fixture(autouse=True)
+def in_process_icalendar_parser(monkeypatch):
+    """Save each import the start of a child process, which test_ical_process.py covers."""
+    monkeypatch.setattr("tidings.imports.parsing.files.parse_in_child_process", parse_calendars)
 
 
 @pytest.fixture

@@ -1,6 +1,7 @@
 """Approves, rejects and reopens review items.
 
-An item id refers to a list of records: one event, one weekend, or the events of a series.
+An item id refers to a list of records: one event, weekend or source update, or the events of a
+series.
 """
 
 from collections import defaultdict
@@ -18,11 +19,13 @@ from tidings.core.database import db
 from tidings.core.island_time import ISLAND_TIME_ZONE
 from tidings.core.statuses import ReviewStatus
 from tidings.events.models import Event
+from tidings.imports.models import SourceUpdate
+from tidings.imports.reconciliation.proposals import apply_update_decisions
 from tidings.review.schemas import Decision, ReviewItemReference
 from tidings.submissions.receipts import update_receipts
 from tidings.weekends.models import Weekend
 
-Reviewable = Event | Weekend
+Reviewable = Event | Weekend | SourceUpdate
 
 
 def decide_items(
@@ -39,6 +42,9 @@ def decide_items(
         version = _get_version([record for record in records if record.status is status])
         decisions.append(Decision(id=item.id, status=status, updated_at=version))
 
+    apply_update_decisions(
+        [record for record in changed_records if isinstance(record, SourceUpdate)]
+    )
     update_receipts(_collect_record_ids(changed_records), note)
     # A rejected record was pending before, so no public content changes.
     if changed_records and status is not ReviewStatus.REJECTED:
@@ -57,6 +63,8 @@ def _load_records(item_ids: Collection[UUID]) -> defaultdict[UUID, list[Reviewab
             records_by_item_id[event.series_id].append(event)
     for weekend in db.session.scalars(select(Weekend).where(Weekend.id.in_(item_ids))):
         records_by_item_id[weekend.id].append(weekend)
+    for update in db.session.scalars(select(SourceUpdate).where(SourceUpdate.id.in_(item_ids))):
+        records_by_item_id[update.id].append(update)
     return records_by_item_id
 
 

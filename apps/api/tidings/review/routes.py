@@ -27,7 +27,7 @@ blueprint = APIBlueprint("review", __name__)
 @blueprint.auth_required(editor_auth)
 @blueprint.output(ReviewQueue)
 def list_review_items() -> Response:
-    """List the items that wait for a decision, oldest first."""
+    """List the items that wait for a decision: cancellations, then oldest first."""
     return serve_compressed_json(load_review_queue())
 
 

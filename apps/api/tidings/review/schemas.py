@@ -9,6 +9,8 @@ from tidings.core.schemas import RequestSchema, ResponseSchema
 from tidings.core.statuses import ReviewStatus
 from tidings.events.editor_schemas import EditorEvent
 from tidings.events.models import EventSource
+from tidings.imports.models import SourceChange
+from tidings.imports.schemas import EventDetail, EventValues
 from tidings.weekends.editor_schemas import EditorWeekend
 
 MAX_NOTE_LENGTH = 1000
@@ -32,6 +34,10 @@ class BaseReviewItem(ResponseSchema):
     source: EventSource
     contact: str | None
     possible_duplicate: PossibleDuplicate | None
+    source_name: str | None = Field(default=None, description="The feed or file of an import.")
+    is_location_unmatched: bool = Field(
+        default=False, description="The import did not recognize the location and assumed a town."
+    )
 
 
 class EventReviewItem(BaseReviewItem):
@@ -55,7 +61,17 @@ class WeekendReviewItem(BaseReviewItem):
     weekend: EditorWeekend
 
 
-ReviewItem = EventReviewItem | SeriesReviewItem | WeekendReviewItem
+class SourceUpdateReviewItem(BaseReviewItem):
+    """An imported event beside the values that its source now gives."""
+
+    kind: Literal["sourceUpdate"]
+    change: SourceChange = Field(description="Approving `canceled` or `removed` cancels the event.")
+    event: EditorEvent
+    proposed: EventValues = Field(description="The event's values if this item is approved.")
+    changed_details: list[EventDetail]
+
+
+ReviewItem = EventReviewItem | SeriesReviewItem | WeekendReviewItem | SourceUpdateReviewItem
 
 
 class ReviewQueue(RootModel[list[Annotated[ReviewItem, Field(discriminator="kind")]]]):

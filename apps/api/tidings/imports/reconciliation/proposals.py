@@ -5,6 +5,7 @@ from uuid import UUID
 
 from apiflask import HTTPError
 from sqlalchemy import select
+from sqlalchemy.exc import IntegrityError
 
 from tidings.core.concurrency import apply_changes
 from tidings.core.database import db
@@ -75,13 +76,28 @@ def get_proposed_columns(update: SourceUpdate) -> dict[str, object]:
     return select_detail_values(proposed_values, get_details(update))
 
 
-def apply_update(update: SourceUpdate) -> None:
+def apply_update_decisions(updates: list[SourceUpdate]) -> None:
+    """Change the events of `updates`, each of which has just been given a new status."""
+    for update in updates:
+        if update.status is ReviewStatus.APPROVED:
+            _apply_update(update)
+        elif update.previous_values:
+            _revert_update(update)
+    try:
+        db.session.flush()
+    except IntegrityError as error:
+        # A unique index allows an event one pending update.
+        message = "A newer change to this event is waiting for review, so this can’t be undone."
+        raise HTTPError(HTTPStatus.CONFLICT, message) from error
+
+
+def _apply_update(update: SourceUpdate) -> None:
     update.previous_values = EventValues.model_validate(update.event).model_dump(mode="json")
     apply_changes(update.event, get_proposed_columns(update))
 
 
-def revert_update(update: SourceUpdate) -> None:
-    """Undo `apply_update`, or raise a 409 if that would discard a later edit."""
+def _revert_update(update: SourceUpdate) -> None:
+    """Undo `_apply_update`, or raise a 409 if that would discard a later edit."""
     edited_details = find_changed_details(
         EventValues.model_validate(update.proposed_values), EventValues.model_validate(update.event)
     )
@@ -90,3 +106,4 @@ def revert_update(update: SourceUpdate) -> None:
         raise HTTPError(HTTPStatus.CONFLICT, message)
     previous_values = EventValues.model_validate(update.previous_values)
     apply_changes(update.event, select_detail_values(previous_values, get_details(update)))
+    update.previous_values = None
