@@ -11,10 +11,10 @@ from tidings.periodic_tasks import PERIODIC_TASKS
 
 def start_periodic_tasks(app: Flask) -> None:
     for entry in PERIODIC_TASKS:
-        Thread(target=_repeat_task, args=(app, entry), daemon=True).start()
+        Thread(target=repeat_task, args=(app, entry), daemon=True).start()
 
 
-def _repeat_task(app: Flask, entry: PeriodicTask) -> None:
+def repeat_task(app: Flask, entry: PeriodicTask) -> None:
     while True:
         try:
             entry.task()

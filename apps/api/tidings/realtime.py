@@ -14,7 +14,7 @@ from tidings.core.settings import load_settings
 MAX_MESSAGE_BYTES = 1024
 
 app = Flask(__name__)
-SocketIO(
+SocketIO(  # type: ignore[call-arg]  # The type stubs omit `transports`.
     app,
     async_mode="gevent",
     message_queue=load_settings().redis_url,

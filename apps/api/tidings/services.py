@@ -1,5 +1,6 @@
 """The collaborators that differ between production and development."""
 
+from collections.abc import Mapping
 from dataclasses import dataclass
 
 from flask_socketio import SocketIO
@@ -14,7 +15,7 @@ from tidings.imports.sources.fetcher import FeedFetcher, FeedTransport
 
 @dataclass(frozen=True)
 class Services:
-    celery_config: dict[str, object]
+    celery_config: Mapping[str, object]
     mail_transport: MailTransport
     socketio: SocketIO
     feed_transport: FeedTransport

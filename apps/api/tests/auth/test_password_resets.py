@@ -88,13 +88,20 @@ def test_accepts_a_code_pasted_with_whitespace(reset_password, code):
 @pytest.mark.usefixtures("code")
 @pytest.mark.parametrize("email", ["ada@example.com", "unknown@example.com"])
 def test_refuses_a_wrong_code_and_an_unknown_email_identically(reset_password, email):
-    with patch("hashlib.scrypt", wraps=hashlib.scrypt) as scrypt:
-        response = reset_password(WRONG_CODE, email)
+    response = reset_password(WRONG_CODE, email)
 
-    assert scrypt.call_count == 1
     assert response.json["fieldErrors"] == {
         "code": "That code is wrong or has expired. Check it, or get a new one."
     }
+
+
+@pytest.mark.usefixtures("code")
+@pytest.mark.parametrize("email", ["ada@example.com", "unknown@example.com"])
+def test_computes_one_hash_whether_or_not_the_email_exists(reset_password, email):
+    with patch("hashlib.scrypt", wraps=hashlib.scrypt) as scrypt:
+        reset_password(WRONG_CODE, email)
+
+    assert scrypt.call_count == 1
 
 
 def test_refuses_the_code_of_another_editor(reset_password, code):

@@ -19,6 +19,7 @@ PUBLIC_OPERATIONS = {
     "GET /guides",
     "GET /health",
     "GET /holidays",
+    "GET /imports/template.csv",
     "GET /sponsors",
     "GET /submissions/{id}",
     "GET /uploads/{id}.webp",
@@ -30,8 +31,8 @@ PUBLIC_OPERATIONS = {
     "POST /auth/reset-password",
     "POST /submissions",
 }
-# These blueprints serve public pages and files, not the JSON API.
-UNDOCUMENTED_BLUEPRINTS = {"applinks", "feeds", "openapi", "share", "static"}
+# Views from these packages serve public pages and files, not the JSON API.
+UNDOCUMENTED_PACKAGES = ("tidings.sharing.", "apiflask.", "flask.", "dev.")
 
 OPENAPI_PATHS = json.loads((API_DIRECTORY / "openapi.json").read_bytes())["paths"]
 ALL_OPERATIONS = {
@@ -91,7 +92,7 @@ def test_openapi_file_lists_every_api_route(app):
         method + " " + re.sub(r"<(?:\w+:)?(\w+)>", r"{\1}", rule.rule)
         for rule in app.url_map.iter_rules()
         for method in rule.methods - {"HEAD", "OPTIONS"}
-        if rule.endpoint.split(".")[0] not in UNDOCUMENTED_BLUEPRINTS
+        if not app.view_functions[rule.endpoint].__module__.startswith(UNDOCUMENTED_PACKAGES)
     }
 
     assert operations == ALL_OPERATIONS
