@@ -1,0 +1,39 @@
+import type { UseQueryResult } from '@tanstack/react-query'
+import type { ReactNode } from 'react'
+
+import { isConnectionError } from '@/api/errors'
+
+import { EmptyState } from './EmptyState'
+
+const CONTENT_OFFLINE_TEXT = {
+  title: 'Connect to load events',
+  message: 'After one visit online, the whole calendar stays on your phone.',
+}
+
+interface QueryFallbackProps {
+  query: Pick<UseQueryResult, 'error' | 'refetch'>
+  skeleton: ReactNode
+  offlineText?: { title: string; message: string }
+}
+
+/** The loading, offline and error states of a query that has no data. */
+export function QueryFallback({
+  query,
+  skeleton,
+  offlineText = CONTENT_OFFLINE_TEXT,
+}: QueryFallbackProps): ReactNode {
+  if (!query.error) return skeleton
+
+  const action = { label: 'Retry', onPress: () => void query.refetch() }
+  if (isConnectionError(query.error)) {
+    return <EmptyState illustrationKey="ferry" {...offlineText} action={action} />
+  }
+  return (
+    <EmptyState
+      illustrationKey="harbor"
+      title="That didn’t load"
+      message="The problem is on our side. Try again in a moment."
+      action={action}
+    />
+  )
+}

@@ -1,0 +1,40 @@
+import { type Href, router, useFocusEffect } from 'expo-router'
+import ChevronLeft from 'lucide-react-native/icons/chevron-left'
+import X from 'lucide-react-native/icons/x'
+import { type ReactNode, useCallback } from 'react'
+import { BackHandler, Platform } from 'react-native'
+
+import { IconButton } from '../IconButton'
+
+/** Goes back, or to `parentHref` if a link opened this screen and there is no history. */
+export function navigateBack(parentHref: Href): void {
+  if (router.canGoBack()) router.back()
+  else router.replace(parentHref)
+}
+
+interface BackButtonProps {
+  parentHref: Href
+  isForm: boolean
+}
+
+export function BackButton({ parentHref, isForm }: BackButtonProps): ReactNode {
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== 'android') return
+      // Without history, Android Back would otherwise exit the app.
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        navigateBack(parentHref)
+        return true
+      })
+      return () => subscription.remove()
+    }, [parentHref]),
+  )
+
+  return (
+    <IconButton
+      icon={isForm ? X : ChevronLeft}
+      accessibilityLabel={isForm ? 'Close' : 'Back'}
+      onPress={() => navigateBack(parentHref)}
+    />
+  )
+}

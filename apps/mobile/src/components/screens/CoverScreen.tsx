@@ -1,0 +1,71 @@
+import { LinearGradient } from 'expo-linear-gradient'
+import { useIsFocused } from 'expo-router'
+import { StatusBar } from 'expo-status-bar'
+import type { PropsWithChildren, ReactNode } from 'react'
+import { ScrollView, View } from 'react-native'
+
+import { useTheme } from '@/theme/ThemeProvider'
+
+import { Cover, type CoverSource } from '../Cover'
+import { ActionBar } from '../FloatingBar'
+import { IsOverPictureContext } from '../Glass'
+import { ContentColumn } from './ContentColumn'
+import { useFloatingBarClearance, useIsWideWindow, useTopInset } from './layout'
+import { useIsDetailPane } from './SplitView'
+import { type ScreenProps, TopBar } from './TopBar'
+import { useScrollThreshold } from './useScrollThreshold'
+
+const CONTENT_OVERLAP = 30
+const TOP_BAR_HEIGHT = 52
+
+interface CoverScreenProps extends ScreenProps, PropsWithChildren {
+  cover: CoverSource
+}
+
+/** A stack screen or detail pane under a full-bleed picture. `children` includes the heading. */
+export function CoverScreen({
+  cover,
+  footer,
+  children,
+  ...topBarProps
+}: CoverScreenProps): ReactNode {
+  const { colors } = useTheme()
+  const coverHeight = useIsWideWindow() ? 450 : 330
+  const topInset = useTopInset()
+  const paddingBottom = useFloatingBarClearance()
+  const isFocused = useIsFocused()
+  const isDetailPane = useIsDetailPane()
+  const [isScrolled, handleScroll] = useScrollThreshold(
+    coverHeight - CONTENT_OVERLAP - TOP_BAR_HEIGHT - topInset,
+  )
+
+  return (
+    <View className="flex-1 bg-background">
+      {isFocused && !isDetailPane && !isScrolled && <StatusBar style="light" />}
+      <View pointerEvents="box-none" className="absolute inset-x-0 top-0 z-10">
+        <IsOverPictureContext value={!isScrolled}>
+          <TopBar {...topBarProps} isScrolled={isScrolled} />
+        </IsOverPictureContext>
+      </View>
+      <ScrollView tabIndex={0} onScroll={handleScroll} scrollEventThrottle={32}>
+        <View className="bg-muted" style={{ height: coverHeight }}>
+          <Cover source={cover} />
+          {/* Keeps the light status bar legible over a pale picture. */}
+          {!isDetailPane && (
+            <LinearGradient
+              colors={[colors.scrim, 'transparent']}
+              style={{ height: topInset + TOP_BAR_HEIGHT }}
+            />
+          )}
+        </View>
+        <View
+          className="rounded-t-hero bg-background pt-5"
+          style={{ marginTop: -CONTENT_OVERLAP, paddingBottom }}
+        >
+          <ContentColumn className="gap-3">{children}</ContentColumn>
+        </View>
+      </ScrollView>
+      {footer && <ActionBar>{footer}</ActionBar>}
+    </View>
+  )
+}

@@ -1,0 +1,56 @@
+import type { UseQueryResult } from '@tanstack/react-query'
+import { type Href, router } from 'expo-router'
+import type { ReactNode } from 'react'
+
+import { EmptyState } from '../EmptyState'
+import { QueryFallback } from '../QueryFallback'
+import { Skeleton, SkeletonBlock } from '../Skeleton'
+import { ScrollScreen } from './ScrollScreen'
+import { useIsDetailPane } from './SplitView'
+
+interface MissingRecordScreenProps {
+  recordName: 'event' | 'weekend' | 'guide'
+  parentHref: Href
+  /** The query whose result lacks the record. */
+  query: UseQueryResult
+}
+
+/** Replaces a detail screen while its record is loading, cannot be loaded, or does not exist. */
+export function MissingRecordScreen({
+  recordName,
+  parentHref,
+  query,
+}: MissingRecordScreenProps): ReactNode {
+  const isDetailPane = useIsDetailPane()
+  const browseAction = {
+    label: `Browse ${recordName}s`,
+    onPress: () => router.dismissTo(parentHref),
+  }
+  return (
+    <ScrollScreen title="" heading={false} parentHref={parentHref}>
+      {query.isSuccess && !query.isFetching ? (
+        <EmptyState
+          illustrationKey="fishing"
+          title={`This ${recordName} isn’t listed`}
+          message="It may have been taken down, or the link may be out of date."
+          action={isDetailPane ? undefined : browseAction}
+        />
+      ) : (
+        <QueryFallback query={query} skeleton={<DetailSkeleton />} />
+      )}
+    </ScrollScreen>
+  )
+}
+
+function DetailSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      <SkeletonBlock className="h-6 w-20 rounded-full" />
+      <SkeletonBlock className="h-10 w-3/4 rounded-xl" />
+      <SkeletonBlock className="h-28 rounded-card" />
+      <SkeletonBlock className="h-64 rounded-card" />
+      <SkeletonBlock className="h-4 rounded-full" />
+      <SkeletonBlock className="h-4 w-2/3 rounded-full" />
+    </Skeleton>
+  )
+}

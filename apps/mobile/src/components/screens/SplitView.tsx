@@ -1,0 +1,72 @@
+import { type Href, router } from 'expo-router'
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactNode,
+  use,
+  useCallback,
+  useState,
+} from 'react'
+import { View } from 'react-native'
+
+import { Text } from '../Text'
+import { useIsWideWindow, useListPaneWidth } from './layout'
+
+const IsDetailPaneContext = createContext(false)
+
+export function useIsDetailPane(): boolean {
+  return use(IsDetailPaneContext)
+}
+
+interface SplitViewProps extends PropsWithChildren {
+  /** Rendered beside `children` in a wide window only. */
+  detail: ReactNode
+}
+
+export function SplitView({ detail, children }: SplitViewProps): ReactNode {
+  const isWideWindow = useIsWideWindow()
+  const listPaneWidth = useListPaneWidth()
+  return (
+    <View className="flex-1 flex-row bg-background">
+      <View style={{ width: listPaneWidth }}>{children}</View>
+      {isWideWindow && (
+        <View role="region" aria-label="Details" className="flex-1 border-l border-border">
+          <IsDetailPaneContext value>{detail || <EmptyPane />}</IsDetailPaneContext>
+        </View>
+      )}
+    </View>
+  )
+}
+
+function EmptyPane(): ReactNode {
+  return (
+    <View aria-hidden className="flex-1 items-center justify-center">
+      <Text variant="screenTitle" color="primary-text">
+        tidings
+      </Text>
+      <Text variant="metadata" color="muted-foreground">
+        Martha’s Vineyard
+      </Text>
+    </View>
+  )
+}
+
+/**
+ * The selection of a split view, which is undefined in a narrow window. There, selecting pushes
+ * `getHref(selection)` instead. `getHref` must be referentially stable.
+ */
+export function useSplitSelection<Selection>(
+  defaultSelection: Selection | undefined,
+  getHref: (selection: Selection) => Href,
+): [selection: Selection | undefined, select: (selection: Selection) => void] {
+  const isWideWindow = useIsWideWindow()
+  const [selection, setSelection] = useState<Selection>()
+  const select = useCallback(
+    (nextSelection: Selection) => {
+      setSelection(nextSelection)
+      if (!isWideWindow) router.navigate(getHref(nextSelection))
+    },
+    [isWideWindow, getHref],
+  )
+  return [isWideWindow ? (selection ?? defaultSelection) : undefined, select]
+}

@@ -1,0 +1,39 @@
+// Screen geometry, in points.
+import { useWindowDimensions } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { useAccessibilityState } from '@/services/accessibility'
+
+const MIN_WIDE_WINDOW_WIDTH = 768
+const MIN_LARGE_TABLET_WIDTH = 1000
+/** The height of a floating bar plus the gap above it, at the default text size. */
+const FLOATING_BAR_EXTENT = 84
+
+export const SCREEN_MARGIN = 16
+
+export function useIsWideWindow(): boolean {
+  return useWindowDimensions().width >= MIN_WIDE_WINDOW_WIDTH
+}
+
+/** The width of the list pane of a split view: the whole safe area if the window is narrow. */
+export function useListPaneWidth(): number {
+  const { width } = useWindowDimensions()
+  const insets = useSafeAreaInsets()
+  if (width < MIN_WIDE_WINDOW_WIDTH) return width - insets.left - insets.right
+  return width < MIN_LARGE_TABLET_WIDTH ? 320 : 400
+}
+
+export function useTopInset(): number {
+  return Math.max(useSafeAreaInsets().top, 8) + 8
+}
+
+/** The distance from the bottom of the window to a floating bar. */
+export function useFloatingBarOffset(): number {
+  return Math.max(useSafeAreaInsets().bottom, 16)
+}
+
+/** The bottom padding with which scrolling content clears a floating bar. */
+export function useFloatingBarClearance(): number {
+  const { fontScale } = useAccessibilityState()
+  return useFloatingBarOffset() + FLOATING_BAR_EXTENT * Math.max(fontScale, 1)
+}
