@@ -1,0 +1,76 @@
+import Flower from 'lucide-react-native/icons/flower'
+import Leaf from 'lucide-react-native/icons/leaf'
+import Snowflake from 'lucide-react-native/icons/snowflake'
+import Sun from 'lucide-react-native/icons/sun'
+import type { ReactNode } from 'react'
+import { Pressable, View } from 'react-native'
+
+import type { PublicGuide } from '@/api/generated/types.gen'
+import { Card } from '@/components/Card'
+import { Cover } from '@/components/Cover'
+import { Skeleton, SkeletonBlock } from '@/components/Skeleton'
+import { Tag } from '@/components/Tag'
+import { Text } from '@/components/Text'
+import { joinParts } from '@/domain/textFormats'
+import { useToday } from '@/services/ClockProvider'
+
+import { GUIDE_CATEGORY_NAMES } from './guideCategories'
+import { formatUpdatedDate, GuideMetadata } from './GuideMetadata'
+import { getSeason, isInSeason } from './seasons'
+
+const SEASON_ICONS = { winter: Snowflake, spring: Flower, summer: Sun, fall: Leaf }
+
+interface GuideCardProps {
+  guide: PublicGuide
+  isSelected: boolean
+  onPress: () => void
+}
+
+export function GuideCard({ guide, isSelected, onPress }: GuideCardProps): ReactNode {
+  const today = useToday()
+  const isSeasonal = isInSeason(guide, today)
+  const accessibilityLabel = joinParts(
+    [
+      guide.title,
+      isSeasonal && 'In season',
+      GUIDE_CATEGORY_NAMES[guide.category],
+      formatUpdatedDate(guide, today),
+    ],
+    ', ',
+  )
+  return (
+    <Pressable
+      role="button"
+      aria-label={accessibilityLabel}
+      onPress={onPress}
+      className="active:opacity-80"
+    >
+      <Card isSelected={isSelected} className="p-1.5">
+        <View className="aspect-[1.7] overflow-hidden rounded-field bg-muted p-2.5">
+          <Cover source={guide} />
+          {isSeasonal && (
+            <Tag variant="overPicture" icon={SEASON_ICONS[getSeason(today)]} label="In season" />
+          )}
+        </View>
+        <View className="px-2.5 pb-3 pt-2">
+          <Text variant="cardTitle">{guide.title}</Text>
+          <GuideMetadata guide={guide} />
+        </View>
+      </Card>
+    </Pressable>
+  )
+}
+
+export function GuideCardsSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      {[0, 1, 2].map((index) => (
+        <Card key={index} className="gap-2.5 p-1.5 pb-5">
+          <SkeletonBlock className="aspect-[1.7] rounded-field" />
+          <SkeletonBlock className="mx-2.5 h-6 w-2/3 rounded-full" />
+          <SkeletonBlock className="mx-2.5 h-3.5 w-2/5 rounded-full" />
+        </Card>
+      ))}
+    </Skeleton>
+  )
+}

@@ -1,0 +1,58 @@
+import Navigation from 'lucide-react-native/icons/navigation'
+import Phone from 'lucide-react-native/icons/phone'
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+
+import type { PublicGuidePlace } from '@/api/generated/types.gen'
+import { Button } from '@/components/Button'
+import { Text } from '@/components/Text'
+import { joinParts } from '@/domain/textFormats'
+import { TOWN_NAMES } from '@/domain/towns'
+import { buildPhoneUrl } from '@/features/links/phoneUrl'
+import { useLinks } from '@/features/links/useLinks'
+import { SiteButton } from '@/features/links/WebsiteButtons'
+
+export function GuidePlaceRow({
+  place: { name, town, phone, url },
+}: {
+  place: PublicGuidePlace
+}): ReactNode {
+  const { openUrl, openDirections } = useLinks()
+  const phoneUrl = phone === null ? undefined : buildPhoneUrl(phone)
+  const details = joinParts([town && TOWN_NAMES[town], phone])
+  return (
+    <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2 px-4 py-3.5">
+      <View className="min-w-56 shrink">
+        <Text variant="rowTitle">{name}</Text>
+        {details !== '' && (
+          <Text variant="metadata" color="muted-foreground">
+            {details}
+          </Text>
+        )}
+      </View>
+      <View className="shrink flex-row flex-wrap gap-2">
+        {town && (
+          <Button
+            label="Directions"
+            accessibilityLabel={`Directions to ${name}`}
+            variant="subtle"
+            size="small"
+            icon={Navigation}
+            onPress={() => openDirections({ place: name, town })}
+          />
+        )}
+        {phoneUrl !== undefined && (
+          <Button
+            label="Call"
+            accessibilityLabel={`Call ${name}`}
+            variant="subtle"
+            size="small"
+            icon={Phone}
+            onPress={() => openUrl(phoneUrl)}
+          />
+        )}
+        {url !== null && <SiteButton title={name} url={url} screen="guideDetail" />}
+      </View>
+    </View>
+  )
+}

@@ -1,0 +1,62 @@
+import { clsx } from 'clsx'
+import { selectionAsync } from 'expo-haptics'
+import type { BottomTabBarProps } from 'expo-router/js-tabs'
+import BookOpen from 'lucide-react-native/icons/book-open'
+import CalendarDays from 'lucide-react-native/icons/calendar-days'
+import Ellipsis from 'lucide-react-native/icons/ellipsis'
+import Sailboat from 'lucide-react-native/icons/sailboat'
+import type { ReactNode } from 'react'
+import { Pressable, View } from 'react-native'
+
+import { FloatingBar } from '@/components/FloatingBar'
+import { Icon } from '@/components/Icon'
+import { useListPaneWidth } from '@/components/screens/layout'
+import { Text } from '@/components/Text'
+
+export const TABS = [
+  { routeName: 'index', label: 'Weekends', icon: Sailboat },
+  { routeName: 'events', label: 'Events', icon: CalendarDays },
+  { routeName: 'guides', label: 'Guides', icon: BookOpen },
+  { routeName: 'more', label: 'More', icon: Ellipsis },
+]
+
+export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
+  const width = useListPaneWidth()
+  const selectedRouteName = state.routes[state.index]?.name
+
+  function selectTab(routeName: string): void {
+    void selectionAsync()
+    // useScrollToTop listens for this event.
+    const target = state.routes.find((route) => route.name === routeName)?.key
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true })
+    if (routeName !== selectedRouteName) navigation.navigate(routeName)
+  }
+
+  return (
+    <View pointerEvents="box-none" className="absolute inset-y-0 left-0" style={{ width }}>
+      <FloatingBar role="tablist" className="flex-row">
+        {TABS.map(({ routeName, label, icon }) => {
+          const isSelected = routeName === selectedRouteName
+          const color = isSelected ? 'background' : 'muted-foreground'
+          return (
+            <Pressable
+              key={routeName}
+              role="tab"
+              aria-selected={isSelected}
+              onPress={() => selectTab(routeName)}
+              className={clsx(
+                'min-h-[52px] flex-1 items-center justify-center gap-0.5 rounded-full active:opacity-70',
+                isSelected && 'bg-foreground',
+              )}
+            >
+              <Icon icon={icon} color={color} />
+              <Text variant="columnLabel" color={color}>
+                {label}
+              </Text>
+            </Pressable>
+          )
+        })}
+      </FloatingBar>
+    </View>
+  )
+}
