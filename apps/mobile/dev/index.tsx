@@ -1,0 +1,26 @@
+// The dev entry: the app in a browser, with a stand-in for each device capability.
+import '@expo/metro-runtime'
+import { registerRootComponent } from 'expo'
+import type { ReactNode } from 'react'
+
+import { Root } from '@/Root'
+
+import { createPreviewServices } from './preview/createPreviewServices'
+import { DevMenu } from './preview/DevMenu'
+import { LargeTextStyles } from './preview/LargeTextStyles'
+import { SystemOverlays } from './preview/SystemOverlays'
+
+// The end-to-end tests set no address: they serve the preview and the API from one origin.
+const services = createPreviewServices(process.env.EXPO_PUBLIC_API_URL || window.location.origin)
+
+function PreviewApp(): ReactNode {
+  return (
+    <Root services={services}>
+      <DevMenu />
+      <SystemOverlays />
+      <LargeTextStyles />
+    </Root>
+  )
+}
+
+registerRootComponent(PreviewApp)

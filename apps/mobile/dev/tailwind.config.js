@@ -1,0 +1,4 @@
+module.exports = {
+  ...require('../tailwind.config'),
+  content: ['../src/**/*.{ts,tsx}', './preview/**/*.tsx'],
+}
