@@ -1,0 +1,94 @@
+import { clsx } from 'clsx'
+import { memo, type ReactNode } from 'react'
+import { Pressable, View } from 'react-native'
+
+import type { AnalyticsScreen, PublicEvent } from '@/api/generated/types.gen'
+import { Icon } from '@/components/Icon'
+import { SCHEDULE_STATUS_LABELS, ScheduleStatusTag } from '@/components/ScheduleStatusTag'
+import { Tag } from '@/components/Tag'
+import { Text } from '@/components/Text'
+import { formatDate } from '@/domain/dateFormats'
+import type { IsoDate } from '@/domain/dates'
+import { joinParts } from '@/domain/textFormats'
+import { TOWN_NAMES } from '@/domain/towns'
+import { SiteButton } from '@/features/links/WebsiteButtons'
+import { useIsLargeText } from '@/services/accessibility'
+
+import { EVENT_CATEGORY_ICONS, EVENT_CATEGORY_NAMES } from './eventCategories'
+import { formatEventDateTime, formatEventLocation, formatEventTimeOnDate } from './eventFormats'
+import type { EventSelection } from './eventSelection'
+
+interface EventRowProps {
+  event: PublicEvent
+  /** The day under which the row is listed. Without it, the row shows the event's dates. */
+  date?: IsoDate
+  /** The screen under which a tap on Site is counted. */
+  screen: AnalyticsScreen
+  /** A prop, so that a clock tick re-renders only the rows whose value changes. */
+  hasEnded?: boolean
+  isSelected?: boolean
+  onPress: (selection: EventSelection) => void
+}
+
+/** A row of a `Card` or a `RowGroup`. */
+export const EventRow = memo(function EventRow({
+  event,
+  date,
+  screen,
+  hasEnded = false,
+  isSelected = false,
+  onPress,
+}: EventRowProps): ReactNode {
+  const isLargeText = useIsLargeText()
+  const showsEnded = hasEnded && event.scheduleStatus === 'scheduled'
+  const statusLabel = showsEnded ? 'Ended' : SCHEDULE_STATUS_LABELS[event.scheduleStatus]
+  const timeText = date ? formatEventTimeOnDate(event, date) : formatEventDateTime(event)
+  const timeColor = statusLabel ? 'muted-foreground' : 'primary-text'
+  const accessibilityLabel = joinParts(
+    [
+      statusLabel,
+      event.title,
+      date && formatDate(date, 'long'),
+      timeText,
+      EVENT_CATEGORY_NAMES[event.category],
+      event.place,
+      TOWN_NAMES[event.town],
+    ],
+    ', ',
+  )
+
+  return (
+    <View
+      className={clsx(!isLargeText && 'flex-row', isSelected ? 'bg-primary-subtle' : 'bg-card')}
+    >
+      <Pressable
+        role="button"
+        aria-label={accessibilityLabel}
+        onPress={() => onPress({ eventId: event.id, date })}
+        className={clsx('px-4 py-3.5 active:opacity-60', !isLargeText && 'flex-1')}
+      >
+        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+          <View className="shrink flex-row items-center gap-1.5">
+            <Icon icon={EVENT_CATEGORY_ICONS[event.category]} size={15} color={timeColor} />
+            <Text variant="metadataStrong" color={timeColor} className="shrink">
+              {timeText}
+            </Text>
+          </View>
+          <ScheduleStatusTag status={event.scheduleStatus} />
+          {showsEnded && <Tag variant="neutral" label="Ended" />}
+        </View>
+        <Text variant="rowTitle" color={statusLabel ? 'muted-foreground' : 'foreground'}>
+          {event.title}
+        </Text>
+        <Text variant="metadata" color="muted-foreground">
+          {formatEventLocation(event)}
+        </Text>
+      </Pressable>
+      {event.url !== null && (
+        <View className={isLargeText ? 'items-start px-4 pb-3.5' : '-ml-2 justify-center pr-3.5'}>
+          <SiteButton title={event.title} url={event.url} screen={screen} />
+        </View>
+      )}
+    </View>
+  )
+})
