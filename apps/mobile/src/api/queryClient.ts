@@ -9,6 +9,8 @@ import { configureApiClient } from './client'
 
 /** Queries whose key starts with this are public content: persisted, and available offline. */
 export const CONTENT_KEY = 'content'
+/** Queries whose key starts with this need a session: never persisted, and removed at sign-out. */
+export const EDITOR_KEY = 'editor'
 
 const CONTENT_STALE_TIME_MS = 5 * 60_000
 

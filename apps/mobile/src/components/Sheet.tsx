@@ -1,6 +1,6 @@
 import { clsx } from 'clsx'
 import X from 'lucide-react-native/icons/x'
-import { type PropsWithChildren, type ReactNode, useEffect } from 'react'
+import { createContext, type PropsWithChildren, type ReactNode, use, useEffect } from 'react'
 import { Modal, Pressable, ScrollView, View } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import Animated, {
@@ -21,6 +21,9 @@ import { Text } from './Text'
 const ENTRY_OFFSET = 48
 const PANEL_STYLE = { width: '100%', maxWidth: 520, alignSelf: 'center', flexShrink: 1 } as const
 
+/** A sheet has its own window, so hiding an ancestor view does not hide it. */
+export const AreSheetsVisibleContext = createContext(true)
+
 interface SheetProps extends PropsWithChildren {
   title: string
   onClose: () => void
@@ -28,6 +31,7 @@ interface SheetProps extends PropsWithChildren {
 
 /** A modal panel that is open while mounted: at the bottom of a phone, centered on a tablet. */
 export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
+  const isVisible = use(AreSheetsVisibleContext)
   const insets = useSafeAreaInsets()
   const isWideWindow = useIsWideWindow()
   const offset = useSharedValue(ENTRY_OFFSET)
@@ -37,6 +41,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
 
   return (
     <Modal
+      visible={isVisible}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -4,7 +4,7 @@ import { type FieldValues, useController } from 'react-hook-form'
 import { FieldFrame, type FieldProps } from './FieldFrame'
 import { Input, type InputProps } from './Input'
 
-type TextFieldProps<Values extends FieldValues> = FieldProps<Values, string> &
+export type TextFieldProps<Values extends FieldValues> = FieldProps<Values, string> &
   Omit<InputProps, 'value' | 'onChangeText' | 'onBlur'>
 
 export function TextField<Values extends FieldValues>({

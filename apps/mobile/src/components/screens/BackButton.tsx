@@ -15,26 +15,32 @@ export function navigateBack(parentHref: Href): void {
 interface BackButtonProps {
   parentHref: Href
   isForm: boolean
+  onBack?: () => void
 }
 
-export function BackButton({ parentHref, isForm }: BackButtonProps): ReactNode {
+export function BackButton({ parentHref, isForm, onBack }: BackButtonProps): ReactNode {
+  const handleBack = useCallback(
+    () => (onBack ? onBack() : navigateBack(parentHref)),
+    [onBack, parentHref],
+  )
+
   useFocusEffect(
     useCallback(() => {
       if (Platform.OS !== 'android') return
       // Without history, Android Back would otherwise exit the app.
       const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        navigateBack(parentHref)
+        handleBack()
         return true
       })
       return () => subscription.remove()
-    }, [parentHref]),
+    }, [handleBack]),
   )
 
   return (
     <IconButton
       icon={isForm ? X : ChevronLeft}
       accessibilityLabel={isForm ? 'Close' : 'Back'}
-      onPress={() => navigateBack(parentHref)}
+      onPress={handleBack}
     />
   )
 }

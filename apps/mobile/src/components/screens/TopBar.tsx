@@ -13,6 +13,8 @@ export interface ScreenProps {
   title: string
   /** The destination of Back when there is no history. */
   parentHref: Href
+  /** Replaces the default navigation of Back. */
+  onBack?: () => void
   /** Buttons at the top trailing corner. */
   actions?: ReactNode
   /** Buttons in a floating bar at the bottom. */
@@ -29,6 +31,7 @@ interface TopBarProps extends Omit<ScreenProps, 'footer'> {
 export function TopBar({
   title,
   parentHref,
+  onBack,
   actions,
   isScrolled,
   isForm = false,
@@ -45,7 +48,7 @@ export function TopBar({
       {!isDetailPane && <OfflineBar />}
       <View pointerEvents="box-none" className="min-h-[52px] flex-row items-center gap-3 px-4 pb-2">
         <View className="min-w-11">
-          {!isDetailPane && <BackButton parentHref={parentHref} isForm={isForm} />}
+          {!isDetailPane && <BackButton parentHref={parentHref} isForm={isForm} onBack={onBack} />}
         </View>
         <View pointerEvents="none" className="flex-1">
           {isForm && (

@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context'
 
 import { createQueryClient } from '@/api/queryClient'
 import { ToastProvider } from '@/components/ToastProvider'
+import { SessionProvider } from '@/features/auth/SessionProvider'
 import { ClockProvider } from '@/services/ClockProvider'
 import type { Services } from '@/services/Services'
 import { ServicesProvider } from '@/services/ServicesProvider'
@@ -25,13 +26,15 @@ export function AppProviders({
         <KeyboardProvider>
           <ServicesProvider services={services}>
             <QueryClientProvider client={queryClient}>
-              <ClockProvider>
-                <UserDataProvider>
-                  <ThemeProvider>
-                    <ToastProvider>{areFontsReady && children}</ToastProvider>
-                  </ThemeProvider>
-                </UserDataProvider>
-              </ClockProvider>
+              <SessionProvider>
+                <ClockProvider>
+                  <UserDataProvider>
+                    <ThemeProvider>
+                      <ToastProvider>{areFontsReady && children}</ToastProvider>
+                    </ThemeProvider>
+                  </UserDataProvider>
+                </ClockProvider>
+              </SessionProvider>
             </QueryClientProvider>
           </ServicesProvider>
         </KeyboardProvider>

@@ -4,13 +4,13 @@ import { type ReactNode, useEffect } from 'react'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import { useStackScreenOptions } from '@/components/screens/useStackScreenOptions'
 import { CalendarProvider } from '@/features/events/CalendarProvider'
-import { useTheme } from '@/theme/ThemeProvider'
 
 import { BackgroundTasks } from './BackgroundTasks'
 
 export function RootLayout(): ReactNode {
-  const { colors } = useTheme()
+  const screenOptions = useStackScreenOptions()
   const insets = useSafeAreaInsets()
 
   useEffect(() => SplashScreen.hide(), [])
@@ -22,12 +22,7 @@ export function RootLayout(): ReactNode {
         className="flex-1 bg-background"
         style={{ paddingLeft: insets.left, paddingRight: insets.right }}
       >
-        <Stack
-          screenOptions={{
-            headerShown: false,
-            contentStyle: { backgroundColor: colors.background },
-          }}
-        />
+        <Stack screenOptions={screenOptions} />
       </View>
       <BackgroundTasks />
     </CalendarProvider>

@@ -1,0 +1,25 @@
+import type { PropsWithChildren, ReactNode } from 'react'
+import { View } from 'react-native'
+
+import { Cover } from '@/components/Cover'
+import { Text } from '@/components/Text'
+
+interface AuthPanelProps extends PropsWithChildren {
+  illustrationKey: string
+  message: string
+}
+
+/** The narrow column of an account form, under a picture and an explanation. */
+export function AuthPanel({ illustrationKey, message, children }: AuthPanelProps): ReactNode {
+  return (
+    <View className="w-full max-w-[440px] gap-4 self-center">
+      <View className="aspect-[9/4] overflow-hidden rounded-hero bg-muted">
+        <Cover source={{ illustrationKey }} />
+      </View>
+      <Text color="body-foreground" className="px-1">
+        {message}
+      </Text>
+      {children}
+    </View>
+  )
+}
