@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format'
 import { parseISO } from 'date-fns/parseISO'
 
-import type { IsoDate, IsoMonth, IsoTime } from './dates'
+import { getMonth, type IsoDate, type IsoMonth, type IsoTime } from './dates'
 
 const DATE_PATTERNS = {
   /** Sat, Jul 10 */
@@ -31,6 +31,13 @@ export function formatDate(
 export function formatDateRange(firstDate: IsoDate, lastDate: IsoDate): string {
   if (firstDate === lastDate) return formatDate(firstDate)
   return `${formatDate(firstDate)} – ${formatDate(lastDate)}`
+}
+
+/** "Aug 12 – 15", "Sep 12 – Oct 16", or "Fri, Aug 20" if both dates are equal. */
+export function formatCompactDateRange(firstDate: IsoDate, lastDate: IsoDate): string {
+  if (firstDate === lastDate) return formatDate(firstDate)
+  const lastDateStyle = getMonth(firstDate) === getMonth(lastDate) ? 'dayOfMonth' : 'monthDay'
+  return `${formatDate(firstDate, 'monthDay')} – ${formatDate(lastDate, lastDateStyle)}`
 }
 
 /** "7:00 PM" */

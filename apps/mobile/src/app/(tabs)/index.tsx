@@ -1,0 +1,1 @@
+export { WeekendsScreen as default } from '@/features/weekends/WeekendsScreen'

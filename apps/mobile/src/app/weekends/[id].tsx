@@ -1,0 +1,1 @@
+export { WeekendScreen as default } from '@/features/weekends/WeekendDetail'

@@ -1,0 +1,70 @@
+import { useQuery } from '@tanstack/react-query'
+import { useLocalSearchParams } from 'expo-router'
+import Info from 'lucide-react-native/icons/info'
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+
+import type { PublicWeekend } from '@/api/generated/types.gen'
+import { Notice } from '@/components/Notice'
+import { CoverScreen } from '@/components/screens/CoverScreen'
+import { MissingRecordScreen } from '@/components/screens/MissingRecordScreen'
+import { Tag } from '@/components/Tag'
+import { Text } from '@/components/Text'
+import { formatDateRange } from '@/domain/dateFormats'
+import { TOWN_NAMES } from '@/domain/towns'
+import { useScreenView } from '@/features/analytics/usageTracking'
+import { LinkedText } from '@/features/links/LinkedText'
+import { useToday } from '@/services/ClockProvider'
+
+import { CountdownTag } from './CountdownTag'
+import { useHolidays, weekendsQuery } from './queries'
+import { findOverlappingHoliday, listUpcomingWeekends } from './weekendLists'
+import { WeekendSchedule } from './WeekendSchedule'
+
+export function WeekendScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>()
+  return <WeekendDetail weekendId={id} />
+}
+
+export function WeekendDetail({ weekendId }: { weekendId: string }): ReactNode {
+  const query = useQuery(weekendsQuery)
+  const today = useToday()
+  useScreenView('weekendDetail')
+
+  const weekend = listUpcomingWeekends(query.data ?? [], today).find(({ id }) => id === weekendId)
+  if (!weekend) return <MissingRecordScreen recordName="weekend" parentHref="/" query={query} />
+
+  return (
+    <CoverScreen title={weekend.title} parentHref="/" cover={weekend}>
+      <WeekendHeading weekend={weekend} />
+      {weekend.scheduleStatusNote !== null && (
+        <Notice
+          icon={Info}
+          message={weekend.scheduleStatusNote}
+          variant={weekend.scheduleStatus === 'scheduled' ? 'accent' : 'destructive'}
+        />
+      )}
+      <LinkedText text={weekend.description} />
+      <WeekendSchedule weekend={weekend} />
+    </CoverScreen>
+  )
+}
+
+function WeekendHeading({ weekend }: { weekend: PublicWeekend }): ReactNode {
+  const holiday = findOverlappingHoliday(weekend, useHolidays())
+  return (
+    <View className="gap-1">
+      <View className="flex-row flex-wrap gap-2">
+        <CountdownTag weekend={weekend} />
+        {holiday && <Tag variant="neutral" label={`Long weekend · ${holiday.name}`} />}
+      </View>
+      <Text role="heading" variant="detailTitle">
+        {weekend.title}
+      </Text>
+      <Text color="muted-foreground">
+        <Text variant="bodyStrong">{formatDateRange(weekend.startDate, weekend.endDate)}</Text>
+        {weekend.town && ` · ${TOWN_NAMES[weekend.town]}`}
+      </Text>
+    </View>
+  )
+}
