@@ -1,5 +1,6 @@
 // Conversions between instants and island wall-clock time.
 import { fromZonedTime } from 'date-fns-tz/fromZonedTime'
+import { differenceInHours } from 'date-fns/differenceInHours'
 
 import type { IsoDate, IsoTime } from './dates'
 
@@ -37,4 +38,13 @@ export function toInstant(date: IsoDate, time: IsoTime = '00:00'): Date {
 /** The API writes every timestamp with the island's offset, so its text is already island time. */
 export function splitTimestamp(timestamp: string): IslandDateTime {
   return { date: timestamp.slice(0, 10), time: timestamp.slice(11, 16) }
+}
+
+/** The inverse of `splitTimestamp`. A time that DST skips is replaced by one that exists. */
+export function toIslandTimestamp(date: IsoDate, time: IsoTime = '00:00'): string {
+  const instant = toInstant(date, time)
+  const resolved = toIslandDateTime(instant)
+  const wallClock = `${resolved.date}T${resolved.time}:00`
+  const hoursBehindUtc = differenceInHours(instant, `${wallClock}Z`)
+  return `${wallClock}-0${hoursBehindUtc}:00`
 }

@@ -2,6 +2,8 @@ import type { ReactNode } from 'react'
 import { type FieldValues, useController } from 'react-hook-form'
 import { View } from 'react-native'
 
+import { toggleItem } from '@/domain/toggleItem'
+
 import { Chip } from '../Chip'
 import type { Option } from '../Option'
 import { FieldFrame, type FieldProps } from './FieldFrame'
@@ -52,14 +54,6 @@ export function MultipleChipField<Values extends FieldValues>({
   const { ref: controllerRef, value: fieldValue, onChange } = field
   const selectedValues: unknown[] = fieldValue
 
-  function toggleValue(value: unknown): void {
-    onChange(
-      selectedValues.includes(value)
-        ? selectedValues.filter((other) => other !== value)
-        : [...selectedValues, value],
-    )
-  }
-
   return (
     <FieldFrame
       label={label}
@@ -74,7 +68,7 @@ export function MultipleChipField<Values extends FieldValues>({
             role="checkbox"
             {...option}
             isSelected={selectedValues.includes(value)}
-            onPress={() => toggleValue(value)}
+            onPress={() => onChange(toggleItem(selectedValues, value))}
           />
         ))}
       </View>

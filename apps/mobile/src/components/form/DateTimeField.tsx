@@ -14,6 +14,9 @@ interface DateTimeFieldProps<Values extends FieldValues> extends FieldProps<Valu
   /** Where the picker opens while the field is empty. Defaults to today or to noon. */
   suggestedValue?: string
   isClearable?: boolean
+  /** Set when the parent shows the error, such as across a row of fields. */
+  isErrorHidden?: boolean
+  onPick?: (value: string) => void
 }
 
 /** Holds an island date or time as an ISO string, or '' while empty. */
@@ -25,24 +28,32 @@ export function DateTimeField<Values extends FieldValues>({
   mode,
   suggestedValue,
   isClearable = false,
+  isErrorHidden = false,
+  onPick,
 }: DateTimeFieldProps<Values>): ReactNode {
   const { DateTimePicker } = useServices()
   const today = useToday()
   const [isPickerOpen, setIsPickerOpen] = useState(false)
   const { field, fieldState } = useController({ control, name })
   const { ref: controllerRef, value, onChange } = field
-  const formatValue = mode === 'date' ? formatDate : formatTime
+
+  function formatValue(isoValue: string): string {
+    if (mode === 'time') return formatTime(isoValue)
+    const isCurrentYear = formatDate(isoValue, 'year') === formatDate(today, 'year')
+    return formatDate(isoValue, isCurrentYear ? 'short' : 'monthDayYear')
+  }
 
   function confirmValue(nextValue: string): void {
     setIsPickerOpen(false)
     onChange(nextValue)
+    onPick?.(nextValue)
   }
 
   return (
     <FieldFrame
       label={label}
       hint={hint}
-      errorMessage={fieldState.error?.message}
+      errorMessage={isErrorHidden ? undefined : fieldState.error?.message}
       controllerRef={controllerRef}
     >
       <PickerButton

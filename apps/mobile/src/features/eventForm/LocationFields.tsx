@@ -1,0 +1,59 @@
+import MapPin from 'lucide-react-native/icons/map-pin'
+import { type ReactNode, useState } from 'react'
+import { useFormContext, useWatch } from 'react-hook-form'
+import { Keyboard, View } from 'react-native'
+
+import type { PublicVenue } from '@/api/generated/types.gen'
+import { SingleChipField } from '@/components/form/ChipFields'
+import { TextField } from '@/components/form/TextField'
+import { TOWN_OPTIONS } from '@/domain/towns'
+
+import { getCurrentPin, type LocationValues, toLocationValues } from './eventLocation'
+import { VenueSuggestions } from './VenueSuggestions'
+
+const FIELD_NAMES = ['town', 'place', 'address', 'pin'] as const
+
+export function LocationFields(): ReactNode {
+  const { control, setValue } = useFormContext<LocationValues>()
+  const [town, place, address, pin] = useWatch({ control, name: FIELD_NAMES })
+  // Not reset on blur, so that the suggestions stay reachable once the keyboard is dismissed.
+  const [areSuggestionsOpen, setAreSuggestionsOpen] = useState(false)
+  const hasPin = getCurrentPin({ town, place, address, pin }) !== null
+
+  function selectVenue(venue: PublicVenue): void {
+    const values = toLocationValues({ ...venue, place: venue.name })
+    for (const name of FIELD_NAMES) setValue(name, values[name], { shouldDirty: true })
+    setAreSuggestionsOpen(false)
+    Keyboard.dismiss()
+  }
+
+  return (
+    <>
+      <SingleChipField control={control} name="town" label="Town" options={TOWN_OPTIONS} />
+      <View className="gap-2">
+        <TextField
+          control={control}
+          name="place"
+          label="Place"
+          placeholder="A venue, a beach, a street"
+          hint={hasPin ? 'This place gets a pin on the map.' : undefined}
+          icon={MapPin}
+          autoCapitalize="words"
+          autoCorrect={false}
+          onFocus={() => setAreSuggestionsOpen(true)}
+        />
+        {areSuggestionsOpen && (
+          <VenueSuggestions query={place} town={town} onSelect={selectVenue} />
+        )}
+      </View>
+      <TextField
+        control={control}
+        name="address"
+        label="Address (optional)"
+        placeholder="Number and street"
+        autoCapitalize="words"
+        onFocus={() => setAreSuggestionsOpen(false)}
+      />
+    </>
+  )
+}

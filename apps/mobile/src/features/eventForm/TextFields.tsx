@@ -1,0 +1,48 @@
+// The text fields that events and weekends share.
+import Globe from 'lucide-react-native/icons/globe'
+import type { ReactNode } from 'react'
+import { useFormContext } from 'react-hook-form'
+
+import { TextField } from '@/components/form/TextField'
+
+export function TitleField({ placeholder }: { placeholder: string }): ReactNode {
+  const { control } = useFormContext<{ title: string }>()
+  return (
+    <TextField
+      control={control}
+      name="title"
+      label="Title"
+      placeholder={placeholder}
+      autoCapitalize="words"
+    />
+  )
+}
+
+export function WebsiteField(): ReactNode {
+  const { control } = useFormContext<{ url: string }>()
+  return (
+    <TextField
+      control={control}
+      name="url"
+      label="Website (optional)"
+      placeholder="For tickets and details"
+      icon={Globe}
+      inputMode="url"
+      autoCapitalize="none"
+      autoCorrect={false}
+    />
+  )
+}
+
+export function DescriptionField(): ReactNode {
+  const { control } = useFormContext<{ description: string }>()
+  return (
+    <TextField
+      control={control}
+      name="description"
+      label="Description (optional)"
+      placeholder="What should people know before they go?"
+      multiline
+    />
+  )
+}

@@ -1,0 +1,54 @@
+import { clsx } from 'clsx'
+import { selectionAsync } from 'expo-haptics'
+import type { ReactNode } from 'react'
+import { Pressable, View } from 'react-native'
+
+import { FieldFrame } from '@/components/form/FieldFrame'
+import { Text } from '@/components/Text'
+import { toggleItem } from '@/domain/toggleItem'
+import { useTheme } from '@/theme/ThemeProvider'
+
+import { WEEKDAY_NAMES } from './recurrenceFormats'
+
+interface WeekdayPickerProps {
+  weekdays: number[]
+  onChange: (weekdays: number[]) => void
+}
+
+export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): ReactNode {
+  const { shadows } = useTheme()
+
+  function toggleWeekday(weekday: number): void {
+    void selectionAsync()
+    onChange(toggleItem(weekdays, weekday))
+  }
+
+  return (
+    <FieldFrame label="On these days">
+      <View role="group" aria-label="On these days" className="flex-row flex-wrap gap-2">
+        {WEEKDAY_NAMES.map((name, weekday) => {
+          const isSelected = weekdays.includes(weekday)
+          return (
+            <Pressable
+              key={name}
+              role="checkbox"
+              aria-label={name}
+              aria-checked={isSelected}
+              hitSlop={{ left: 5, right: 5 }}
+              onPress={() => toggleWeekday(weekday)}
+              className={clsx(
+                'min-h-11 min-w-[34px] grow items-center justify-center rounded-full px-0.5 active:opacity-70',
+                isSelected ? 'bg-foreground' : 'bg-card',
+              )}
+              style={shadows.card}
+            >
+              <Text variant="tag" color={isSelected ? 'background' : 'foreground'}>
+                {name.slice(0, 3)}
+              </Text>
+            </Pressable>
+          )
+        })}
+      </View>
+    </FieldFrame>
+  )
+}
