@@ -12,6 +12,7 @@ import { Text } from './Text'
 
 const SHORT_DURATION_MS = 3500
 const LONG_DURATION_MS = 8000
+const MAX_SHORT_MESSAGE_LENGTH = 50
 
 interface Toast {
   message: string
@@ -32,7 +33,9 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
   useEffect(() => {
     if (!toast) return
     accessibility.announceMessage(toast.message)
-    const durationMs = toast.action || isScreenReaderEnabled ? LONG_DURATION_MS : SHORT_DURATION_MS
+    const isLongMessage = toast.message.length > MAX_SHORT_MESSAGE_LENGTH
+    const durationMs =
+      toast.action || isLongMessage || isScreenReaderEnabled ? LONG_DURATION_MS : SHORT_DURATION_MS
     const timeoutId = setTimeout(() => setToast(null), durationMs)
     return () => clearTimeout(timeoutId)
   }, [toast, accessibility, isScreenReaderEnabled])
