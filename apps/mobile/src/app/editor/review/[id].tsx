@@ -1,0 +1,1 @@
+export { ReviewItemScreen as default } from '@/features/review/ReviewItemScreen'

@@ -1,0 +1,84 @@
+import { clsx } from 'clsx'
+import Check from 'lucide-react-native/icons/check'
+import type { ReactNode } from 'react'
+import { Pressable, View } from 'react-native'
+
+import { Card } from '@/components/Card'
+import { Icon } from '@/components/Icon'
+import { useIsWideWindow } from '@/components/screens/layout'
+import { Skeleton, SkeletonBlock } from '@/components/Skeleton'
+
+import { OrganizerButton } from './OrganizerButton'
+import { ReviewActions } from './ReviewActions'
+import type { ReviewItem } from './reviewItem'
+import { ReviewSummary } from './ReviewSummary'
+
+interface ReviewCardProps {
+  item: ReviewItem
+  isSelected: boolean
+  onPress: () => void
+}
+
+export function ReviewCard({
+  item,
+  isSelected,
+  onPress,
+  onRequestNote,
+}: ReviewCardProps & { onRequestNote: () => void }): ReactNode {
+  // In a split view, the detail pane has the actions.
+  const hasActions = !useIsWideWindow()
+  return (
+    <Card isSelected={isSelected}>
+      <Pressable
+        role="button"
+        accessibilityHint="Shows the full record"
+        onPress={() => onPress()}
+        className="p-4 active:opacity-60"
+      >
+        <ReviewSummary item={item} />
+      </Pressable>
+      {hasActions && (
+        <View className="-mt-1 gap-2 px-4 pb-4">
+          <OrganizerButton item={item} />
+          <ReviewActions key={item.id} item={item} size="medium" onRequestNote={onRequestNote} />
+        </View>
+      )}
+    </Card>
+  )
+}
+
+export function ReviewCheckboxCard({ item, isSelected, onPress }: ReviewCardProps): ReactNode {
+  return (
+    <Card>
+      <Pressable
+        role="checkbox"
+        aria-checked={isSelected}
+        onPress={() => onPress()}
+        className="flex-row gap-3 p-4 active:opacity-60"
+      >
+        <View
+          className={clsx(
+            'mt-6 size-7 items-center justify-center rounded-full',
+            isSelected ? 'bg-primary' : 'border-[1.5px] border-muted-foreground',
+          )}
+        >
+          {isSelected && <Icon icon={Check} size={17} color="primary-foreground" />}
+        </View>
+        <View className="flex-1">
+          <ReviewSummary item={item} />
+        </View>
+      </Pressable>
+    </Card>
+  )
+}
+
+export function ReviewCardsSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      <SkeletonBlock className="h-9 w-2/3 rounded-full" />
+      <SkeletonBlock className="h-44 rounded-card" />
+      <SkeletonBlock className="h-44 rounded-card" />
+      <SkeletonBlock className="h-44 rounded-card" />
+    </Skeleton>
+  )
+}

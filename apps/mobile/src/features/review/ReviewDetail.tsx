@@ -1,0 +1,113 @@
+import { router } from 'expo-router'
+import RefreshCw from 'lucide-react-native/icons/refresh-cw'
+import { type ReactNode, useState } from 'react'
+import { View } from 'react-native'
+
+import { Button } from '@/components/Button'
+import { Notice } from '@/components/Notice'
+import { ScheduleStatusTag } from '@/components/ScheduleStatusTag'
+import { ScrollScreen } from '@/components/screens/ScrollScreen'
+import { Text } from '@/components/Text'
+import { joinParts } from '@/domain/textFormats'
+import { useAnnouncement } from '@/services/accessibility'
+import { useToday } from '@/services/ClockProvider'
+
+import { OrganizerButton } from './OrganizerButton'
+import { RecordFields } from './RecordFields'
+import { RejectSheet } from './RejectSheet'
+import { ReviewActions } from './ReviewActions'
+import { formatAge, formatOrigin } from './reviewFormats'
+import { getRecord, type ReviewItem } from './reviewItem'
+import { listWarnings } from './reviewWarnings'
+import { SourceChanges } from './SourceChanges'
+import { useSeenItem } from './useSeenItem'
+
+const STALE_LABEL = 'This just changed. See the latest'
+
+interface ReviewDetailProps {
+  item: ReviewItem
+  hasActions?: boolean
+  onDecided?: () => void
+}
+
+export function ReviewDetail({
+  item: latestItem,
+  hasActions = true,
+  onDecided,
+}: ReviewDetailProps): ReactNode {
+  const { item, isStale, showLatestVersion } = useSeenItem(latestItem)
+  const [isRejectSheetOpen, setIsRejectSheetOpen] = useState(false)
+  useAnnouncement(isStale ? STALE_LABEL : undefined)
+
+  const footer = isStale ? (
+    <Button
+      label={STALE_LABEL}
+      icon={RefreshCw}
+      onPress={showLatestVersion}
+      className="shrink grow"
+    />
+  ) : (
+    <ReviewActions
+      item={item}
+      size="large"
+      onRequestNote={() => setIsRejectSheetOpen(true)}
+      onDecided={onDecided}
+    />
+  )
+
+  return (
+    <>
+      <ScrollScreen
+        key={item.updatedAt}
+        title={getRecord(item).title}
+        heading={<ReviewHeading item={item} />}
+        parentHref="/editor/review"
+        footer={(hasActions || isStale) && footer}
+      >
+        {listWarnings(item).map((warning) => (
+          <Notice key={warning.message} {...warning} />
+        ))}
+        <OrganizerButton item={item} />
+        <DuplicateButton item={item} />
+        {item.kind === 'sourceUpdate' && <SourceChanges item={item} />}
+        <RecordFields item={item} />
+      </ScrollScreen>
+      {isRejectSheetOpen && (
+        <RejectSheet
+          item={item}
+          onClose={() => setIsRejectSheetOpen(false)}
+          onRejected={onDecided}
+        />
+      )}
+    </>
+  )
+}
+
+function ReviewHeading({ item }: { item: ReviewItem }): ReactNode {
+  const today = useToday()
+  const { title, scheduleStatus } = getRecord(item)
+  return (
+    <View className="gap-1 pt-2">
+      <Text variant="metadataStrong" color="muted-foreground">
+        {joinParts([formatOrigin(item), formatAge(item, today)])}
+      </Text>
+      <Text role="heading" variant="detailTitle">
+        {title}
+      </Text>
+      <ScheduleStatusTag status={scheduleStatus} />
+    </View>
+  )
+}
+
+function DuplicateButton({ item }: { item: ReviewItem }): ReactNode {
+  if (!item.possibleDuplicate) return null
+  const { id } = item.possibleDuplicate
+  return (
+    <Button
+      label="See the listed one"
+      variant="raised"
+      size="medium"
+      onPress={() => router.push(item.kind === 'weekend' ? `/weekends/${id}` : `/events/${id}`)}
+    />
+  )
+}

@@ -1,0 +1,41 @@
+import { useQuery } from '@tanstack/react-query'
+import { router, useLocalSearchParams } from 'expo-router'
+import type { ReactNode } from 'react'
+
+import { EmptyState } from '@/components/EmptyState'
+import { EDITOR_OFFLINE_TEXT, QueryFallback } from '@/components/QueryFallback'
+import { ScrollScreen } from '@/components/screens/ScrollScreen'
+
+import { reviewQueueQuery } from './queries'
+import { ReviewCardsSkeleton } from './ReviewCard'
+import { ReviewDetail } from './ReviewDetail'
+
+function returnToQueue(): void {
+  router.dismissTo('/editor/review')
+}
+
+export function ReviewItemScreen(): ReactNode {
+  const { id: itemId } = useLocalSearchParams<{ id: string }>()
+  const query = useQuery(reviewQueueQuery)
+  const item = query.data?.find(({ id }) => id === itemId)
+  if (item) return <ReviewDetail item={item} onDecided={returnToQueue} />
+
+  return (
+    <ScrollScreen title="" heading={false} parentHref="/editor/review">
+      {query.data ? (
+        <EmptyState
+          illustrationKey="fishing"
+          title="No longer waiting"
+          message="This has already been approved, rejected or deleted."
+          action={{ label: 'Back to Review', onPress: returnToQueue }}
+        />
+      ) : (
+        <QueryFallback
+          query={query}
+          offlineText={EDITOR_OFFLINE_TEXT}
+          skeleton={<ReviewCardsSkeleton />}
+        />
+      )}
+    </ScrollScreen>
+  )
+}

@@ -1,0 +1,128 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query'
+import { type Href, router, useLocalSearchParams } from 'expo-router'
+import { type ReactNode, useState } from 'react'
+
+import { Button } from '@/components/Button'
+import { EmptyState } from '@/components/EmptyState'
+import { EDITOR_OFFLINE_TEXT, QueryFallback } from '@/components/QueryFallback'
+import { ListScreen } from '@/components/screens/ListScreen'
+import { SplitView, useSplitSelection } from '@/components/screens/SplitView'
+import { useAnnouncement } from '@/services/accessibility'
+import { useToday } from '@/services/ClockProvider'
+
+import { BatchActions } from './BatchActions'
+import { reviewQueueQuery } from './queries'
+import { QueueControls } from './QueueControls'
+import { RejectSheet } from './RejectSheet'
+import { ReviewCard, ReviewCardsSkeleton, ReviewCheckboxCard } from './ReviewCard'
+import { ReviewDetail } from './ReviewDetail'
+import { formatQueueSummary, formatSelectionSummary } from './reviewFormats'
+import type { ReviewItem } from './reviewItem'
+import { useBatchSelection } from './useBatchSelection'
+import { useFilteredQueue } from './useFilteredQueue'
+
+const getItemHref = (itemId: string): Href => `/editor/review/${itemId}`
+
+/** The `source` route parameter sets the initial source filter. */
+export function ReviewScreen(): ReactNode {
+  const { source = null } = useLocalSearchParams<{ source?: string }>()
+  const query = useQuery(reviewQueueQuery)
+  const queue = useFilteredQueue(query.data, source)
+  const { items } = queue
+  const selection = useBatchSelection(items)
+  const [isSelecting, setIsSelecting] = useState(false)
+  const [itemToReject, setItemToReject] = useState<ReviewItem | null>(null)
+  const [detailId, openDetail] = useSplitSelection(items[0]?.id, getItemHref)
+  const detailItem = detailId ? (items.find(({ id }) => id === detailId) ?? items[0]) : undefined
+
+  const hasItems = items.length > 0
+  const queueSummary = formatQueueSummary(items, useToday())
+  const selectionSummary = isSelecting ? formatSelectionSummary(selection.selectedItems) : undefined
+  useAnnouncement(selectionSummary)
+
+  function stopSelecting(): void {
+    setIsSelecting(false)
+    selection.clearSelection()
+  }
+
+  function toggleItem(item: ReviewItem): void {
+    selection.toggleItem(item)
+    if (detailItem) openDetail(item.id)
+  }
+
+  function renderItem(item: ReviewItem): ReactNode {
+    return isSelecting ? (
+      <ReviewCheckboxCard
+        item={item}
+        isSelected={selection.isSelected(item)}
+        onPress={() => toggleItem(item)}
+      />
+    ) : (
+      <ReviewCard
+        item={item}
+        isSelected={item.id === detailItem?.id}
+        onPress={() => openDetail(item.id)}
+        onRequestNote={() => setItemToReject(item)}
+      />
+    )
+  }
+
+  return (
+    <SplitView
+      detail={
+        detailItem && (
+          <ReviewDetail key={detailItem.id} item={detailItem} hasActions={!isSelecting} />
+        )
+      }
+    >
+      <ListScreen
+        title="Review"
+        subtitle={hasItems ? (selectionSummary ?? queueSummary) : undefined}
+        parentHref="/editor"
+        actions={
+          hasItems && (
+            <Button
+              label={isSelecting ? 'Done' : 'Select'}
+              variant="raised"
+              size="medium"
+              onPress={isSelecting ? stopSelecting : () => setIsSelecting(true)}
+            />
+          )
+        }
+        controls={hasItems && <QueueControls queue={queue} />}
+        items={items}
+        keyExtractor={(item) => item.id}
+        getItemType={(item) => item.kind}
+        renderItem={renderItem}
+        fallback={<QueueFallback query={query} />}
+        footer={
+          hasItems &&
+          isSelecting && (
+            <BatchActions items={items} selection={selection} onApproved={stopSelecting} />
+          )
+        }
+      />
+      {itemToReject && <RejectSheet item={itemToReject} onClose={() => setItemToReject(null)} />}
+    </SplitView>
+  )
+}
+
+function QueueFallback({ query }: { query: UseQueryResult }): ReactNode {
+  if (!query.isSuccess) {
+    return (
+      <QueryFallback
+        query={query}
+        offlineText={EDITOR_OFFLINE_TEXT}
+        skeleton={<ReviewCardsSkeleton />}
+      />
+    )
+  }
+  return (
+    <EmptyState
+      illustrationKey="beach"
+      title="All caught up"
+      message="New submissions and imported events wait here for you."
+      action={{ label: 'Import a file', onPress: () => router.navigate('/editor/import') }}
+    />
+  )
+}

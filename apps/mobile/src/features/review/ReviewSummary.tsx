@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+
+import { Notice } from '@/components/Notice'
+import { ScheduleStatusTag } from '@/components/ScheduleStatusTag'
+import { Text } from '@/components/Text'
+import { useToday } from '@/services/ClockProvider'
+
+import { formatAge, formatLocation, formatOrigin, formatSchedule } from './reviewFormats'
+import { getRecord, type ReviewItem } from './reviewItem'
+import { listWarnings } from './reviewWarnings'
+import { SourceChanges } from './SourceChanges'
+
+/** The content of a queue card. It has no controls, so it can be inside a pressable. */
+export function ReviewSummary({ item }: { item: ReviewItem }): ReactNode {
+  const today = useToday()
+  const { title, scheduleStatus } = getRecord(item)
+  return (
+    <View className="gap-2">
+      <View className="gap-0.5">
+        <View className="flex-row flex-wrap justify-between gap-x-3 pb-1">
+          <Text variant="metadataStrong" color="muted-foreground" className="shrink">
+            {formatOrigin(item)}
+          </Text>
+          <Text variant="metadata" color="muted-foreground">
+            {formatAge(item, today)}
+          </Text>
+        </View>
+        <ScheduleStatusTag status={scheduleStatus} />
+        <Text variant="rowTitle">{title}</Text>
+        <Text variant="metadataStrong" color="primary-text">
+          {formatSchedule(item, today)}
+        </Text>
+        <Text variant="metadata" color="muted-foreground">
+          {formatLocation(item)}
+        </Text>
+      </View>
+      {listWarnings(item).map((warning) => (
+        <Notice key={warning.message} {...warning} />
+      ))}
+      {item.kind === 'sourceUpdate' && <SourceChanges item={item} numberOfLines={4} />}
+    </View>
+  )
+}

@@ -1,0 +1,75 @@
+import type { SeriesReviewItem } from '@/api/generated/types.gen'
+import { formatDate, formatDateRange } from '@/domain/dateFormats'
+import { countDaysBetween, getWeekdayIndex, type IsoDate, shiftDate } from '@/domain/dates'
+import { splitTimestamp } from '@/domain/islandTime'
+import { formatCount, joinParts } from '@/domain/textFormats'
+import { TOWN_NAMES } from '@/domain/towns'
+import {
+  formatEventDates,
+  formatEventLocation,
+  formatEventTime,
+} from '@/features/events/eventFormats'
+
+import { getStart, type ReviewItem } from './reviewItem'
+import { listWarnings } from './reviewWarnings'
+
+const DAYS_PER_WEEK = 7
+
+/** "12 waiting, 2 of them within a week" */
+export function formatQueueSummary(items: ReviewItem[], today: IsoDate): string {
+  const lastDate = shiftDate(today, DAYS_PER_WEEK)
+  const urgentCount = items
+    .map(getStart)
+    .filter(({ date }) => date >= today && date <= lastDate).length
+  const urgentText = items.length === 1 ? 'within a week' : `${urgentCount} of them within a week`
+  return joinParts([`${items.length} waiting`, urgentCount > 0 && urgentText], ', ')
+}
+
+/** "150 selected, 2 with warnings" */
+export function formatSelectionSummary(items: ReviewItem[]): string {
+  const warnedCount = items.filter((item) => listWarnings(item).length > 0).length
+  const warnedText = formatCount(warnedCount, 'with a warning', 'with warnings')
+  return joinParts([`${items.length} selected`, warnedCount > 0 && warnedText], ', ')
+}
+
+/** "Submitted event", "Imported from Grange Hall" */
+export function formatOrigin({ kind, source, sourceName }: ReviewItem): string {
+  if (kind === 'sourceUpdate') return `Update from ${sourceName ?? 'its source'}`
+  if (kind === 'weekend') return source === 'submission' ? 'Submitted big weekend' : 'Big weekend'
+  if (source === 'import') return sourceName ? `Imported from ${sourceName}` : `Imported ${kind}`
+  return `${source === 'submission' ? 'Submitted' : 'Draft'} ${kind}`
+}
+
+/** "Today", "Yesterday" or "2 days ago" */
+export function formatAge(item: ReviewItem, today: IsoDate): string {
+  const dayCount = countDaysBetween(splitTimestamp(item.createdAt).date, today)
+  if (dayCount <= 0) return 'Today'
+  return dayCount === 1 ? 'Yesterday' : `${dayCount} days ago`
+}
+
+/** The dates and time, followed by the year unless it is the current one. */
+export function formatSchedule(item: ReviewItem, today: IsoDate): string {
+  const year = formatDate(getStart(item).date, 'year')
+  return joinParts([formatDates(item), year !== formatDate(today, 'year') && year])
+}
+
+function formatDates(item: ReviewItem): string {
+  if (item.kind === 'weekend') return formatDateRange(item.weekend.startDate, item.weekend.endDate)
+  if (item.kind === 'series') return formatSeriesDates(item)
+  return joinParts([formatEventDates(item.event), formatEventTime(item.event)])
+}
+
+/** "Tuesdays, 10:30 AM · 8 dates from Jul 13" */
+function formatSeriesDates({ event, occurrenceDates }: SeriesReviewItem): string {
+  const hasOneWeekday = new Set(occurrenceDates.map(getWeekdayIndex)).size === 1
+  const weekdayText = hasOneWeekday && `${formatDate(event.firstDate, 'weekday')}s`
+  return joinParts([
+    joinParts([weekdayText, formatEventTime(event)], ', '),
+    `${formatCount(occurrenceDates.length, 'date')} from ${formatDate(event.firstDate, 'monthDay')}`,
+  ])
+}
+
+export function formatLocation(item: ReviewItem): string {
+  if (item.kind !== 'weekend') return formatEventLocation(item.event)
+  return item.weekend.town ? TOWN_NAMES[item.weekend.town] : 'Island-wide'
+}
