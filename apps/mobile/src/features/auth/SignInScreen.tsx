@@ -4,7 +4,6 @@ import { type ReactNode, useRef } from 'react'
 import { useForm } from 'react-hook-form'
 import type { TextInput } from 'react-native'
 
-import { getErrorMessage } from '@/api/errors'
 import { signIn } from '@/api/generated/sdk.gen'
 import { Button } from '@/components/Button'
 import { ErrorMessage } from '@/components/form/FieldFrame'
@@ -12,6 +11,7 @@ import { FormScreen } from '@/components/screens/FormScreen'
 import { useAnnouncement } from '@/services/accessibility'
 
 import { AuthPanel } from './AuthPanel'
+import { createSubmitHandler } from './createSubmitHandler'
 import { EmailField, PasswordField } from './CredentialFields'
 import { signInSchema } from './schemas'
 import { useIsSignedIn, useSession, useSessionStatus } from './SessionProvider'
@@ -28,30 +28,26 @@ export function SignInScreen(): ReactNode {
   const { startSession } = useSession()
   const isExpired = useSessionStatus() === 'expired'
   const passwordRef = useRef<TextInput>(null)
-  const { control, formState, getValues, handleSubmit, setError } = useForm({
+  const form = useForm({
     resolver: zodResolver(signInSchema),
     defaultValues: { email: '', password: '' },
   })
   useAnnouncement(isExpired ? EXPIRED_MESSAGE : undefined)
 
-  const submitForm = handleSubmit(async (body) => {
-    try {
-      const { data } = await signIn({ body })
-      await startSession(data.accessToken)
-    } catch (error) {
-      setError('root', { message: getErrorMessage(error) })
-    }
+  const submitForm = createSubmitHandler(form, async (body) => {
+    const { data } = await signIn({ body })
+    await startSession(data.accessToken)
   })
 
   function openPasswordReset(): void {
-    router.push({ pathname: '/reset-password', params: { email: getValues('email') } })
+    router.push({ pathname: '/reset-password', params: { email: form.getValues('email') } })
   }
 
   return (
     <FormScreen title="Editor sign-in" parentHref="/more" onBack={() => router.dismissTo('/more')}>
       <AuthPanel illustrationKey="cliffs" message={isExpired ? EXPIRED_MESSAGE : DEFAULT_MESSAGE}>
         <EmailField
-          control={control}
+          control={form.control}
           name="email"
           label="Email"
           returnKeyType="next"
@@ -60,15 +56,15 @@ export function SignInScreen(): ReactNode {
         />
         <PasswordField
           ref={passwordRef}
-          control={control}
+          control={form.control}
           name="password"
           label="Password"
           autoComplete="current-password"
           returnKeyType="go"
-          onSubmitEditing={() => submitForm()}
+          onSubmitEditing={submitForm}
         />
-        <ErrorMessage message={formState.errors.root?.message} />
-        <Button label="Sign in" isPending={formState.isSubmitting} onPress={submitForm} />
+        <ErrorMessage message={form.formState.errors.root?.message} />
+        <Button label="Sign in" isPending={form.formState.isSubmitting} onPress={submitForm} />
         <Button
           label="Forgot your password?"
           variant="plain"

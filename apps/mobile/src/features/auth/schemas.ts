@@ -4,7 +4,6 @@ import { zResetPasswordInput } from '@/api/generated/zod.gen'
 
 const { code: apiCode, newPassword: apiNewPassword } = zResetPasswordInput.shape
 
-export const RESET_CODE_LENGTH = apiCode.minLength
 export const NEW_PASSWORD_HINT = `At least ${apiNewPassword.minLength} characters.`
 
 const email = z.string().trim().includes('@', 'Enter your email address.')
@@ -21,7 +20,7 @@ const code = z
   .overwrite((value) => value.replace(/\s/g, ''))
   .refine(
     (value) => apiCode.safeParse(value).success,
-    `Enter the ${RESET_CODE_LENGTH} digits from the email.`,
+    `Enter the ${apiCode.minLength} digits from the email.`,
   )
 
 export const signInSchema = z.object({
