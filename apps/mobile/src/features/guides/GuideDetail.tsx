@@ -11,6 +11,7 @@ import { Text } from '@/components/Text'
 import { useScreenView } from '@/features/analytics/usageTracking'
 import { usePublicUrl } from '@/features/config/queries'
 import { ShareButton } from '@/features/sharing/ShareButton'
+import { buildShareUrl } from '@/features/sharing/shareLinks'
 
 import { GuideBody } from './GuideBody'
 import { GuideMetadata } from './GuideMetadata'
@@ -30,13 +31,13 @@ export function GuideDetail({ guideId }: { guideId: string }): ReactNode {
   const guide = query.data?.find(({ id }) => id === guideId)
   if (!guide) return <MissingRecordScreen recordName="guide" parentHref="/guides" query={query} />
 
-  const shareMessage = `${guide.title}\n${publicUrl}/share/guides/${guide.id}`
+  const shareUrl = buildShareUrl(publicUrl, `/guides/${guide.id}`)
   return (
     <CoverScreen
       title={guide.title}
       parentHref="/guides"
       cover={guide}
-      actions={<ShareButton title={guide.title} message={shareMessage} />}
+      actions={<ShareButton title={guide.title} message={`${guide.title}\n${shareUrl}`} />}
     >
       <View className="gap-0.5">
         <GuideMetadata guide={guide} />

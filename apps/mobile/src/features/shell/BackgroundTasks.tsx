@@ -1,12 +1,16 @@
 import { useCrashReportingPreference } from '@/features/analytics/dataCollection'
+import { useBookmarkSync } from '@/features/bookmarks/useBookmarkSync'
+import { useReminderNotifications } from '@/features/reminders/notifications'
 
 import { useLiveUpdates } from './useLiveUpdates'
 import { useOfflineContent } from './useOfflineContent'
 
 /** Runs the work that belongs to no screen. As a leaf component, it re-renders nothing else. */
 export function BackgroundTasks(): null {
+  useBookmarkSync()
   useCrashReportingPreference()
   useLiveUpdates()
   useOfflineContent()
+  useReminderNotifications()
   return null
 }

@@ -1,0 +1,43 @@
+import type { UseQueryOptions } from '@tanstack/react-query'
+
+import { getErrorBody, getErrorStatus } from '@/api/errors'
+import { getEvent, listWeekends } from '@/api/generated/sdk.gen'
+
+import { createSnapshot, getInterval, type Snapshot } from './snapshot'
+
+/** How far the device clock may be behind the server's. */
+const MAX_CLOCK_SKEW_MS = 60 * 60_000
+
+/** Asks the server about a listing that the cache lacks. The result is never persisted or reused. */
+export function buildLatestSnapshotQuery(snapshot: Snapshot): UseQueryOptions<Snapshot> {
+  return {
+    queryKey: ['latestSnapshot', snapshot.id, snapshot.updatedAt],
+    queryFn: () =>
+      snapshot.kind === 'event' ? fetchEventSnapshot(snapshot) : fetchWeekendSnapshot(snapshot),
+    gcTime: 0,
+  }
+}
+
+async function fetchEventSnapshot(snapshot: Snapshot): Promise<Snapshot> {
+  try {
+    const { data: event } = await getEvent({ path: { id: snapshot.id } })
+    return createSnapshot({ kind: 'event', event })
+  } catch (error) {
+    // A 404 without the API's error body comes from a proxy or a captive portal.
+    if (getErrorStatus(error) === 404 && getErrorBody(error)) return markRemoved(snapshot)
+    throw error
+  }
+}
+
+async function fetchWeekendSnapshot(snapshot: Snapshot): Promise<Snapshot> {
+  const { data: weekends } = await listWeekends()
+  const weekend = weekends.find(({ id }) => id === snapshot.id)
+  if (weekend) return createSnapshot({ kind: 'weekend', weekend })
+  // The list also omits the weekends that have ended.
+  const mayHaveEnded = getInterval(snapshot).end <= Date.now() + MAX_CLOCK_SKEW_MS
+  return mayHaveEnded ? snapshot : markRemoved(snapshot)
+}
+
+function markRemoved(snapshot: Snapshot): Snapshot {
+  return { ...snapshot, scheduleStatus: 'removed', scheduleStatusNote: null }
+}
