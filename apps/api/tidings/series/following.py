@@ -18,11 +18,9 @@ from tidings.events.content_schemas import EventContent
 from tidings.events.editor_operations import upsert_event
 from tidings.events.editor_schemas import EventInput
 from tidings.events.models import Event
-from tidings.series.occurrences import move_to_date
+from tidings.series.occurrences import expand_field_groups, move_to_date
 
 SCHEDULE_STATUS_FIELDS = {"schedule_status", "schedule_status_note"}
-# The fields of a group are consistent only with each other, so they are copied together.
-FIELD_GROUPS = [{"all_day", "starts_at", "ends_at"}, {"town", "place", "address", "lat", "lng"}]
 
 
 def upsert_event_and_following(event_id: UUID, body: EventInput) -> Event:
@@ -55,10 +53,8 @@ def _select_copied_fields(event: Event, body: EventInput) -> set[str]:
 
     A save with no edit copies all content: the editor may have saved this date alone first.
     """
-    field_names = set(find_changes(event, body.model_dump()) or EventContent.model_fields)
-    for group in FIELD_GROUPS:
-        if field_names & group:
-            field_names |= group
+    changes = find_changes(event, body.model_dump())
+    field_names = expand_field_groups(changes or EventContent.model_fields)
     if body.schedule_status is not ScheduleStatus.SCHEDULED:
         field_names |= SCHEDULE_STATUS_FIELDS
     return field_names

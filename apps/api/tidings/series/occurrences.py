@@ -9,6 +9,9 @@ from tidings.core.statuses import ReviewStatus
 from tidings.events.content_schemas import EventContent
 from tidings.events.models import Event, EventSource
 
+# The fields of a group are consistent only with each other, so they are copied together.
+FIELD_GROUPS = [{"all_day", "starts_at", "ends_at"}, {"town", "place", "address", "lat", "lng"}]
+
 
 def build_series_events(
     content: EventContent,
@@ -47,6 +50,12 @@ def move_to_date(content: EventContent, first_date: date) -> EventContent:
         if ends_at <= starts_at:
             ends_at = starts_at + (content.ends_at - content.starts_at)
     return content.model_copy(update={"starts_at": starts_at, "ends_at": ends_at})
+
+
+def expand_field_groups(field_names: Iterable[str]) -> set[str]:
+    """Return `field_names` and the fields that must be copied together with them."""
+    names = set(field_names)
+    return names.union(*(group for group in FIELD_GROUPS if names & group))
 
 
 def _shift_wall_clock(timestamp: datetime, offset: timedelta) -> datetime:

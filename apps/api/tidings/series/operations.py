@@ -1,9 +1,11 @@
-"""Creates or replaces a whole series. A series has no row: its events share `series_id`."""
+"""Loads, creates or changes a whole series. A series has no row: its events share `series_id`."""
 
 from collections.abc import Sequence
 from datetime import date, datetime
+from http import HTTPStatus
 from uuid import UUID
 
+from apiflask import HTTPError
 from sqlalchemy import Select, select
 
 from tidings.core.concurrency import (
@@ -19,7 +21,7 @@ from tidings.core.listings import check_initial_status
 from tidings.core.statuses import ReviewStatus
 from tidings.events.content_schemas import EventContent
 from tidings.events.models import Event, EventSource
-from tidings.series.occurrences import build_series_events, move_to_date
+from tidings.series.occurrences import build_series_events, expand_field_groups, move_to_date
 from tidings.series.schemas import EditorSeries, SeriesInput
 
 
@@ -32,14 +34,21 @@ def upsert_series(series_id: UUID, body: SeriesInput) -> None:
         _add_events(
             series_id, body.event, body.occurrence_dates, body.event.status, EventSource.EDITOR
         )
-    elif _has_changes(events, body):
-        _replace_events(series_id, events, body)
+    else:
+        _update_events(series_id, events, body)
     db.session.flush()
 
 
-def get_editor_series(series_id: UUID) -> EditorSeries:
+def load_series(series_id: UUID) -> EditorSeries:
     events = db.session.scalars(_select_events(series_id)).all()
-    return EditorSeries(id=series_id, events=events, updated_at=_get_version(events))
+    if not events:
+        raise HTTPError(HTTPStatus.NOT_FOUND, "This repeating event no longer exists.")
+    return EditorSeries(
+        id=series_id,
+        events=events,
+        reference_event=_get_reference_event(events),
+        updated_at=_get_version(events),
+    )
 
 
 def _select_events(series_id: UUID) -> Select[Event]:
@@ -50,25 +59,31 @@ def _get_version(events: Sequence[Event]) -> datetime:
     return max((event.updated_at for event in events), key=datetime.timestamp)
 
 
-def _has_changes(events: Sequence[Event], body: SeriesInput) -> bool:
-    return [event.first_date for event in events] != body.occurrence_dates or any(
-        find_changes(event, move_to_date(body.event, event.first_date).model_dump())
-        for event in events
-    )
+def _get_reference_event(events: Sequence[Event]) -> Event:
+    """Return the event that the review queue shows: the first pending one, else the first."""
+    return next((event for event in events if event.status is ReviewStatus.PENDING), events[0])
 
 
-def _replace_events(series_id: UUID, events: Sequence[Event], body: SeriesInput) -> None:
+def _update_events(series_id: UUID, events: Sequence[Event], body: SeriesInput) -> None:
+    """Copy only the edited fields, so that a date keeps its own details and its cancellation."""
+    reference = _get_reference_event(events)
+    reference_values = move_to_date(body.event, reference.first_date).model_dump()
+    field_names = expand_field_groups(find_changes(reference, reference_values))
+    stored_dates = {event.first_date for event in events}
+    requested_dates = set(body.occurrence_dates)
+    if not field_names and stored_dates == requested_dates:
+        return
+
     check_version(_get_version(events), body.event.updated_at)
-    unmatched_dates = set(body.occurrence_dates)
     for event in events:
-        if event.first_date in unmatched_dates:
-            unmatched_dates.remove(event.first_date)
-            apply_changes(event, move_to_date(body.event, event.first_date).model_dump())
+        if event.first_date in requested_dates:
+            values = move_to_date(body.event, event.first_date).model_dump(include=field_names)
+            # Never empty, so that a save that only removes dates advances the version too.
+            apply_changes(event, values | {"series_id": series_id})
         else:
             db.session.delete(event)
-    _add_events(
-        series_id, body.event, sorted(unmatched_dates), events[-1].status, events[-1].source
-    )
+    added_dates = sorted(requested_dates - stored_dates)
+    _add_events(series_id, body.event, added_dates, reference.status, reference.source)
 
 
 def _add_events(

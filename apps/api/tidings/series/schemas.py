@@ -23,7 +23,7 @@ OccurrenceDates = Annotated[
 
 
 class SeriesInput(RequestSchema):
-    """To replace a series, `event.updatedAt` is the latest `updatedAt` among its events."""
+    """To change a series, `event.updatedAt` is the series' `updatedAt`."""
 
     event: EventInput
     occurrence_dates: OccurrenceDates
@@ -32,4 +32,7 @@ class SeriesInput(RequestSchema):
 class EditorSeries(ResponseSchema):
     id: UUID
     events: list[EditorEvent]
+    reference_event: EditorEvent = Field(
+        description="A save copies to every date only the fields that differ from this event."
+    )
     updated_at: datetime
