@@ -23,7 +23,7 @@ const SIZES = {
   small: { classes: 'min-h-9 gap-1.5 px-3.5', text: 'label', iconSize: 16, hitSlop: 4 },
 } as const
 
-interface ButtonProps {
+export interface ButtonProps {
   label: string
   onPress: () => void
   /** Replaces `label` for a screen reader when several buttons have the same label. */

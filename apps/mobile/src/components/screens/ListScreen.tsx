@@ -18,6 +18,8 @@ interface ListScreenProps<Item>
   controls?: ReactNode
   /** Shown when `items` is empty: a skeleton, an error or an empty state. */
   fallback: ReactNode
+  /** Shown after the last item. */
+  listFooter?: ReactNode
 }
 
 /** A stack screen or detail pane with a heading and a virtualized list of cards. */
@@ -29,6 +31,7 @@ export function ListScreen<Item>({
   onEndReached,
   controls,
   fallback,
+  listFooter,
   ...screenProps
 }: ListScreenProps<Item>): ReactNode {
   const [isScrolled, handleScroll] = useScrollThreshold(HEADING_SCROLL_THRESHOLD)
@@ -51,6 +54,7 @@ export function ListScreen<Item>({
           </ContentColumn>
         }
         ListEmptyComponent={<ContentColumn>{fallback}</ContentColumn>}
+        ListFooterComponent={<ContentColumn>{listFooter}</ContentColumn>}
         contentContainerStyle={{ paddingBottom }}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"

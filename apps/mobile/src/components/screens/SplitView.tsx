@@ -1,3 +1,4 @@
+import { clsx } from 'clsx'
 import { type Href, router } from 'expo-router'
 import {
   createContext,
@@ -21,17 +22,19 @@ export function useIsDetailPane(): boolean {
 interface SplitViewProps extends PropsWithChildren {
   /** Rendered beside `children` in a wide window only. */
   detail: ReactNode
+  /** In a narrow window, keeps `detail` mounted and shows it instead of `children`. */
+  isDetailFullScreen?: boolean
 }
 
-export function SplitView({ detail, children }: SplitViewProps): ReactNode {
+export function SplitView({ detail, isDetailFullScreen = false, children }: SplitViewProps): ReactNode {
   const isWideWindow = useIsWideWindow()
   const listPaneWidth = useListPaneWidth()
   return (
     <View className="flex-1 flex-row bg-background">
-      <View style={{ width: listPaneWidth }}>{children}</View>
-      {isWideWindow && (
-        <View role="region" aria-label="Details" className="flex-1 border-l border-border">
-          <IsDetailPaneContext value>{detail || <EmptyPane />}</IsDetailPaneContext>
+      <View style={{ width: listPaneWidth, display: isDetailFullScreen ? 'none' : 'flex' }}>{children}</View>
+      {(isWideWindow || isDetailFullScreen) && (
+        <View role="region" aria-label="Details" className={clsx('flex-1 border-border', isWideWindow && 'border-l')}>
+          <IsDetailPaneContext value={isWideWindow}>{detail || <EmptyPane />}</IsDetailPaneContext>
         </View>
       )}
     </View>
