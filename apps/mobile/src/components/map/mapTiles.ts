@@ -58,3 +58,10 @@ export function projectCoordinates({ lat, lng }: Coordinates): TilePosition {
     y: ((1 - mercatorY / Math.PI) / 2) * TILES_PER_AXIS,
   }
 }
+
+export function isOnMap(coordinates: Coordinates): boolean {
+  const position = projectCoordinates(coordinates)
+  const x = position.x - MAP_FRAME.x
+  const y = position.y - MAP_FRAME.y
+  return x >= 0 && x <= MAP_FRAME.width && y >= 0 && y <= MAP_FRAME.height
+}

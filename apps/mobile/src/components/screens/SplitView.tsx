@@ -26,14 +26,24 @@ interface SplitViewProps extends PropsWithChildren {
   isDetailFullScreen?: boolean
 }
 
-export function SplitView({ detail, isDetailFullScreen = false, children }: SplitViewProps): ReactNode {
+export function SplitView({
+  detail,
+  isDetailFullScreen = false,
+  children,
+}: SplitViewProps): ReactNode {
   const isWideWindow = useIsWideWindow()
   const listPaneWidth = useListPaneWidth()
   return (
     <View className="flex-1 flex-row bg-background">
-      <View style={{ width: listPaneWidth, display: isDetailFullScreen ? 'none' : 'flex' }}>{children}</View>
+      <View style={{ width: listPaneWidth, display: isDetailFullScreen ? 'none' : 'flex' }}>
+        {children}
+      </View>
       {(isWideWindow || isDetailFullScreen) && (
-        <View role="region" aria-label="Details" className={clsx('flex-1 border-border', isWideWindow && 'border-l')}>
+        <View
+          role="region"
+          aria-label="Details"
+          className={clsx('flex-1 border-border', isWideWindow && 'border-l')}
+        >
           <IsDetailPaneContext value={isWideWindow}>{detail || <EmptyPane />}</IsDetailPaneContext>
         </View>
       )}

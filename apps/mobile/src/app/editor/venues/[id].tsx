@@ -1,0 +1,1 @@
+export { VenueFormScreen as default } from '@/features/editor/venues/VenueFormScreen'

@@ -1,0 +1,1 @@
+export { VenueListScreen as default } from '@/features/editor/venues/VenueListScreen'

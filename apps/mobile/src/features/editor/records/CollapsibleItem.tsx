@@ -1,0 +1,68 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down'
+import { type PropsWithChildren, type ReactNode, useState } from 'react'
+import { Pressable, View } from 'react-native'
+
+import { Button } from '@/components/Button'
+import { Card } from '@/components/Card'
+import { Icon } from '@/components/Icon'
+import { Text } from '@/components/Text'
+
+interface CollapsibleItemProps extends PropsWithChildren {
+  title: string
+  detail: string
+  hasError: boolean
+  onRemove: () => void
+}
+
+/** One element of a field array. Its fields stay expanded while it is untitled or has an error. */
+export function CollapsibleItem({
+  title,
+  detail,
+  hasError,
+  onRemove,
+  children,
+}: CollapsibleItemProps): ReactNode {
+  const isIncomplete = hasError || title.trim() === ''
+  const [isExpanded, setIsExpanded] = useState(isIncomplete)
+  // Stored, so that the item does not collapse on the keystroke that completes it.
+  if (isIncomplete && !isExpanded) setIsExpanded(true)
+
+  if (isExpanded) {
+    return (
+      <View className="gap-4 rounded-card bg-muted p-3">
+        {children}
+        <View className="flex-row flex-wrap justify-between gap-2">
+          <Button label="Remove" variant="destructive" size="medium" onPress={onRemove} />
+          <Button
+            label="Done"
+            variant="raised"
+            size="medium"
+            isDisabled={isIncomplete}
+            onPress={() => setIsExpanded(false)}
+          />
+        </View>
+      </View>
+    )
+  }
+
+  return (
+    <Card>
+      <Pressable
+        role="button"
+        aria-expanded={false}
+        onPress={() => setIsExpanded(true)}
+        className="min-h-[54px] flex-row items-center gap-3 px-4 py-3 active:opacity-60"
+      >
+        <View className="flex-1">
+          <Text variant="bodyStrong">{title}</Text>
+          {detail !== '' && (
+            <Text variant="metadata" color="muted-foreground">
+              {detail}
+            </Text>
+          )}
+        </View>
+        <Icon icon={ChevronDown} size={18} color="muted-foreground" />
+      </Pressable>
+    </Card>
+  )
+}

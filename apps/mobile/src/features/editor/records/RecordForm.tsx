@@ -1,0 +1,112 @@
+import { useIsMutating } from '@tanstack/react-query'
+import { randomUUID } from 'expo-crypto'
+import EyeOff from 'lucide-react-native/icons/eye-off'
+import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react'
+import { type FieldValues, FormProvider, type UseFormReturn } from 'react-hook-form'
+import { Keyboard, View } from 'react-native'
+
+import { Button, type ButtonProps } from '@/components/Button'
+import { applyServerErrors } from '@/components/form/applyServerErrors'
+import { Notice } from '@/components/Notice'
+import { FormScreen } from '@/components/screens/FormScreen'
+import { useShowToast } from '@/components/ToastProvider'
+
+import { UPLOAD_MUTATION_KEY } from '../images/useImageUpload'
+import { ConflictSheet } from './ConflictSheet'
+import { useFormHost } from './FormHost'
+import type { RecordType, VersionedRecord } from './RecordType'
+import { type SaveIntent, type SaveRecord, useSaveRecord } from './useSaveRecord'
+
+interface RecordFormProps<Values extends FieldValues> extends PropsWithChildren {
+  recordType: RecordType
+  /** Undefined for a new record. */
+  record: VersionedRecord | undefined
+  form: UseFormReturn<Values>
+  saveRecord: SaveRecord<Values>
+  /** Maps a `fieldErrors` key to a field name, where they differ. */
+  toFieldName?: (serverPath: string) => string
+  /** Omit it for a type of record that has no unpublished state. */
+  isPublished?: boolean
+  /** Buttons below the fields, such as a `DeleteButton`. */
+  actions?: ReactNode
+}
+
+/** The frame of every editor form: its buttons, server errors and conflicts. */
+export function RecordForm<Values extends FieldValues>({
+  recordType,
+  record,
+  form,
+  saveRecord,
+  toFieldName,
+  isPublished,
+  actions,
+  children,
+}: RecordFormProps<Values>): ReactNode {
+  const { setIsDirty } = useFormHost()
+  const showToast = useShowToast()
+  // Generated once, so that a retried create cannot make a second record.
+  const [id] = useState(() => record?.id ?? randomUUID())
+  const { sendRequest, pendingIntent, conflict } = useSaveRecord(recordType, saveRecord, showError)
+  const isUploading = useIsMutating({ mutationKey: UPLOAD_MUTATION_KEY }) > 0
+  const { isDirty } = form.formState
+
+  useEffect(() => setIsDirty(isDirty), [setIsDirty, isDirty])
+
+  function showError(error: unknown): void {
+    showToast({ message: applyServerErrors(form, error, toFieldName) })
+  }
+
+  function getButtonProps(intent: SaveIntent): Omit<ButtonProps, 'label'> {
+    return {
+      isPending: pendingIntent === intent,
+      isDisabled: isUploading || (pendingIntent !== undefined && pendingIntent !== intent),
+      onPress: form.handleSubmit((values) => {
+        Keyboard.dismiss()
+        sendRequest({ id, updatedAt: record?.updatedAt, values, intent })
+      }),
+    }
+  }
+
+  const footer =
+    isPublished === false ? (
+      <>
+        <Button
+          label={record ? 'Save' : 'Save for later'}
+          variant="secondary"
+          className="grow"
+          {...getButtonProps('save')}
+        />
+        <Button label="Publish" className="grow" {...getButtonProps('publish')} />
+      </>
+    ) : (
+      <Button label="Save" className="grow" {...getButtonProps('save')} />
+    )
+
+  return (
+    <FormScreen
+      title={`${record ? 'Edit' : 'New'} ${recordType.name}`}
+      parentHref={recordType.listPath}
+      footer={footer}
+    >
+      {/* An edit made during a save would be lost when the form closes. */}
+      <View className="gap-4" pointerEvents={pendingIntent ? 'none' : 'auto'}>
+        {record && isPublished === false && (
+          <Notice icon={EyeOff} message="Visitors won’t see this until you publish it." />
+        )}
+        <FormProvider {...form}>{children}</FormProvider>
+        <View className="gap-2 pt-2">
+          {isPublished && (
+            <Button
+              label="Unpublish"
+              icon={EyeOff}
+              variant="secondary"
+              {...getButtonProps('unpublish')}
+            />
+          )}
+          {actions}
+        </View>
+      </View>
+      {conflict && <ConflictSheet recordName={recordType.name} {...conflict} />}
+    </FormScreen>
+  )
+}

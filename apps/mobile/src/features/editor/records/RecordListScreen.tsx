@@ -1,0 +1,124 @@
+import Plus from 'lucide-react-native/icons/plus'
+import type { ReactNode } from 'react'
+
+import { Button } from '@/components/Button'
+import { EmptyState } from '@/components/EmptyState'
+import { SearchInput } from '@/components/form/SearchInput'
+import { QueryFallback } from '@/components/QueryFallback'
+import { ListScreen } from '@/components/screens/ListScreen'
+import { SplitView } from '@/components/screens/SplitView'
+import { formatCount } from '@/domain/textFormats'
+import { useAnnouncement } from '@/services/accessibility'
+
+import { FormHostContext } from './FormHost'
+import { NextPageButton } from './NextPageButton'
+import { EDITING_OFFLINE_TEXT } from './offlineText'
+import { type RecordEditorProps, RecordLoader } from './RecordLoader'
+import { RecordRow, RecordRowsSkeleton, type RecordSummary } from './RecordRow'
+import { NEW_RECORD_ID, type VersionedRecord } from './RecordType'
+import type { RecordList } from './useRecordList'
+import { useRecordSelection } from './useRecordSelection'
+
+interface RecordListScreenProps<Item extends VersionedRecord> extends RecordEditorProps<Item> {
+  title: string
+  list: RecordList<Item>
+  summarizeRecord: (record: Item) => RecordSummary
+  /** Shown below the search field. */
+  filters?: ReactNode
+  emptyState: { illustrationKey: string; title: string; message: string }
+}
+
+/** A searchable, paged list of records, with the selected record's form in a wide window. */
+export function RecordListScreen<Item extends VersionedRecord>({
+  recordType,
+  Form,
+  title,
+  list,
+  summarizeRecord,
+  filters,
+  emptyState,
+}: RecordListScreenProps<Item>): ReactNode {
+  const { selectedId, selectRecord, formKey, isFormFullScreen, host } = useRecordSelection(
+    recordType,
+    list.items[0]?.id,
+  )
+  const isSearching = list.searchText.trim() !== ''
+  const countText =
+    list.totalCount === undefined ? undefined : formatCount(list.totalCount, recordType.name)
+  useAnnouncement(isSearching ? countText : undefined)
+
+  const createAction = {
+    label: `New ${recordType.name}`,
+    onPress: () => selectRecord(NEW_RECORD_ID),
+  }
+  const emptyList = isSearching ? (
+    <EmptyState
+      illustrationKey="fishing"
+      title="No matches"
+      message="Check the spelling, or try fewer words."
+      action={{ label: 'Show all', onPress: () => list.setSearchText('') }}
+    />
+  ) : (
+    <EmptyState {...emptyState} action={createAction} />
+  )
+
+  return (
+    <SplitView
+      isDetailFullScreen={isFormFullScreen}
+      detail={
+        selectedId !== undefined && (
+          <FormHostContext value={host}>
+            <RecordLoader key={formKey} id={selectedId} recordType={recordType} Form={Form} />
+          </FormHostContext>
+        )
+      }
+    >
+      <ListScreen
+        title={title}
+        subtitle={countText}
+        parentHref="/editor"
+        actions={
+          <Button
+            label="New"
+            accessibilityLabel={`Add ${recordType.name}`}
+            icon={Plus}
+            size="medium"
+            onPress={createAction.onPress}
+          />
+        }
+        controls={
+          <>
+            <SearchInput
+              placeholder={`Search ${recordType.name}s`}
+              value={list.searchText}
+              onChangeText={list.setSearchText}
+            />
+            {filters}
+          </>
+        }
+        items={list.items}
+        keyExtractor={(record) => record.id}
+        renderItem={(record) => (
+          <RecordRow
+            {...summarizeRecord(record)}
+            isSelected={record.id === selectedId}
+            onPress={() => selectRecord(record.id)}
+          />
+        )}
+        onEndReached={list.loadNextPage}
+        listFooter={<NextPageButton list={list} />}
+        fallback={
+          list.query.data ? (
+            emptyList
+          ) : (
+            <QueryFallback
+              query={list.query}
+              skeleton={<RecordRowsSkeleton />}
+              offlineText={EDITING_OFFLINE_TEXT}
+            />
+          )
+        }
+      />
+    </SplitView>
+  )
+}

@@ -1,0 +1,63 @@
+import { skipToken, useQuery } from '@tanstack/react-query'
+import ChevronDown from 'lucide-react-native/icons/chevron-down'
+import { type ReactNode, useState } from 'react'
+import { type FieldValues, useController } from 'react-hook-form'
+
+import { FieldFrame, type FieldProps } from '@/components/form/FieldFrame'
+import { PickerButton } from '@/components/form/PickerButton'
+
+import { RecordPickerSheet, type RecordSource } from './RecordPickerSheet'
+import type { VersionedRecord } from './RecordType'
+
+interface RecordPickerFieldProps<Values extends FieldValues, Item extends VersionedRecord>
+  extends FieldProps<Values, string | null>, RecordSource<Item> {
+  onPick?: (record: Item) => void
+}
+
+/** Holds the id of another record, or null. */
+export function RecordPickerField<Values extends FieldValues, Item extends VersionedRecord>({
+  control,
+  name,
+  label,
+  hint,
+  onPick,
+  ...source
+}: RecordPickerFieldProps<Values, Item>): ReactNode {
+  const [isSheetOpen, setIsSheetOpen] = useState(false)
+  const { field, fieldState } = useController({ control, name })
+  const { ref: controllerRef, value: id, onChange } = field
+  const query = useQuery({
+    queryKey: ['editor', 'reference', source.recordType.name, id],
+    queryFn: id ? () => source.recordType.loadRecord(id) : skipToken,
+  })
+  const fallbackText = query.isError ? 'Chosen, but it didn’t load' : 'Loading…'
+  const recordTitle = query.data ? source.summarizeRecord(query.data).title : fallbackText
+
+  function pickRecord(record: Item): void {
+    setIsSheetOpen(false)
+    onChange(record.id)
+    onPick?.(record)
+  }
+
+  return (
+    <FieldFrame
+      label={label}
+      hint={hint}
+      errorMessage={fieldState.error?.message}
+      controllerRef={controllerRef}
+    >
+      <PickerButton
+        label={label}
+        valueText={id ? recordTitle : undefined}
+        placeholder="None"
+        trailingIcon={id ? undefined : ChevronDown}
+        isInvalid={fieldState.invalid}
+        onPress={() => setIsSheetOpen(true)}
+        onClear={() => onChange(null)}
+      />
+      {isSheetOpen && (
+        <RecordPickerSheet {...source} onPick={pickRecord} onClose={() => setIsSheetOpen(false)} />
+      )}
+    </FieldFrame>
+  )
+}

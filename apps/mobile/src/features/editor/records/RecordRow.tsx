@@ -1,0 +1,85 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right'
+import type { ReactNode } from 'react'
+import { Pressable, View } from 'react-native'
+
+import { Card } from '@/components/Card'
+import { Icon } from '@/components/Icon'
+import { useIsWideWindow } from '@/components/screens/layout'
+import { Skeleton, SkeletonBlock } from '@/components/Skeleton'
+import { Tag, type TagProps } from '@/components/Tag'
+import { Text } from '@/components/Text'
+import { joinParts } from '@/domain/textFormats'
+import { useIsLargeText } from '@/services/accessibility'
+
+const SKELETON_ROW_COUNT = 5
+
+export interface RecordSummary {
+  title: string
+  /** One line each. */
+  details: string[]
+  tags?: TagProps[]
+  /** Decorative content of the square at the leading edge. */
+  thumbnail?: ReactNode
+}
+
+interface RecordRowProps extends RecordSummary {
+  isSelected?: boolean
+  onPress: () => void
+}
+
+export function RecordRow({
+  title,
+  details,
+  tags = [],
+  thumbnail,
+  isSelected = false,
+  onPress,
+}: RecordRowProps): ReactNode {
+  const isLargeText = useIsLargeText()
+  const isWideWindow = useIsWideWindow()
+  return (
+    <Card isSelected={isSelected}>
+      <Pressable
+        role="button"
+        aria-label={joinParts([title, ...details, ...tags.map((tag) => tag.label)], ', ')}
+        accessibilityState={{ selected: isSelected }}
+        onPress={() => onPress()}
+        className="min-h-11 flex-row items-center gap-3 p-3 active:opacity-60"
+      >
+        {Boolean(thumbnail) && !isLargeText && (
+          <View className="size-14 items-center justify-center self-start overflow-hidden rounded-2xl bg-muted">
+            {thumbnail}
+          </View>
+        )}
+        <View className="flex-1 gap-1.5 px-0.5">
+          <View>
+            <Text variant="rowTitle">{title}</Text>
+            {details.map((detail) => (
+              <Text key={detail} variant="metadata" color="muted-foreground">
+                {detail}
+              </Text>
+            ))}
+          </View>
+          {tags.length > 0 && (
+            <View className="flex-row flex-wrap gap-1.5">
+              {tags.map((tag) => (
+                <Tag key={tag.label} {...tag} />
+              ))}
+            </View>
+          )}
+        </View>
+        {!isWideWindow && <Icon icon={ChevronRight} size={18} color="muted-foreground" />}
+      </Pressable>
+    </Card>
+  )
+}
+
+export function RecordRowsSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
+        <SkeletonBlock key={index} className="h-20 rounded-card" />
+      ))}
+    </Skeleton>
+  )
+}

@@ -1,0 +1,18 @@
+/** The route parameter that opens an empty form. */
+export const NEW_RECORD_ID = 'new'
+
+export interface VersionedRecord {
+  id: string
+  /** The record's version. It has microseconds, so it must be sent back as received. */
+  updatedAt: string
+}
+
+/** What the shared list and form components need to know about one type of record. */
+export interface RecordType<Item extends VersionedRecord = VersionedRecord> {
+  /** Singular and lowercase, as the editor reads it. The plural appends "s". */
+  name: string
+  /** The list's route. A record's form is at `${listPath}/${id}`. */
+  listPath: `/editor/${string}`
+  /** Rejects with a 404 if the record does not exist. */
+  loadRecord: (id: string) => Promise<Item>
+}
