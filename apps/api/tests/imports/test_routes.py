@@ -137,6 +137,13 @@ def test_needs_few_statements_for_many_events(editor_client, capture_queries, ea
     assert len(statements) <= 8
 
 
+@pytest.mark.parametrize("name", ["CATEGORIES", "DESCRIPTION", "LOCATION", "URL"])
+def test_does_not_fail_on_a_nul_character(editor_client, name):
+    content = build_calendar(build_vevent(f"{name}:https://venue.example/\0x"))
+
+    assert upload_file(editor_client, content).status_code == 200
+
+
 def test_returns_422_with_the_cause_for_an_empty_file(editor_client):
     response = upload_file(editor_client, b"")
 

@@ -72,10 +72,17 @@ def test_skips_a_private_occurrence_of_a_public_series():
     assert (len(calendar.entries), list_skip_reasons(calendar)) == (1, ["It’s a private entry."])
 
 
-def test_skips_an_entry_without_a_title():
-    calendar = parse_vevents(build_vevent(title=""))
+@pytest.mark.parametrize(
+    ("title", "expected_reason"),
+    [
+        ("", "The entry on 07/13/27 has no title."),
+        ("5K", "Its title is shorter than 3 characters."),
+    ],
+)
+def test_skips_an_entry_without_a_usable_title(title, expected_reason):
+    calendar = parse_vevents(build_vevent(title=title))
 
-    assert list_skip_reasons(calendar) == ["The entry on 07/13/27 has no title."]
+    assert list_skip_reasons(calendar) == [expected_reason]
 
 
 def test_refuses_a_truncated_file():

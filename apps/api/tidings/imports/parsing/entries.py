@@ -2,18 +2,15 @@
 
 from collections import Counter
 from collections.abc import Callable
+from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 from enum import StrEnum
+from functools import cached_property
 
 from pydantic import BaseModel, ValidationError
 
 from tidings.core.fields import (
-    Description,
-    OptionalPhone,
-    OptionalShortText,
-    OptionalWebUrl,
     Timestamp,
-    Title,
 )
 from tidings.core.island_time import combine_island_time, get_island_date
 from tidings.core.towns import Town
@@ -27,10 +24,17 @@ class EntryStatus(StrEnum):
     REMOVED = "removed"
 
 
-class SourceValues(BaseModel):
-    """One occurrence as its source states it. Import records store this model as JSON."""
+@dataclass(frozen=True)
+class Timing:
+    starts_at: datetime
+    ends_at: datetime | None
+    all_day: bool = False
 
-    title: Title
+
+class SourceValues(BaseModel):
+    """One occurrence as its source states it, with normalized text. Import records store it."""
+
+    title: str
     starts_at: Timestamp
     ends_at: Timestamp | None = None
     all_day: bool = False
@@ -38,10 +42,10 @@ class SourceValues(BaseModel):
     town: Town | None = None
     coordinates: tuple[float, float] | None = None
     category_names: list[str] = []
-    price_text: OptionalShortText = None
-    url: OptionalWebUrl = None
-    phone: OptionalPhone = None
-    description: Description = ""
+    price_text: str | None = None
+    url: str | None = None
+    phone: str | None = None
+    description: str = ""
     status: EntryStatus = EntryStatus.ACTIVE
 
 
@@ -94,17 +98,18 @@ class DateWindow(BaseModel):
     first_date: date
     last_date: date
 
-    @property
+    @cached_property
     def starts_at(self) -> datetime:
         return combine_island_time(self.first_date)
 
-    @property
+    @cached_property
     def ends_at(self) -> datetime:
         return combine_island_time(self.last_date + timedelta(days=1))
 
-    def overlaps(self, starts_at: datetime, ends_at: datetime | None) -> bool:
-        has_ended = ends_at <= self.starts_at if ends_at else starts_at < self.starts_at
-        return not has_ended and starts_at < self.ends_at
+    def overlaps(self, timing: Timing) -> bool:
+        if timing.starts_at >= self.starts_at:
+            return timing.starts_at < self.ends_at
+        return timing.ends_at is not None and timing.ends_at > self.starts_at
 
     def describe_exclusion(self, starts_at: datetime) -> str:
         if starts_at < self.ends_at:

@@ -104,6 +104,9 @@ class Reconciler:
 
     def _compare_values(self, record: ImportRecord, event: Event, values: SourceValues) -> None:
         last_values = SourceValues.model_validate(record.source_values)
+        if values == last_values and record.source_id == self._context.source_id:
+            self._unchanged.append(self._build_item(values))
+            return
         # Both are mapped with today's venues and defaults, so only the source's changes differ.
         last_event_values = self._context.mapper.build_event_values(last_values)
         event_values = self._context.mapper.build_event_values(values)
@@ -130,7 +133,7 @@ class Reconciler:
     ) -> ImportedItem:
         mapper = self._context.mapper
         return ImportedItem(
-            **dict(mapper.build_event_values(values)),
+            **vars(mapper.build_event_values(values)),
             is_location_unmatched=mapper.get_assumed_town(values) is not None,
             changed_details=sort_details(changed_details),
         )

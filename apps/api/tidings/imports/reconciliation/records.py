@@ -4,7 +4,7 @@ from collections import defaultdict
 from dataclasses import dataclass
 from uuid import NAMESPACE_URL, UUID, uuid4, uuid5
 
-from sqlalchemy import ColumnElement, insert, select
+from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm import joinedload
 
 from tidings.core.database import db
@@ -14,6 +14,7 @@ from tidings.events.models import Event, EventSource
 from tidings.imports.matching.names import normalize_name
 from tidings.imports.models import ImportRecord
 from tidings.imports.parsing.entries import EntryStatus, SourceEntry, SourceValues
+from tidings.imports.reconciliation.bulk_insert import insert_rows
 from tidings.imports.reconciliation.mapping import EventMapper
 
 
@@ -86,7 +87,7 @@ def insert_pending_events(context: ImportContext, entries: list[SourceEntry]) ->
         return
     event_rows = [
         {
-            **dict(context.mapper.build_event_values(entry.values)),
+            **vars(context.mapper.build_event_values(entry.values)),
             "id": uuid4(),
             "series_id": hash_key(entry.series_key) if entry.series_key else None,
             "status": ReviewStatus.PENDING,
@@ -97,14 +98,14 @@ def insert_pending_events(context: ImportContext, entries: list[SourceEntry]) ->
     record_rows = [
         {
             **build_record_values(context, entry.values),
+            "id": uuid4(),
             "source_key": hash_key(entry.key),
             "event_id": event_row["id"],
         }
         for entry, event_row in zip(entries, event_rows, strict=True)
     ]
-    # Without render_nulls, rows that have None in different columns are sent in separate batches.
-    db.session.execute(insert(Event).execution_options(render_nulls=True), event_rows)
-    db.session.execute(insert(ImportRecord).execution_options(render_nulls=True), record_rows)
+    insert_rows(Event, event_rows)
+    insert_rows(ImportRecord, record_rows)
 
 
 def _load_records(*conditions: ColumnElement[bool]) -> list[ImportRecord]:

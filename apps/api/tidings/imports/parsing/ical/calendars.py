@@ -24,11 +24,16 @@ from tidings.imports.parsing.ical.properties import (
     read_source_values,
 )
 from tidings.imports.parsing.ical.recurrence import Occurrence, expand_event
+from tidings.imports.parsing.ical.timing import resolve_calendar_zone
 
 # Without a VTIMEZONE, icalendar reads these names as no zone, or "EST" as a zone without DST.
 EASTERN_TZID_PATTERN = re.compile(
     r';TZID="?(?:\((?:UTC|GMT)-0?5[:.]00\) ?)?'
     r'(?:E[SD]T|Eastern(?: Standard| Daylight)? Time(?: \(US (?:&|and) Canada\))?)"?(?=[:;])'
+)
+# Parsing costs the same for every line, and these can be half of a feed's lines.
+UNUSED_LINE_PATTERN = re.compile(
+    r"\n(?:ATTACH|ATTENDEE|CREATED|DTSTAMP|LAST-MODIFIED|ORGANIZER|TRANSP|X-APPLE|X-MICROSOFT).*"
 )
 TIME_ZONE_DEFINITION_PATTERN = re.compile(r"BEGIN:VTIMEZONE.*?END:VTIMEZONE", re.DOTALL)
 CALENDAR_END_PATTERN = re.compile("END:VCALENDAR", re.IGNORECASE)
@@ -56,6 +61,7 @@ def _load_calendars(text: str) -> list[Calendar]:
         raise SourceError("This calendar is cut off before its end. Download it again.")
     # Web caches append comments after the last line.
     text = EASTERN_TZID_PATTERN.sub(";TZID=America/New_York", text[: calendar_ends[-1].end()])
+    text = UNUSED_LINE_PATTERN.sub("", text)
     try:
         # Bytes, because icalendar may treat a string as a file path.
         return Calendar.from_ical(text.encode(), multiple=True)
@@ -108,8 +114,9 @@ def _add_event(
     event: Component,
     overrides: list[Component],
 ) -> None:
+    calendar_zone = resolve_calendar_zone(get_text(calendar, "X-WR-TIMEZONE"))
     try:
-        occurrences = expand_event(calendar, event, overrides, request.window)
+        occurrences = expand_event(event, overrides, calendar_zone, request.window)
     except ValueError as error:
         result.skipped.append(SkippedEntry(title=get_label(event), reason=str(error)))
         return
@@ -130,7 +137,7 @@ def _add_occurrence(result: ParsedCalendar, event_key: str, occurrence: Occurren
         result.skipped.append(SkippedEntry(title=get_label(component), reason=PRIVATE_MESSAGE))
         return
     try:
-        entry = SourceEntry(key=event_key, values=read_source_values(component))
+        entry = SourceEntry(key=event_key, values=read_source_values(component, occurrence.timing))
     except ValueError as error:
         reason = describe_entry_error(error)
         result.skipped.append(SkippedEntry(title=get_label(component), reason=reason))

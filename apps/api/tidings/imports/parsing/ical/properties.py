@@ -1,14 +1,15 @@
 """Reads the properties of a VEVENT."""
 
-from datetime import UTC, date, datetime, time
+from datetime import date, datetime
 from functools import cache
 
 from icalendar import Component, vCategory, vGeo
 
-from tidings.core.fields import MAX_TITLE_LENGTH
+from tidings.core.fields import MAX_TITLE_LENGTH, MIN_TITLE_LENGTH
 from tidings.core.island_time import ISLAND_TIME_ZONE, combine_island_time
+from tidings.core.text import normalize_text
 from tidings.core.web_urls import normalize_web_url
-from tidings.imports.parsing.entries import EntryStatus, SourceValues
+from tidings.imports.parsing.entries import EntryStatus, SourceValues, Timing
 from tidings.imports.parsing.plain_text import (
     convert_to_description,
     convert_to_label,
@@ -54,20 +55,18 @@ def is_private(event: Component) -> bool:
     return not is_public or get_text(event, "SUMMARY").lower() in PRIVATE_TITLES
 
 
-def read_source_values(occurrence: Component) -> SourceValues:
+def read_source_values(occurrence: Component, timing: Timing) -> SourceValues:
     title = convert_to_line(get_text(occurrence, "SUMMARY"), MAX_TITLE_LENGTH)
     if not title:
         raise ValueError(f"The entry on {get_timestamp(occurrence, 'DTSTART'):%x} has no title.")
-    all_day = _is_all_day(occurrence)
-    starts_at = _read_bound(occurrence, "DTSTART", all_day)
-    ends_at = _read_bound(occurrence, "DTEND", all_day)
+    if len(title) < MIN_TITLE_LENGTH:
+        raise ValueError(f"Its title is shorter than {MIN_TITLE_LENGTH} characters.")
     is_canceled = get_text(occurrence, "STATUS").upper() in {"CANCELLED", "CANCELED"}
     return SourceValues(
         title=title,
-        starts_at=starts_at,
-        # recurring-ical-events fills a missing DTEND with the start.
-        ends_at=ends_at if ends_at > starts_at else None,
-        all_day=all_day,
+        starts_at=timing.starts_at,
+        ends_at=timing.ends_at,
+        all_day=timing.all_day,
         location=convert_to_location(get_text(occurrence, "LOCATION")),
         coordinates=_read_coordinates(occurrence),
         category_names=_read_category_names(occurrence),
@@ -77,17 +76,6 @@ def read_source_values(occurrence: Component) -> SourceValues:
         ),
         status=EntryStatus.CANCELED if is_canceled else EntryStatus.ACTIVE,
     )
-
-
-def _is_all_day(occurrence: Component) -> bool:
-    # Outlook writes an all-day event as date-times from midnight to midnight.
-    start, end = get_timestamp(occurrence, "DTSTART"), get_timestamp(occurrence, "DTEND")
-    return start.time() == end.time() == time.min and start.date() < end.date()
-
-
-def _read_bound(occurrence: Component, name: str, all_day: bool) -> datetime:
-    timestamp = get_timestamp(occurrence, name)
-    return (combine_island_time(timestamp.date()) if all_day else timestamp).astimezone(UTC)
 
 
 def _read_coordinates(event: Component) -> tuple[float, float] | None:
@@ -104,12 +92,13 @@ def _read_coordinates(event: Component) -> tuple[float, float] | None:
 
 def _read_category_names(event: Component) -> list[str]:
     values = list_values(event, "CATEGORIES")
-    return [str(name) for value in values if isinstance(value, vCategory) for name in value.cats]
+    names = [name for value in values if isinstance(value, vCategory) for name in value.cats]
+    return [normalize_text(str(name)) for name in names]
 
 
 def _read_url(event: Component) -> str | None:
     """Return URL, or None if it is missing, relative or not http(s)."""
     try:
-        return normalize_web_url(get_text(event, "URL"))
+        return normalize_web_url(normalize_text(get_text(event, "URL")))
     except ValueError:
         return None

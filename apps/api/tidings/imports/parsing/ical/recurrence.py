@@ -1,115 +1,88 @@
 """Expands one event, after correcting or refusing what recurring-ical-events would misread."""
 
 from dataclasses import dataclass
-from datetime import UTC, date, datetime, time, timedelta
-from functools import cache
+from datetime import UTC, date, datetime, time
 from zoneinfo import ZoneInfo
 
 import recurring_ical_events
 from icalendar import Calendar, Component, vDDDTypes, vRecur
 
-from tidings.core.island_time import ISLAND_TIME_ZONE
-from tidings.imports.parsing.entries import DateWindow
-from tidings.imports.parsing.ical.properties import get_text, get_timestamp, list_values
+from tidings.imports.parsing.entries import DateWindow, Timing
+from tidings.imports.parsing.ical.properties import get_timestamp, list_values
+from tidings.imports.parsing.ical.timing import (
+    read_date_value,
+    read_timing,
+    remove_invalid_properties,
+)
 
-TIMING_PROPERTY_LABELS = {
-    "DTSTART": "start",
-    "DTEND": "end",
-    "DURATION": "length",
-    "RRULE": "repeat rule",
-    "RDATE": "added date",
-    "EXDATE": "skipped date",
-    "RECURRENCE-ID": "changed date",
-}
+RECURRENCE_PROPERTY_NAMES = {"RRULE", "RDATE", "RECURRENCE-ID"}
 SUB_DAILY_FREQUENCIES = {"SECONDLY", "MINUTELY", "HOURLY"}
 MAX_DAILY_OCCURRENCE_COUNT = 6
 # What recurring-ical-events and dateutil raise on inconsistent dates and rules.
 EXPANSION_ERRORS = (ValueError, AttributeError, LookupError, TypeError, OverflowError)
+EXPANSION_ERROR_MESSAGE = "Its dates or its repeat rule couldn’t be read."
 
 
 @dataclass(frozen=True)
 class Occurrence:
     component: Component
+    timing: Timing
     # The date that the recurrence rule gave it; None for an event that does not repeat.
     original_date: date | None = None
 
 
 def expand_event(
-    calendar: Calendar, event: Component, overrides: list[Component], window: DateWindow
+    event: Component, overrides: list[Component], calendar_zone: ZoneInfo, window: DateWindow
 ) -> list[Occurrence]:
     """Return the occurrences that overlap `window`. A ValueError states why there can be none."""
-    # A calendar for each event keeps one invalid event from failing the others.
-    event_calendar = Calendar()
-    event_calendar["X-WR-TIMEZONE"] = _resolve_zone_name(get_text(calendar, "X-WR-TIMEZONE"))
-    for component in (event, *overrides):
-        _check_timing_properties(component)
-        _normalize_bounds(component)
-        for rule in list_values(component, "RRULE"):
-            if isinstance(rule, vRecur):
-                _check_frequency(rule)
-                _normalize_until(rule, component)
-        event_calendar.add_component(component)
+    remove_invalid_properties(event)
     try:
-        query = recurring_ical_events.of(event_calendar)
-        components = query.between(window.starts_at, window.ends_at)
+        if overrides or not RECURRENCE_PROPERTY_NAMES.isdisjoint(event):
+            return [
+                Occurrence(
+                    component,
+                    read_timing(component, calendar_zone),
+                    _get_original_date(component, event),
+                )
+                for component in _expand_series([event, *overrides], calendar_zone, window)
+            ]
+        timing = read_timing(event, calendar_zone)
+    except OverflowError as error:
+        raise ValueError(EXPANSION_ERROR_MESSAGE) from error
+    return [Occurrence(event, timing)] if window.overlaps(timing) else []
+
+
+def _expand_series(
+    components: list[Component], calendar_zone: ZoneInfo, window: DateWindow
+) -> list[Component]:
+    # A calendar for each series keeps one invalid series from failing the others.
+    calendar = Calendar()
+    calendar["X-WR-TIMEZONE"] = calendar_zone.key
+    for component in components:
+        _prepare_component(component, calendar_zone)
+        calendar.add_component(component)
+    try:
+        return list(recurring_ical_events.of(calendar).between(window.starts_at, window.ends_at))
     except EXPANSION_ERRORS as error:
-        raise ValueError("Its dates or its repeat rule couldn’t be read.") from error
-
-    if not any(name in event for name in ("RRULE", "RDATE", "RECURRENCE-ID")):
-        return [Occurrence(component) for component in components]
-    return [Occurrence(component, _get_original_date(component, event)) for component in components]
+        raise ValueError(EXPANSION_ERROR_MESSAGE) from error
 
 
-@cache
-def _resolve_zone_name(name: str) -> str:
-    try:
-        return ZoneInfo(name).key
-    except (KeyError, ValueError, OSError):
-        return ISLAND_TIME_ZONE.key
+def _prepare_component(component: Component, calendar_zone: ZoneInfo) -> None:
+    remove_invalid_properties(component)
+    # This raises for reversed bounds and unknown zones, which the library would accept.
+    read_timing(component, calendar_zone)
+    for name in ("DTSTART", "DTEND", "RECURRENCE-ID"):
+        if value := read_date_value(component, name):
+            component[name] = vDDDTypes(value)
+    for rule in list_values(component, "RRULE"):
+        if isinstance(rule, vRecur):
+            _check_frequency(rule)
+            _normalize_until(rule, component)
 
 
 def _get_original_date(occurrence: Component, event: Component) -> date:
     event_zone = get_timestamp(event, "DTSTART").tzinfo
     return get_timestamp(occurrence, "RECURRENCE-ID").astimezone(event_zone).date()
-
-
-def _check_timing_properties(component: Component) -> None:
-    for name, _message in component.errors:
-        if name in TIMING_PROPERTY_LABELS and (value := get_text(component, name)):
-            raise ValueError(f"Its {TIMING_PROPERTY_LABELS[name]}, “{value:.60}”, isn’t valid.")
-        if name:
-            component.pop(name, None)
-    if "DTSTART" not in component:
-        raise ValueError("It has no start date.")
-    for name in ("DTSTART", "DTEND", "RECURRENCE-ID"):
-        if name in component:
-            _check_date_property(component[name], TIMING_PROPERTY_LABELS[name])
-
-
-def _check_date_property(value: object, label: str) -> None:
-    if not isinstance(value, vDDDTypes) or not isinstance(value.dt, date):
-        raise ValueError(f"Its {label} isn’t a single date.")
-    zone_name = value.params.get("TZID")
-    if zone_name and isinstance(value.dt, datetime) and not value.dt.tzinfo:
-        raise ValueError(f"Its time zone, “{zone_name}”, is unknown.")
-
-
-def _normalize_bounds(component: Component) -> None:
-    for name in ("DTSTART", "DTEND"):
-        # icalendar converts a date that has a TZID to a date-time.
-        if name in component and component[name].params.get("VALUE") == "DATE":
-            component[name] = vDDDTypes(get_timestamp(component, name).date())
-    if "DTEND" in component:
-        duration = get_timestamp(component, "DTEND") - get_timestamp(component, "DTSTART")
-    else:
-        duration = getattr(component.get("DURATION"), "dt", timedelta())
-    # The library would swap reversed bounds.
-    if not isinstance(duration, timedelta) or duration < timedelta():
-        raise ValueError("It ends before it starts.")
-    # Without an end, the library gives an all-day event its one day.
-    if not duration:
-        component.pop("DTEND", None)
-        component.pop("DURATION", None)
 
 
 def _check_frequency(rule: vRecur) -> None:

@@ -22,6 +22,7 @@ from tidings.imports.parsing.entries import (
     SkippedEntry,
     SourceEntry,
     SourceValues,
+    Timing,
     TownResolver,
     describe_entry_error,
 )
@@ -33,7 +34,7 @@ from tidings.imports.parsing.plain_text import (
 )
 from tidings.imports.parsing.spreadsheet.cells import get_cell
 from tidings.imports.parsing.spreadsheet.table import Column, Row, read_rows
-from tidings.imports.parsing.spreadsheet.timing import Timing, TimingReader
+from tidings.imports.parsing.spreadsheet.timing import TimingReader
 
 URL_ADAPTER: TypeAdapter[str | None] = TypeAdapter(OptionalWebUrl)
 PHONE_ADAPTER: TypeAdapter[str | None] = TypeAdapter(OptionalPhone)
@@ -47,7 +48,7 @@ def parse_csv(text: str, window: DateWindow, resolve_town: TownResolver) -> Pars
         try:
             _check_cells(row)
             timing = timing_reader.read_timing(row)
-            if window.overlaps(timing.starts_at, timing.ends_at):
+            if window.overlaps(timing):
                 values = _read_source_values(row, timing)
                 key = _build_row_key(values, resolve_town(values))
                 result.entries.append(SourceEntry(key=key, row_number=row.number, values=values))
@@ -85,7 +86,7 @@ def _read_source_values(row: Row, timing: Timing) -> SourceValues:
         location=convert_to_location(get_cell(row, Column.PLACE).text),
         town=get_cell(row, Column.TOWN).parse(_parse_town),
         category_names=[category_name] if category_name else [],
-        price_text=convert_to_line(get_cell(row, Column.PRICE).text, MAX_SHORT_TEXT_LENGTH),
+        price_text=convert_to_line(get_cell(row, Column.PRICE).text, MAX_SHORT_TEXT_LENGTH) or None,
         url=get_cell(row, Column.URL).parse(partial(_validate_field, URL_ADAPTER)),
         phone=get_cell(row, Column.PHONE).parse(partial(_validate_field, PHONE_ADAPTER)),
         description=convert_to_description(get_cell(row, Column.DESCRIPTION).text),

@@ -1,11 +1,12 @@
 """Combines a row's date and time cells into its start and end."""
 
-from dataclasses import dataclass, replace
+from dataclasses import replace
 from datetime import UTC, date, datetime, time, timedelta
 from functools import partial
 
 from tidings.core.fields import MAX_YEAR
 from tidings.core.island_time import combine_island_time
+from tidings.imports.parsing.entries import Timing
 from tidings.imports.parsing.spreadsheet.cells import Cell, get_cell
 from tidings.imports.parsing.spreadsheet.dates import is_day_first, parse_date, split_date_and_time
 from tidings.imports.parsing.spreadsheet.table import Column, Row
@@ -15,13 +16,6 @@ START_COLUMNS = (Column.DATE, Column.START_TIME)
 END_COLUMNS = (Column.END_DATE, Column.END_TIME)
 ALL_DAY_SPELLINGS = {"all day", "all-day"}
 ONE_DAY = timedelta(days=1)
-
-
-@dataclass(frozen=True)
-class Timing:
-    starts_at: datetime
-    ends_at: datetime | None
-    all_day: bool = False
 
 
 class TimingReader:
