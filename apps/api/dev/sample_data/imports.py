@@ -15,7 +15,7 @@ from tidings.imports.parsing.entries import SourceEntry
 from tidings.imports.parsing.ical.calendars import parse_calendars
 from tidings.imports.parsing.ical.process import ParseRequest
 from tidings.imports.reconciliation.reconciler import reconcile_calendar
-from tidings.imports.reconciliation.records import ImportContext, build_record_values, hash_key
+from tidings.imports.reconciliation.records import ImportContext, build_record_values
 from tidings.imports.sources.schemas import RefreshResult
 from tidings.seed.data_files import build_seed_id
 from tidings.venues.models import Venue
@@ -57,5 +57,6 @@ def _add_earlier_import(context: ImportContext, entry: SourceEntry, event: Event
     """Store `event` as the result of importing `entry` when it still had the times of `event`."""
     event.source = EventSource.IMPORT
     times = {"starts_at": event.starts_at, "ends_at": event.ends_at}
-    record_values = build_record_values(context, entry.values.model_copy(update=times))
-    db.session.add(ImportRecord(source_key=hash_key(entry.key), event=event, **record_values))
+    earlier_values = context.mapper.map_values(entry.values.model_copy(update=times))
+    record_values = build_record_values(context, earlier_values)
+    db.session.add(ImportRecord(source_key=entry.source_key, event=event, **record_values))

@@ -23,6 +23,7 @@ def test_converts_a_title_to_one_line_of_text(source_text, expected):
     ("html", "expected"),
     [
         ("<p>One</p><p>Two<br>Three</p>", "One\n\nTwo\nThree"),
+        ("<html><head><style>p {}</style></head><body>One</body></html>", "One"),
         ("<b>One</b>\nTwo", "One\nTwo"),
         ("<p>One</p><script>alert(1)</script>", "One"),
         ("<p>https://a.example/?day=1&copy=2</p>", "https://a.example/?day=1&copy=2"),

@@ -6,6 +6,7 @@ from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 from enum import StrEnum
 from functools import cached_property
+from uuid import NAMESPACE_URL, UUID, uuid5
 
 from pydantic import BaseModel, ValidationError
 
@@ -59,6 +60,11 @@ class SourceEntry(BaseModel):
     series_key: str | None = None
     row_number: int | None = None
     values: SourceValues
+
+    @cached_property
+    def source_key(self) -> UUID:
+        """The stored form of `key`. Read it only after parsing, when `key` is final."""
+        return hash_key(self.key)
 
 
 class SkippedEntry(BaseModel):
@@ -116,6 +122,10 @@ class DateWindow(BaseModel):
             return "Its date has passed."
         last_date = f"{self.last_date:%B} {self.last_date.day}, {self.last_date.year}"
         return f"It’s after {last_date}, the calendar’s last day."
+
+
+def hash_key(key: str) -> UUID:
+    return uuid5(NAMESPACE_URL, key)
 
 
 def build_skipped_entry(entry: SourceEntry, reason: str) -> SkippedEntry:

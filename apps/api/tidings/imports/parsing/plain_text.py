@@ -61,10 +61,10 @@ def _convert_to_plain_text(source_text: str) -> str:
     markup = BRACKETED_ADDRESS_PATTERN.sub("&lt;", text.replace("&", "&amp;"))
     if not LINE_BREAK_TAG_PATTERN.search(markup):
         markup = markup.replace("\n", "<br>")
-    document = lxml.html.document_fromstring(f"<div>{markup}</div>")
-    for anchor in document.iter("a"):
+    body = lxml.html.document_fromstring(f"<body>{markup}</body>").body
+    for anchor in body.iter("a"):
         _append_link_target(anchor)
-    plain_text: str = Inscriptis(document, PARSER_CONFIG).get_text()
+    plain_text: str = Inscriptis(body, PARSER_CONFIG).get_text()
     return plain_text.strip()
 
 

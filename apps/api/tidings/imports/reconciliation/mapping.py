@@ -1,6 +1,8 @@
 """Converts source values to event values, and compares event values."""
 
 from collections.abc import Iterable
+from dataclasses import dataclass
+from uuid import UUID
 
 from sqlalchemy import select
 
@@ -9,8 +11,9 @@ from tidings.core.statuses import ScheduleStatus
 from tidings.core.towns import Town
 from tidings.events.models import EventCategory
 from tidings.imports.matching.categories import match_category
-from tidings.imports.matching.locations import LocationMatcher
-from tidings.imports.parsing.entries import EntryStatus, SourceValues
+from tidings.imports.matching.locations import Location, LocationMatcher
+from tidings.imports.matching.names import normalize_name
+from tidings.imports.parsing.entries import EntryStatus, SourceValues, hash_key
 from tidings.imports.schemas import EventDetail, EventValues
 from tidings.venues.models import Venue
 
@@ -28,23 +31,41 @@ DETAIL_FIELD_NAMES = {
 }
 
 
+@dataclass(frozen=True)
+class MappedValues:
+    source_values: SourceValues
+    event_values: EventValues
+    assumed_town: Town | None
+    content_key: UUID
+
+
 class EventMapper:
     """Applies the venues and the defaults of one import."""
 
     def __init__(self, town: Town, category: EventCategory, venue: Venue | None = None) -> None:
-        self.default_town = town
+        self._default_town = town
         self._default_category = category
         self._location_matcher = LocationMatcher(db.session.scalars(select(Venue)), town, venue)
 
     def resolve_town(self, values: SourceValues) -> Town:
         return self._location_matcher.match_location(values).town
 
-    def get_assumed_town(self, values: SourceValues) -> Town | None:
+    def map_values(self, values: SourceValues) -> MappedValues:
         location = self._location_matcher.match_location(values)
-        return location.town if location.is_unmatched else None
+        return MappedValues(
+            source_values=values,
+            event_values=self._build_event_values(values, location),
+            assumed_town=location.town if location.is_unmatched else None,
+            content_key=self._build_content_key(values),
+        )
 
-    def build_event_values(self, values: SourceValues) -> EventValues:
-        location = self._location_matcher.match_location(values)
+    def _build_content_key(self, values: SourceValues) -> UUID:
+        """Identify an occurrence by what its source states, so that a new venue keeps the key."""
+        title, location = normalize_name(values.title), normalize_name(values.location)
+        town = values.town or self._default_town
+        return hash_key(f"{title}|{values.starts_at}|{location}|{town}")
+
+    def _build_event_values(self, values: SourceValues, location: Location) -> EventValues:
         is_active = values.status is EntryStatus.ACTIVE
         return EventValues(
             title=values.title,
@@ -80,4 +101,4 @@ def select_detail_values(values: EventValues, details: Iterable[EventDetail]) ->
 
 
 def sort_details(details: Iterable[EventDetail]) -> list[EventDetail]:
-    return sorted(details, key=list(EventDetail).index)
+    return sorted(details, key=list(DETAIL_FIELD_NAMES).index)

@@ -14,6 +14,7 @@ from tidings.events.models import Event
 from tidings.imports.models import SourceChange, SourceUpdate
 from tidings.imports.parsing.entries import EntryStatus
 from tidings.imports.reconciliation.mapping import (
+    MappedValues,
     find_changed_details,
     select_detail_values,
     sort_details,
@@ -37,21 +38,20 @@ def propose_change(
     event: Event,
     pending_update: SourceUpdate | None,
     last_values: EventValues,
-    new_values: EventValues,
+    values: MappedValues,
     changed_details: set[EventDetail],
-    entry_status: EntryStatus,
 ) -> None:
-    """Merge the source's change from `last_values` to `new_values` into the review queue."""
+    """Merge the source's change from `last_values` to `values` into the review queue."""
+    new_values = values.event_values
     current_values = EventValues.model_validate(event)
     undecided_details = set(get_details(pending_update)) if pending_update else set()
     details = changed_details | undecided_details
     details &= find_changed_details(current_values, new_values)
     corrected_details = find_changed_details(last_values, current_values)
     is_status_changed = EventDetail.SCHEDULE_STATUS in details
+    entry_status = values.source_values.status if is_status_changed else EntryStatus.ACTIVE
     update_values = {
-        "change": CHANGES_BY_ENTRY_STATUS[
-            entry_status if is_status_changed else EntryStatus.ACTIVE
-        ],
+        "change": CHANGES_BY_ENTRY_STATUS[entry_status],
         "details": [detail.value for detail in sort_details(details)],
         "proposed_values": new_values.model_dump(mode="json"),
     }

@@ -2,7 +2,7 @@
 
 from collections.abc import Iterable
 
-from tidings.core.concurrency import acquire_editor_write_lock, apply_changes, find_changes
+from tidings.core.concurrency import acquire_editor_write_lock, apply_changes
 from tidings.core.statuses import ReviewStatus
 from tidings.events.models import Event
 from tidings.imports.models import ImportRecord
@@ -14,13 +14,13 @@ from tidings.imports.parsing.entries import (
     SourceValues,
     build_skipped_entry,
 )
-from tidings.imports.reconciliation.mapping import find_changed_details, sort_details
+from tidings.imports.reconciliation.mapping import MappedValues, find_changed_details, sort_details
 from tidings.imports.reconciliation.proposals import load_pending_updates, propose_change
 from tidings.imports.reconciliation.records import (
     ImportContext,
+    MappedEntry,
     build_record_values,
     find_removed_records,
-    hash_key,
     insert_pending_events,
     match_records,
 )
@@ -38,37 +38,40 @@ def reconcile_calendar(context: ImportContext, calendar: ParsedCalendar) -> Impo
     # Held until the commit, so that a concurrent import sees this import's records.
     acquire_editor_write_lock()
     entries = sorted(calendar.entries, key=lambda entry: entry.values.starts_at)
-    records_by_key = match_records(context, entries)
+    mapped_entries = [(entry, context.mapper.map_values(entry.values)) for entry in entries]
+    records = match_records(mapped_entries)
     reconciler = Reconciler(context)
-    for entry in entries:
-        if record := records_by_key.get(entry.key):
-            reconciler.add_known_entry(entry, record)
+    for entry, values in mapped_entries:
+        if record := records.get(entry.source_key):
+            reconciler.add_known_entry(entry, values, record)
         else:
-            reconciler.add_new_entry(entry)
+            reconciler.add_new_entry(entry, values)
     # A file can be any excerpt of a calendar, so only a feed's omissions mean anything.
     if context.source_id:
-        for record, values in find_removed_records(context.source_id, entries):
-            reconciler.add_removal(record, values)
+        for record, source_values in find_removed_records(context.source_id, entries):
+            reconciler.add_removal(record, context.mapper.map_values(source_values))
     insert_pending_events(context, reconciler.new_entries)
     return reconciler.build_result(calendar)
 
 
 class Reconciler:
     def __init__(self, context: ImportContext) -> None:
-        self.new_entries: list[SourceEntry] = []
+        self.new_entries: list[MappedEntry] = []
         self._context = context
         self._pending_updates = load_pending_updates()
         self._changed: list[ImportedItem] = []
         self._unchanged: list[ImportedItem] = []
         self._skipped: list[SkippedEntry] = []
 
-    def add_new_entry(self, entry: SourceEntry) -> None:
+    def add_new_entry(self, entry: SourceEntry, values: MappedValues) -> None:
         if entry.values.status is EntryStatus.CANCELED:
             self._skip_entry(entry, "It’s canceled.")
         else:
-            self.new_entries.append(entry)
+            self.new_entries.append((entry, values))
 
-    def add_known_entry(self, entry: SourceEntry, record: ImportRecord) -> None:
+    def add_known_entry(
+        self, entry: SourceEntry, values: MappedValues, record: ImportRecord
+    ) -> None:
         if record.event is None:
             self._skip_entry(entry, "It was imported before, and deleted.")
         elif record.event.status is ReviewStatus.REJECTED:
@@ -77,10 +80,10 @@ class Reconciler:
             # Two sources that disagree would otherwise propose changes back and forth.
             self._skip_entry(entry, f"It already comes from {record.source_name}.")
         else:
-            record.source_key = hash_key(entry.key)
-            self._compare_values(record, record.event, entry.values)
+            record.source_key = entry.source_key
+            self._compare_values(record, record.event, values)
 
-    def add_removal(self, record: ImportRecord, values: SourceValues) -> None:
+    def add_removal(self, record: ImportRecord, values: MappedValues) -> None:
         if record.event and record.event.status is not ReviewStatus.REJECTED:
             self._compare_values(record, record.event, values)
 
@@ -93,7 +96,7 @@ class Reconciler:
                 unchanged=len(self._unchanged),
                 skipped=len(skipped),
             ),
-            new=[self._build_item(entry.values) for entry in self.new_entries],
+            new=[_build_item(values) for _, values in self.new_entries],
             changed=self._changed,
             unchanged=self._unchanged,
             skipped=[SkippedItem.model_validate(entry) for entry in skipped],
@@ -102,38 +105,34 @@ class Reconciler:
     def _skip_entry(self, entry: SourceEntry, reason: str) -> None:
         self._skipped.append(build_skipped_entry(entry, reason))
 
-    def _compare_values(self, record: ImportRecord, event: Event, values: SourceValues) -> None:
-        last_values = SourceValues.model_validate(record.source_values)
-        if values == last_values and record.source_id == self._context.source_id:
-            self._unchanged.append(self._build_item(values))
+    def _compare_values(self, record: ImportRecord, event: Event, values: MappedValues) -> None:
+        last_source_values = SourceValues.model_validate(record.source_values)
+        is_same_source = record.source_id == self._context.source_id
+        if is_same_source and values.source_values == last_source_values:
+            self._unchanged.append(_build_item(values))
             return
         # Both are mapped with today's venues and defaults, so only the source's changes differ.
-        last_event_values = self._context.mapper.build_event_values(last_values)
-        event_values = self._context.mapper.build_event_values(values)
-        details = find_changed_details(last_event_values, event_values)
-        if values.status is not last_values.status:
+        last_event_values = self._context.mapper.map_values(last_source_values).event_values
+        details = find_changed_details(last_event_values, values.event_values)
+        if values.source_values.status is not last_source_values.status:
             details.add(EventDetail.SCHEDULE_STATUS)
 
         if details:
             pending_update = self._pending_updates.get(event.id)
-            propose_change(
-                event, pending_update, last_event_values, event_values, details, values.status
-            )
-            self._changed.append(self._build_item(values, details))
+            propose_change(event, pending_update, last_event_values, values, details)
+            self._changed.append(_build_item(values, details))
         else:
-            self._unchanged.append(self._build_item(values))
+            self._unchanged.append(_build_item(values))
         record_values = build_record_values(self._context, values)
         if EventDetail.LOCATION not in details:
             # A venue that was added since does not correct the event, so its flag must stay.
             del record_values["assumed_town"]
-        apply_changes(record, find_changes(record, record_values))
+        apply_changes(record, record_values)
 
-    def _build_item(
-        self, values: SourceValues, changed_details: Iterable[EventDetail] = ()
-    ) -> ImportedItem:
-        mapper = self._context.mapper
-        return ImportedItem(
-            **vars(mapper.build_event_values(values)),
-            is_location_unmatched=mapper.get_assumed_town(values) is not None,
-            changed_details=sort_details(changed_details),
-        )
+
+def _build_item(values: MappedValues, changed_details: Iterable[EventDetail] = ()) -> ImportedItem:
+    return ImportedItem(
+        **vars(values.event_values),
+        is_location_unmatched=values.assumed_town is not None,
+        changed_details=sort_details(changed_details),
+    )

@@ -2,7 +2,7 @@
 
 from collections import defaultdict
 from dataclasses import dataclass
-from uuid import NAMESPACE_URL, UUID, uuid4, uuid5
+from uuid import UUID, uuid4
 
 from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm import joinedload
@@ -11,11 +11,12 @@ from tidings.core.database import db
 from tidings.core.island_time import get_current_time
 from tidings.core.statuses import ReviewStatus
 from tidings.events.models import Event, EventSource
-from tidings.imports.matching.names import normalize_name
 from tidings.imports.models import ImportRecord
-from tidings.imports.parsing.entries import EntryStatus, SourceEntry, SourceValues
+from tidings.imports.parsing.entries import EntryStatus, SourceEntry, SourceValues, hash_key
 from tidings.imports.reconciliation.bulk_insert import insert_rows
-from tidings.imports.reconciliation.mapping import EventMapper
+from tidings.imports.reconciliation.mapping import EventMapper, MappedValues
+
+MappedEntry = tuple[SourceEntry, MappedValues]
 
 
 @dataclass(frozen=True)
@@ -26,37 +27,30 @@ class ImportContext:
     source_id: UUID | None = None
 
 
-def hash_key(key: str) -> UUID:
-    return uuid5(NAMESPACE_URL, key)
-
-
-def build_record_values(context: ImportContext, values: SourceValues) -> dict[str, object]:
+def build_record_values(context: ImportContext, values: MappedValues) -> dict[str, object]:
     return {
-        "content_key": _build_content_key(context, values),
-        "source_values": values.model_dump(mode="json"),
+        "content_key": values.content_key,
+        "source_values": values.source_values.model_dump(mode="json", exclude_none=True),
         "source_name": context.source_name,
         "source_id": context.source_id,
-        "assumed_town": context.mapper.get_assumed_town(values),
+        "assumed_town": values.assumed_town,
     }
 
 
-def match_records(context: ImportContext, entries: list[SourceEntry]) -> dict[str, ImportRecord]:
-    """Map entry keys to records: by source key or, where a UID has changed, by content key."""
-    unmatched_entries = {hash_key(entry.key): entry for entry in entries}
-    records_by_key = {
-        unmatched_entries.pop(record.source_key).key: record
-        for record in _load_records(ImportRecord.source_key.in_(unmatched_entries))
-    }
-    matched_records = set(records_by_key.values())
+def match_records(entries: list[MappedEntry]) -> dict[UUID, ImportRecord]:
+    """Map the entries' source keys to records. The content key finds one whose UID has changed."""
+    has_source_key = ImportRecord.source_key.in_([entry.source_key for entry, _ in entries])
+    records = {record.source_key: record for record in _load_records(has_source_key)}
 
-    entries_by_content_key: dict[UUID, list[SourceEntry]] = defaultdict(list)
-    for entry in unmatched_entries.values():
-        entries_by_content_key[_build_content_key(context, entry.values)].append(entry)
-    for record in _load_records(ImportRecord.content_key.in_(entries_by_content_key)):
-        candidates = entries_by_content_key[record.content_key]
-        if candidates and record not in matched_records:
-            records_by_key[candidates.pop().key] = record
-    return records_by_key
+    unmatched_entries: dict[UUID, list[SourceEntry]] = defaultdict(list)
+    for entry, values in entries:
+        if entry.source_key not in records:
+            unmatched_entries[values.content_key].append(entry)
+    for record in _load_records(ImportRecord.content_key.in_(unmatched_entries)):
+        candidates = unmatched_entries[record.content_key]
+        if candidates and record.source_key not in records:
+            records[candidates.pop().source_key] = record
+    return records
 
 
 def find_removed_records(
@@ -71,7 +65,7 @@ def find_removed_records(
     last_start = max(entry.values.starts_at for entry in entries)
     absent_records = _load_records(
         ImportRecord.source_id == source_id,
-        ImportRecord.source_key.not_in([hash_key(entry.key) for entry in entries]),
+        ImportRecord.source_key.not_in([entry.source_key for entry in entries]),
         ImportRecord.event.has(Event.starts_at > get_current_time()),
     )
     return [
@@ -82,27 +76,27 @@ def find_removed_records(
     ]
 
 
-def insert_pending_events(context: ImportContext, entries: list[SourceEntry]) -> None:
+def insert_pending_events(context: ImportContext, entries: list[MappedEntry]) -> None:
     if not entries:
         return
     event_rows = [
         {
-            **vars(context.mapper.build_event_values(entry.values)),
+            **vars(values.event_values),
             "id": uuid4(),
             "series_id": hash_key(entry.series_key) if entry.series_key else None,
             "status": ReviewStatus.PENDING,
             "source": EventSource.IMPORT,
         }
-        for entry in entries
+        for entry, values in entries
     ]
     record_rows = [
         {
-            **build_record_values(context, entry.values),
+            **build_record_values(context, values),
             "id": uuid4(),
-            "source_key": hash_key(entry.key),
+            "source_key": entry.source_key,
             "event_id": event_row["id"],
         }
-        for entry, event_row in zip(entries, event_rows, strict=True)
+        for (entry, values), event_row in zip(entries, event_rows, strict=True)
     ]
     insert_rows(Event, event_rows)
     insert_rows(ImportRecord, record_rows)
@@ -111,10 +105,3 @@ def insert_pending_events(context: ImportContext, entries: list[SourceEntry]) ->
 def _load_records(*conditions: ColumnElement[bool]) -> list[ImportRecord]:
     statement = select(ImportRecord).options(joinedload(ImportRecord.event)).where(*conditions)
     return list(db.session.scalars(statement))
-
-
-def _build_content_key(context: ImportContext, values: SourceValues) -> UUID:
-    """Identify an occurrence by what its source states, so that a new venue keeps the key."""
-    title, location = normalize_name(values.title), normalize_name(values.location)
-    town = values.town or context.mapper.default_town
-    return hash_key(f"{title}|{values.starts_at}|{location}|{town}")
