@@ -1,9 +1,10 @@
 """Database engines, the request-scoped session and migrations."""
 
-from flask import Flask
+from flask import Flask, current_app
 from flask_alembic import Alembic
 from flask_sqlalchemy_lite import SQLAlchemy
 from sqlalchemy import make_url
+from sqlalchemy.exc import OperationalError
 
 from tidings.core.island_time import ISLAND_TIME_ZONE
 from tidings.core.models import Model
@@ -34,3 +35,13 @@ def init_database(app: Flask, database_url: str) -> None:
     app.config["ALEMBIC_CONTEXT"] = {"compare_server_default": False}
     db.init_app(app)
     alembic.init_app(app)
+    # Teardown functions run in reverse order, so this one precedes the extension's own.
+    app.teardown_appcontext(_close_session)
+
+
+def _close_session(_error: BaseException | None) -> None:
+    """Keep a ROLLBACK on a dropped connection from replacing a finished response with a 500."""
+    try:
+        db.session.close()
+    except OperationalError as error:
+        current_app.logger.warning("Database connection dropped before rollback: %s", error)
