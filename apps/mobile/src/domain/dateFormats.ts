@@ -13,6 +13,7 @@ const DATE_PATTERNS = {
   monthDay: 'MMM d',
   monthDayYear: 'MMM d, yyyy',
   month: 'MMMM',
+  shortMonth: 'MMM',
   monthYear: 'MMMM yyyy',
   year: 'yyyy',
   weekday: 'EEEE',

@@ -1,8 +1,16 @@
+import Globe from 'lucide-react-native/icons/globe'
 import type { ReactNode } from 'react'
 import { type FieldValues, useController } from 'react-hook-form'
 
 import { FieldFrame, type FieldProps } from './FieldFrame'
 import { Input, type InputProps } from './Input'
+
+export const URL_INPUT_PROPS = {
+  icon: Globe,
+  inputMode: 'url',
+  autoCapitalize: 'none',
+  autoCorrect: false,
+} as const satisfies InputProps
 
 export type TextFieldProps<Values extends FieldValues> = FieldProps<Values, string> &
   Omit<InputProps, 'value' | 'onChangeText' | 'onBlur'>

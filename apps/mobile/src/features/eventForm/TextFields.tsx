@@ -1,9 +1,8 @@
 // The text fields that events and weekends share.
-import Globe from 'lucide-react-native/icons/globe'
 import type { ReactNode } from 'react'
 import { useFormContext } from 'react-hook-form'
 
-import { TextField } from '@/components/form/TextField'
+import { TextField, URL_INPUT_PROPS } from '@/components/form/TextField'
 
 export function TitleField({ placeholder }: { placeholder: string }): ReactNode {
   const { control } = useFormContext<{ title: string }>()
@@ -26,10 +25,7 @@ export function WebsiteField(): ReactNode {
       name="url"
       label="Website (optional)"
       placeholder="For tickets and details"
-      icon={Globe}
-      inputMode="url"
-      autoCapitalize="none"
-      autoCorrect={false}
+      {...URL_INPUT_PROPS}
     />
   )
 }

@@ -12,6 +12,7 @@ interface CollapsibleItemProps extends PropsWithChildren {
   detail: string
   hasError: boolean
   onRemove: () => void
+  onMoveUp?: () => void
 }
 
 /** One element of a field array. Its fields stay expanded while it is untitled or has an error. */
@@ -20,6 +21,7 @@ export function CollapsibleItem({
   detail,
   hasError,
   onRemove,
+  onMoveUp,
   children,
 }: CollapsibleItemProps): ReactNode {
   const isIncomplete = hasError || title.trim() === ''
@@ -33,6 +35,9 @@ export function CollapsibleItem({
         {children}
         <View className="flex-row flex-wrap justify-between gap-2">
           <Button label="Remove" variant="destructive" size="medium" onPress={onRemove} />
+          {onMoveUp && (
+            <Button label="Move up" variant="secondary" size="medium" onPress={onMoveUp} />
+          )}
           <Button
             label="Done"
             variant="raised"

@@ -1,4 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
+import EyeOff from 'lucide-react-native/icons/eye-off'
 import type { ReactNode } from 'react'
 import { Pressable, View } from 'react-native'
 
@@ -12,6 +13,8 @@ import { joinParts } from '@/domain/textFormats'
 import { useIsLargeText } from '@/services/accessibility'
 
 const SKELETON_ROW_COUNT = 5
+
+export const UNPUBLISHED_TAG: TagProps = { label: 'Unpublished', icon: EyeOff, variant: 'neutral' }
 
 export interface RecordSummary {
   title: string

@@ -1,0 +1,1 @@
+export { GuideFormScreen as default } from '@/features/editor/guides/GuideFormScreen'

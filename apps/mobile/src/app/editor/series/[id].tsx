@@ -1,0 +1,1 @@
+export { SeriesFormScreen as default } from '@/features/editor/series/SeriesFormScreen'

@@ -1,0 +1,1 @@
+export { SponsorFormScreen as default } from '@/features/editor/sponsors/SponsorFormScreen'

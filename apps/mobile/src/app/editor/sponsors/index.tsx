@@ -1,0 +1,1 @@
+export { SponsorListScreen as default } from '@/features/editor/sponsors/SponsorListScreen'

@@ -1,0 +1,1 @@
+export { WeekendFormScreen as default } from '@/features/editor/weekends/WeekendFormScreen'

@@ -1,0 +1,1 @@
+export { WeekendListScreen as default } from '@/features/editor/weekends/WeekendListScreen'

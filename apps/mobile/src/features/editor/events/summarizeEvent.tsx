@@ -1,0 +1,27 @@
+import Repeat from 'lucide-react-native/icons/repeat'
+
+import type { EditorEvent } from '@/api/generated/types.gen'
+import { Text } from '@/components/Text'
+import { formatDate } from '@/domain/dateFormats'
+import type { IsoDate } from '@/domain/dates'
+import { formatEventDateTime, formatEventLocation } from '@/features/events/eventFormats'
+
+import { getListingTags } from '../listings/getListingTags'
+import type { RecordSummary } from '../records/RecordRow'
+
+export function summarizeEvent(event: EditorEvent, today: IsoDate): RecordSummary {
+  const tags = getListingTags(event, { isPast: event.lastDate < today })
+  return {
+    title: event.title,
+    details: [formatEventDateTime(event), formatEventLocation(event)],
+    tags: event.seriesId ? [...tags, { label: 'Repeats', icon: Repeat }] : tags,
+    thumbnail: (
+      <>
+        <Text variant="columnLabel" color="primary-text" className="uppercase">
+          {formatDate(event.firstDate, 'shortMonth')}
+        </Text>
+        <Text variant="columnNumber">{formatDate(event.firstDate, 'dayOfMonth')}</Text>
+      </>
+    ),
+  }
+}

@@ -1,0 +1,67 @@
+import Eye from 'lucide-react-native/icons/eye'
+import PenLine from 'lucide-react-native/icons/pen-line'
+import { type ReactNode, useState } from 'react'
+import { useController } from 'react-hook-form'
+import { View } from 'react-native'
+
+import { ChipRow } from '@/components/ChipRow'
+import { FieldFrame } from '@/components/form/FieldFrame'
+import { Input } from '@/components/form/Input'
+import { Text } from '@/components/Text'
+import { GuideBody } from '@/features/guides/GuideBody'
+
+import type { GuideValues } from './guideValues'
+
+const PREVIEW_OPTIONS = [
+  { value: false, label: 'Write', icon: PenLine },
+  { value: true, label: 'Preview', icon: Eye },
+]
+const SYNTAX_HINT = '## Heading · **bold** · - list item · > tip · [link](https://example.com)'
+
+export function BodyField(): ReactNode {
+  const [isPreviewing, setIsPreviewing] = useState(false)
+  const { field, fieldState } = useController<GuideValues, 'bodyMarkdown'>({ name: 'bodyMarkdown' })
+  const { ref: controllerRef, value: markdown, onChange } = field
+  return (
+    <FieldFrame
+      label="Text"
+      hint={isPreviewing ? undefined : SYNTAX_HINT}
+      errorMessage={fieldState.error?.message}
+      controllerRef={controllerRef}
+    >
+      <View className="gap-3">
+        <ChipRow
+          accessibilityLabel="Write or preview"
+          options={PREVIEW_OPTIONS}
+          value={isPreviewing}
+          onChange={setIsPreviewing}
+        />
+        {isPreviewing ? (
+          <BodyPreview markdown={markdown} />
+        ) : (
+          <Input
+            aria-label="Text"
+            placeholder="What would you tell a friend who’s coming over?"
+            value={markdown}
+            onChangeText={onChange}
+            isInvalid={fieldState.invalid}
+            multiline
+            scrollEnabled={false}
+          />
+        )}
+      </View>
+    </FieldFrame>
+  )
+}
+
+function BodyPreview({ markdown }: { markdown: string }): ReactNode {
+  return (
+    <View className="min-h-32 rounded-field border border-border p-4">
+      {markdown.trim() === '' ? (
+        <Text color="muted-foreground">Nothing to preview yet.</Text>
+      ) : (
+        <GuideBody markdown={markdown} />
+      )}
+    </View>
+  )
+}

@@ -1,0 +1,57 @@
+import { Image } from 'expo-image'
+import ImageIcon from 'lucide-react-native/icons/image'
+import ImageUp from 'lucide-react-native/icons/image-up'
+import type { ReactNode } from 'react'
+import { useController } from 'react-hook-form'
+import { StyleSheet, View } from 'react-native'
+
+import { Button } from '@/components/Button'
+import { Card } from '@/components/Card'
+import { FieldFrame } from '@/components/form/FieldFrame'
+import { Icon } from '@/components/Icon'
+import { BANNER_ASPECT_RATIO } from '@/features/sponsors/SponsorBanner'
+
+import { UploadProgress } from '../images/UploadProgress'
+import { useImageUpload } from '../images/useImageUpload'
+import type { SponsorValues } from './sponsorValues'
+
+export function BannerField(): ReactNode {
+  const { field, fieldState } = useController<SponsorValues, 'bannerUrl'>({ name: 'bannerUrl' })
+  const { ref: controllerRef, value: bannerUrl, onChange } = field
+  const upload = useImageUpload(onChange)
+  return (
+    <FieldFrame
+      label="Banner"
+      hint="1200 × 200 pixels fits exactly. Other shapes are cropped as shown."
+      errorMessage={upload.errorMessage ?? fieldState.error?.message}
+      controllerRef={controllerRef}
+    >
+      <Card className="gap-3 p-3">
+        <View
+          className="items-center justify-center overflow-hidden rounded-xl bg-muted"
+          style={{ aspectRatio: BANNER_ASPECT_RATIO }}
+        >
+          {bannerUrl ? (
+            <Image
+              accessible
+              accessibilityLabel="Banner preview"
+              source={bannerUrl}
+              style={StyleSheet.absoluteFill}
+            />
+          ) : (
+            <Icon icon={ImageIcon} color="muted-foreground" />
+          )}
+        </View>
+        <UploadProgress progress={upload.progress} />
+        <Button
+          label={bannerUrl ? 'Replace banner' : 'Upload banner'}
+          icon={ImageUp}
+          variant="subtle"
+          size="medium"
+          isPending={upload.progress !== undefined}
+          onPress={upload.chooseImage}
+        />
+      </Card>
+    </FieldFrame>
+  )
+}

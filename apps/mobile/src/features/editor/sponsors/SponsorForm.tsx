@@ -1,0 +1,83 @@
+import { zodResolver } from '@hookform/resolvers/zod'
+import type { ReactNode } from 'react'
+import { useForm, useWatch } from 'react-hook-form'
+
+import { deleteSponsor, saveSponsor } from '@/api/generated/sdk.gen'
+import type { EditorSponsor } from '@/api/generated/types.gen'
+import { SingleChipField } from '@/components/form/ChipFields'
+import { DateTimeField } from '@/components/form/DateTimeField'
+import { FieldRow } from '@/components/form/FieldFrame'
+import { TextField, URL_INPUT_PROPS } from '@/components/form/TextField'
+import { useToday } from '@/services/ClockProvider'
+
+import { DeleteButton } from '../records/DeleteButton'
+import { RecordForm } from '../records/RecordForm'
+import type { SaveRequest } from '../records/useSaveRecord'
+import { BannerField } from './BannerField'
+import { SPONSOR_SLOT_OPTIONS } from './sponsorSlots'
+import { SPONSOR_TYPE } from './sponsorType'
+import { endActiveDates, sponsorSchema, type SponsorValues, toSponsorValues } from './sponsorValues'
+
+export function SponsorForm({ record }: { record: EditorSponsor | undefined }): ReactNode {
+  const today = useToday()
+  const form = useForm({
+    resolver: zodResolver(sponsorSchema),
+    defaultValues: toSponsorValues(record, today),
+  })
+  const { control } = form
+  const activeFrom = useWatch({ control, name: 'activeFrom' })
+  const isActive = record !== undefined && record.activeFrom <= today && today <= record.activeTo
+
+  async function saveRecord(request: SaveRequest<SponsorValues>): Promise<EditorSponsor> {
+    const { id, updatedAt, intent } = request
+    const values = intent === 'unpublish' ? endActiveDates(request.values, today) : request.values
+    return (await saveSponsor({ path: { id }, body: { ...values, updatedAt } })).data
+  }
+
+  return (
+    <RecordForm
+      recordType={SPONSOR_TYPE}
+      record={record}
+      form={form}
+      saveRecord={saveRecord}
+      // An inactive sponsor has no Publish button: saving new dates publishes it.
+      isPublished={isActive ? true : undefined}
+      actions={
+        record && (
+          <DeleteButton
+            label="Delete sponsor"
+            consequence="Its banner disappears everywhere, including from the weekends it sponsors."
+            deleteRecord={() => deleteSponsor({ path: { id: record.id } })}
+          />
+        )
+      }
+    >
+      <TextField control={control} name="name" label="Name" autoCapitalize="words" />
+      <BannerField />
+      <TextField
+        control={control}
+        name="linkUrl"
+        label="Website"
+        placeholder="Where a tap on the banner leads"
+        {...URL_INPUT_PROPS}
+      />
+      <FieldRow>
+        <DateTimeField control={control} name="activeFrom" label="First day" mode="date" />
+        <DateTimeField
+          control={control}
+          name="activeTo"
+          label="Last day"
+          mode="date"
+          suggestedValue={activeFrom}
+        />
+      </FieldRow>
+      <SingleChipField
+        control={control}
+        name="slot"
+        label="Tab"
+        hint="The banner shows there from its first day through its last. Unpublishing moves the last day to yesterday."
+        options={SPONSOR_SLOT_OPTIONS}
+      />
+    </RecordForm>
+  )
+}
