@@ -1,6 +1,7 @@
 import { useCrashReportingPreference } from '@/features/analytics/dataCollection'
 import { useBookmarkSync } from '@/features/bookmarks/useBookmarkSync'
 import { useReminderNotifications } from '@/features/reminders/notifications'
+import { useSubmissionSync } from '@/features/submissions/useSubmissionSync'
 
 import { useLiveUpdates } from './useLiveUpdates'
 import { useOfflineContent } from './useOfflineContent'
@@ -12,5 +13,6 @@ export function BackgroundTasks(): null {
   useLiveUpdates()
   useOfflineContent()
   useReminderNotifications()
+  useSubmissionSync()
   return null
 }

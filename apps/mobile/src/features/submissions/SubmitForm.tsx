@@ -1,0 +1,119 @@
+import { zodResolver } from '@hookform/resolvers/zod'
+import CircleAlert from 'lucide-react-native/icons/circle-alert'
+import Clock from 'lucide-react-native/icons/clock'
+import Mail from 'lucide-react-native/icons/mail'
+import { type ReactNode, useState } from 'react'
+import { FormProvider, useForm, useWatch } from 'react-hook-form'
+import { Keyboard, View } from 'react-native'
+
+import type { SubmissionKind } from '@/api/generated/types.gen'
+import { Button } from '@/components/Button'
+import { ChipRow } from '@/components/ChipRow'
+import { ErrorMessage } from '@/components/form/FieldFrame'
+import { TextField } from '@/components/form/TextField'
+import { Notice } from '@/components/Notice'
+import type { Option } from '@/components/Option'
+import { FormScreen } from '@/components/screens/FormScreen'
+import { useMaxEventDate } from '@/features/config/queries'
+import { EventFields } from '@/features/eventForm/EventFields'
+import { WeekendFields } from '@/features/eventForm/WeekendFields'
+import { useToday } from '@/services/ClockProvider'
+import { useUserData, useUserDataStore } from '@/storage/UserDataProvider'
+
+import { DiscardDraftButton } from './DiscardDraftButton'
+import { createDraft, DRAFT_ERROR_MESSAGE, findUnsentDraft } from './draft'
+import { isDailyLimitReached, MAX_DAILY_SUBMISSION_COUNT, RECEIPTS } from './receipts'
+import { createSubmissionFormSchema } from './submissionFormSchema'
+import { useDraftAutosave } from './useDraftAutosave'
+import { useSubmitDraft } from './useSubmitDraft'
+
+const KIND_OPTIONS: Option<SubmissionKind>[] = [
+  { value: 'event', label: 'Event' },
+  { value: 'weekend', label: 'Big weekend' },
+]
+const DAILY_LIMIT_MESSAGE = `You can send ${MAX_DAILY_SUBMISSION_COUNT} submissions a day. We’ll keep this draft for tomorrow.`
+
+interface SubmitFormProps {
+  onSubmitted: (receiptId: string) => void
+  onDiscarded: () => void
+}
+
+export function SubmitForm({ onSubmitted, onDiscarded }: SubmitFormProps): ReactNode {
+  const store = useUserDataStore()
+  const [receipts] = useUserData(RECEIPTS)
+  const today = useToday()
+  const maxDate = useMaxEventDate()
+  const [draft, setDraft] = useState(() => findUnsentDraft(store) ?? createDraft())
+  const form = useForm({
+    resolver: zodResolver(createSubmissionFormSchema({ minDate: today, maxDate })),
+    defaultValues: draft.values,
+  })
+  const { errors, isSubmitting } = form.formState
+  const kind = useWatch({ control: form.control, name: 'kind' })
+  const autosave = useDraftAutosave(form, draft)
+  const submitDraft = useSubmitDraft(form, {
+    onSubmitted,
+    onRefused: (receipt) => setDraft(createDraft(receipt)),
+  })
+  // While submitting, the receipts already include this submission.
+  const isLimitReached = !isSubmitting && isDailyLimitReached(receipts, today)
+
+  function handleSendPress(): void {
+    Keyboard.dismiss()
+    void form.handleSubmit((values) => submitDraft({ ...draft, values }))()
+  }
+
+  const footer = (
+    <View className="shrink grow">
+      {errors.root && (
+        <View className="px-3 pb-2.5 pt-2">
+          <ErrorMessage message={errors.root.message} />
+        </View>
+      )}
+      <Button
+        label="Send for review"
+        isPending={isSubmitting}
+        isDisabled={isLimitReached}
+        onPress={handleSendPress}
+      />
+    </View>
+  )
+
+  return (
+    <FormProvider {...form}>
+      <FormScreen
+        title="Submit an event"
+        parentHref="/more"
+        actions={
+          !isSubmitting && <DiscardDraftButton draftId={draft.id} onDiscarded={onDiscarded} />
+        }
+        footer={footer}
+      >
+        {isLimitReached && <Notice icon={Clock} message={DAILY_LIMIT_MESSAGE} />}
+        {autosave.hasFailed && (
+          <Notice icon={CircleAlert} variant="destructive" message={DRAFT_ERROR_MESSAGE} />
+        )}
+        <View pointerEvents={isSubmitting ? 'none' : 'auto'} className="gap-4">
+          <ChipRow
+            accessibilityLabel="What to submit"
+            options={KIND_OPTIONS}
+            value={kind}
+            onChange={(nextKind) => form.setValue('kind', nextKind)}
+          />
+          {kind === 'event' ? <EventFields canRepeat /> : <WeekendFields />}
+          <TextField
+            control={form.control}
+            name="contact"
+            label="Your email or phone (optional)"
+            hint="Only the editor sees this. Leave an email address to hear the decision."
+            icon={Mail}
+            inputMode="email"
+            autoComplete="email"
+            autoCapitalize="none"
+            autoCorrect={false}
+          />
+        </View>
+      </FormScreen>
+    </FormProvider>
+  )
+}
