@@ -18,9 +18,11 @@ export function createTextSchema(
     .superRefine((text, context) => {
       const issue = apiField.safeParse(text.normalize('NFC')).error?.issues[0]
       if (issue?.code === 'too_small') {
-        context.addIssue(text ? `Use at least ${issue.minimum} characters.` : requiredMessage)
+        const message = text ? `Use at least ${issue.minimum} characters.` : requiredMessage
+        context.addIssue({ code: 'custom', message })
       } else if (issue?.code === 'too_big') {
-        context.addIssue(`Use at most ${issue.maximum.toLocaleString('en-US')} characters.`)
+        const message = `Use at most ${issue.maximum.toLocaleString('en-US')} characters.`
+        context.addIssue({ code: 'custom', message })
       }
     })
 }
