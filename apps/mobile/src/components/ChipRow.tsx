@@ -7,7 +7,7 @@ import { Chip } from './Chip'
 import type { Option } from './Option'
 
 /** Width left visible before the selected chip, so that the previous chip stays reachable. */
-const LEADING_WIDTH = 112
+const LEADING_WIDTH = 128
 
 interface ChipRowProps<Value> {
   accessibilityLabel: string

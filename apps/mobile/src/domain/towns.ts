@@ -29,3 +29,13 @@ export const TOWN_NEIGHBORS: Record<Town, Town[]> = {
   chilmark: ['westTisbury', 'aquinnah', 'vineyardHaven', 'edgartown', 'oakBluffs'],
   aquinnah: ['chilmark', 'westTisbury', 'vineyardHaven', 'edgartown', 'oakBluffs'],
 }
+
+/** Items in `origin` come first, then the other towns' by distance. The sort is stable. */
+export function sortByNearestTown<Item extends { town: Town }>(
+  items: Item[],
+  origin: Town,
+): Item[] {
+  return [origin, ...TOWN_NEIGHBORS[origin]].flatMap((town) =>
+    items.filter((item) => item.town === town),
+  )
+}

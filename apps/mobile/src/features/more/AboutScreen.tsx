@@ -58,9 +58,9 @@ export function AboutScreen(): ReactNode {
         <InfoRow
           icon={Type}
           title="Fonts"
-          message="Instrument Serif and Inter, by their project authors (SIL Open Font License 1.1)"
+          message="Instrument Serif and Inter (SIL Open Font License 1.1)"
         />
-        <InfoRow icon={Shapes} title="Icons" message="Lucide, by its contributors (ISC License)" />
+        <InfoRow icon={Shapes} title="Icons" message="Lucide (ISC License)" />
       </RowGroup>
     </CoverScreen>
   )

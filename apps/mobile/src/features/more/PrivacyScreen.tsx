@@ -53,7 +53,7 @@ export function PrivacyScreen(): ReactNode {
         <InfoRow
           icon={Send}
           title="Only editors see your contact"
-          message="It’s optional, and erased 30 days after their decision. A random key that changes daily keeps submissions to five a day."
+          message="It’s optional, and erased 30 days after their decision. To keep out spam, submissions are briefly counted by network address and by a random key that changes daily."
         />
       </Card>
       <SectionHeader title="What stays with you" />

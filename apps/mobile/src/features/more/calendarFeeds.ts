@@ -19,7 +19,7 @@ interface CalendarFeed {
 const WEEKENDS_FEED: CalendarFeed = {
   path: '/weekends.ics',
   title: 'The island’s big weekends',
-  description: 'Every fair, festival and holiday weekend, as all-day entries.',
+  description: 'Every fair, festival and holiday weekend.',
   illustrationKey: 'fair',
 }
 

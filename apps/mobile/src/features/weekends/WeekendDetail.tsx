@@ -13,9 +13,13 @@ import { Text } from '@/components/Text'
 import { formatDateRange } from '@/domain/dateFormats'
 import { TOWN_NAMES } from '@/domain/towns'
 import { useScreenView } from '@/features/analytics/usageTracking'
+import type { Listing } from '@/features/bookmarks/Listing'
+import { ListingActions } from '@/features/bookmarks/ListingActions'
+import { hasListingFooter, ListingFooter } from '@/features/bookmarks/ListingFooter'
 import { LinkedText } from '@/features/links/LinkedText'
 import { useToday } from '@/services/ClockProvider'
 
+import { ConcurrentEvents } from './ConcurrentEvents'
 import { CountdownTag } from './CountdownTag'
 import { useHolidays, weekendsQuery } from './queries'
 import { findOverlappingHoliday, listUpcomingWeekends } from './weekendLists'
@@ -34,8 +38,15 @@ export function WeekendDetail({ weekendId }: { weekendId: string }): ReactNode {
   const weekend = listUpcomingWeekends(query.data ?? [], today).find(({ id }) => id === weekendId)
   if (!weekend) return <MissingRecordScreen recordName="weekend" parentHref="/" query={query} />
 
+  const listing: Listing = { kind: 'weekend', weekend }
   return (
-    <CoverScreen title={weekend.title} parentHref="/" cover={weekend}>
+    <CoverScreen
+      title={weekend.title}
+      parentHref="/"
+      cover={weekend}
+      actions={<ListingActions listing={listing} />}
+      footer={hasListingFooter(listing) && <ListingFooter listing={listing} />}
+    >
       <WeekendHeading weekend={weekend} />
       {weekend.scheduleStatusNote !== null && (
         <Notice
@@ -46,6 +57,7 @@ export function WeekendDetail({ weekendId }: { weekendId: string }): ReactNode {
       )}
       <LinkedText text={weekend.description} />
       <WeekendSchedule weekend={weekend} />
+      <ConcurrentEvents weekend={weekend} />
     </CoverScreen>
   )
 }

@@ -15,6 +15,7 @@ import { SectionHeader } from '@/components/SectionHeader'
 import { usePullToRefresh } from '@/components/usePullToRefresh'
 import { formatDate } from '@/domain/dateFormats'
 import { useScreenView } from '@/features/analytics/usageTracking'
+import { SavedButton } from '@/features/bookmarks/SavedButton'
 import { useToday } from '@/services/ClockProvider'
 
 import { FeaturedCarousel } from './FeaturedCarousel'
@@ -74,7 +75,7 @@ export function WeekendsScreen(): ReactNode {
             onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
           >
             <View className="px-4">
-              <ScreenTitle title="Weekends" />
+              <ScreenTitle title="Weekends" actions={<SavedButton />} />
             </View>
             {weekends.length > 0 && (
               <FeaturedCarousel
