@@ -9,6 +9,7 @@ from dev.sample_data.imports import add_import_sources
 from dev.sample_data.sponsors import add_sponsors
 from dev.sample_data.submissions import add_submissions
 from dev.sample_data.templates import read_data_file
+from dev.sample_data.usage import add_usage_counters
 from dev.sample_data.weekends import add_schedules, add_weekends
 from tidings.core.content_revision import commit_public_changes
 from tidings.core.database import db
@@ -43,6 +44,7 @@ def load_sample_data() -> None:
     db.session.add_all(build_series_events(today, max_event_date, venues))
     add_submissions(today, venues)
     add_import_sources(today, venues)
+    add_usage_counters(today)
     # With these rows, `flask seed` adds nothing to this database.
     db.session.add_all(
         SeededRecord(id=record.id) for record in [*venues.values(), *guides, *weekends]
