@@ -45,7 +45,7 @@ export function SignInScreen(): ReactNode {
 
   return (
     <FormScreen title="Editor sign-in" parentHref="/more" onBack={() => router.dismissTo('/more')}>
-      <AuthPanel illustrationKey="cliffs" message={isExpired ? EXPIRED_MESSAGE : DEFAULT_MESSAGE}>
+      <AuthPanel illustrationKey="ferry" message={isExpired ? EXPIRED_MESSAGE : DEFAULT_MESSAGE}>
         <EmailField
           control={form.control}
           name="email"

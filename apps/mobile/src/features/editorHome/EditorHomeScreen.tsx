@@ -44,7 +44,7 @@ export function EditorHomeScreen(): ReactNode {
         <NavigationRow
           icon={Rss}
           label="Import sources"
-          description="Venue calendars that refresh by themselves"
+          description="Venues’ calendars, kept current"
           onPress={() => router.navigate('/editor/import-sources')}
         />
       </RowGroup>

@@ -22,7 +22,7 @@ export function ReviewSummaryCard({ query }: { query: UseQueryResult<EditorSumma
         className="flex-row items-center gap-3.5 p-2.5 pr-4 active:opacity-70"
       >
         <View className="size-[84px] overflow-hidden rounded-2xl bg-muted">
-          <Cover source={{ illustrationKey: 'ferry' }} />
+          <Cover source={{ illustrationKey: 'cliffs' }} />
         </View>
         <View className="flex-1 gap-1">
           <Text variant="cardTitle">Review</Text>

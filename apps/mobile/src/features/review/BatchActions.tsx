@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query'
 import Check from 'lucide-react-native/icons/check'
-import { type ReactNode, useEffect } from 'react'
+import type { ReactNode } from 'react'
 
 import { approveReviewItems } from '@/api/generated/sdk.gen'
 import { Button } from '@/components/Button'
@@ -18,7 +18,7 @@ interface BatchActionsProps {
 }
 
 export function BatchActions({ items, selection, onApproved }: BatchActionsProps): ReactNode {
-  const { selectedItems, staleItemCount, isAllSelected } = selection
+  const { selectedItems, isAllSelected } = selection
   const showToast = useShowToast()
   const { handleSuccess, handleError } = useDecisionHandlers()
 
@@ -31,13 +31,6 @@ export function BatchActions({ items, selection, onApproved }: BatchActionsProps
     },
     onError: (error) => handleError(error, 'Nothing was approved.'),
   })
-
-  useEffect(() => {
-    if (staleItemCount === 0) return
-    showToast({
-      message: `Deselected ${formatCount(staleItemCount, 'item')} that just changed. Take another look.`,
-    })
-  }, [staleItemCount, showToast])
 
   function selectAll(): void {
     selection.selectAll()

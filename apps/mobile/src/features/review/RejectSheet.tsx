@@ -82,7 +82,7 @@ export function RejectSheet({ item, onClose, onRejected }: RejectSheetProps): Re
       />
       <ErrorMessage message={formState.errors.root?.message} />
       <Button
-        label="Reject"
+        label="Reject it"
         variant="destructive"
         isPending={formState.isSubmitting}
         onPress={submitForm}

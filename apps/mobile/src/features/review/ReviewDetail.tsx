@@ -7,6 +7,7 @@ import { Button } from '@/components/Button'
 import { Notice } from '@/components/Notice'
 import { ScheduleStatusTag } from '@/components/ScheduleStatusTag'
 import { ScrollScreen } from '@/components/screens/ScrollScreen'
+import { SectionHeader } from '@/components/SectionHeader'
 import { Text } from '@/components/Text'
 import { joinParts } from '@/domain/textFormats'
 import { useAnnouncement } from '@/services/accessibility'
@@ -69,7 +70,12 @@ export function ReviewDetail({
         ))}
         <OrganizerButton item={item} />
         <DuplicateButton item={item} />
-        {item.kind === 'sourceUpdate' && <SourceChanges item={item} />}
+        {item.kind === 'sourceUpdate' && (
+          <>
+            <SourceChanges item={item} />
+            <SectionHeader title="As it’s listed now" />
+          </>
+        )}
         <RecordFields item={item} />
       </ScrollScreen>
       {isRejectSheetOpen && (

@@ -1,12 +1,15 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query'
 import { type Href, router, useLocalSearchParams } from 'expo-router'
+import RefreshCw from 'lucide-react-native/icons/refresh-cw'
 import { type ReactNode, useState } from 'react'
 
 import { Button } from '@/components/Button'
 import { EmptyState } from '@/components/EmptyState'
+import { Notice } from '@/components/Notice'
 import { EDITOR_OFFLINE_TEXT, QueryFallback } from '@/components/QueryFallback'
 import { ListScreen } from '@/components/screens/ListScreen'
 import { SplitView, useSplitSelection } from '@/components/screens/SplitView'
+import { formatCount } from '@/domain/textFormats'
 import { useAnnouncement } from '@/services/accessibility'
 import { useToday } from '@/services/ClockProvider'
 
@@ -89,7 +92,19 @@ export function ReviewScreen(): ReactNode {
             />
           )
         }
-        controls={hasItems && <QueueControls queue={queue} />}
+        controls={
+          hasItems && (
+            <>
+              <QueueControls queue={queue} />
+              {selection.staleItemCount > 0 && (
+                <Notice
+                  icon={RefreshCw}
+                  message={`Deselected ${formatCount(selection.staleItemCount, 'item')} that just changed`}
+                />
+              )}
+            </>
+          )
+        }
         items={items}
         keyExtractor={(item) => item.id}
         getItemType={(item) => item.kind}

@@ -1,9 +1,11 @@
+import { clsx } from 'clsx'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
 import { Notice } from '@/components/Notice'
 import { ScheduleStatusTag } from '@/components/ScheduleStatusTag'
 import { Text } from '@/components/Text'
+import { useIsLargeText } from '@/services/accessibility'
 import { useToday } from '@/services/ClockProvider'
 
 import { formatAge, formatLocation, formatOrigin, formatSchedule } from './reviewFormats'
@@ -13,12 +15,13 @@ import { SourceChanges } from './SourceChanges'
 
 /** The content of a queue card. It has no controls, so it can be inside a pressable. */
 export function ReviewSummary({ item }: { item: ReviewItem }): ReactNode {
+  const isLargeText = useIsLargeText()
   const today = useToday()
   const { title, scheduleStatus } = getRecord(item)
   return (
     <View className="gap-2">
       <View className="gap-0.5">
-        <View className="flex-row flex-wrap justify-between gap-x-3 pb-1">
+        <View className={clsx('justify-between gap-x-3 pb-1', !isLargeText && 'flex-row')}>
           <Text variant="metadataStrong" color="muted-foreground" className="shrink">
             {formatOrigin(item)}
           </Text>

@@ -9,10 +9,10 @@ import { useIsLargeText } from '@/services/accessibility'
 import { EVENT_DETAIL_LABELS, formatEventDetail } from './eventDetails'
 
 const VARIANTS = {
-  listed: { prefix: 'Listed', classes: 'bg-muted', color: 'body-foreground' },
+  listed: { prefix: 'Listed', classes: 'border-muted bg-muted', color: 'body-foreground' },
   proposed: {
     prefix: 'New',
-    classes: 'border border-primary-text bg-primary-subtle',
+    classes: 'border-primary-text bg-primary-subtle',
     color: 'primary-text',
   },
 } as const
@@ -35,7 +35,11 @@ export function SourceChanges({ item, numberOfLines }: SourceChangesProps): Reac
       {columns.map(({ prefix, classes, color, event }) => (
         <View
           key={prefix}
-          className={clsx('gap-0.5 rounded-2xl px-3 py-2.5', classes, !isLargeText && 'flex-1')}
+          className={clsx(
+            'gap-0.5 rounded-2xl border px-3 py-2.5',
+            classes,
+            !isLargeText && 'flex-1',
+          )}
         >
           <Text variant="tag" color={color}>
             {prefix} {EVENT_DETAIL_LABELS[detail].toLowerCase()}

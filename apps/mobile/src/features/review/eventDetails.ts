@@ -26,7 +26,7 @@ export function formatEventDetail(event: EventValues, detail: EventDetail): stri
     case 'scheduleStatus':
       return SCHEDULE_STATUS_LABELS[event.scheduleStatus] ?? 'Going ahead'
     case 'time':
-      return formatPeriod(event)
+      return formatPeriod(event, '\n')
     case 'location':
       return formatFullLocation(event)
     case 'category':
@@ -39,19 +39,23 @@ export function formatEventDetail(event: EventValues, detail: EventDetail): stri
 }
 
 /** "Sat, Jul 10, 7:00 – 9:00 PM", for imported values, which have no `firstDate` or `lastDate`. */
-export function formatPeriod(event: Pick<EventValues, 'startsAt' | 'endsAt' | 'allDay'>): string {
+export function formatPeriod(
+  event: Pick<EventValues, 'startsAt' | 'endsAt' | 'allDay'>,
+  separator = ', ',
+): string {
   const start = splitTimestamp(event.startsAt)
-  if (event.endsAt === null) return event.allDay ? formatDate(start.date) : formatDateTime(start)
+  if (event.endsAt === null)
+    return event.allDay ? formatDate(start.date) : formatDateTime(start, separator)
 
   const end = splitTimestamp(event.endsAt)
   // endsAt is exclusive: an all-day event ends at the midnight after its last date.
   if (event.allDay) return formatDateRange(start.date, shiftDate(end.date, -1))
   if (start.date !== end.date) return `${formatDateTime(start)} – ${formatDateTime(end)}`
-  return `${formatDate(start.date)}, ${formatTimeRange(start.time, end.time)}`
+  return joinParts([formatDate(start.date), formatTimeRange(start.time, end.time)], separator)
 }
 
-function formatDateTime({ date, time }: IslandDateTime): string {
-  return `${formatDate(date)}, ${formatTime(time)}`
+function formatDateTime({ date, time }: IslandDateTime, separator = ', '): string {
+  return joinParts([formatDate(date), formatTime(time)], separator)
 }
 
 function formatFullLocation({ place, address, town, lat, lng }: EventValues): string {

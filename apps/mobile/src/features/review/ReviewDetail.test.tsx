@@ -1,0 +1,124 @@
+import { screen } from '@testing-library/react-native'
+import { pressButton, pressControl, returnFromBackground, TABLET_WINDOW } from '@tests/actions'
+import { buildEvent, buildScheduleItem } from '@tests/factories'
+import { getRequestBodies } from '@tests/mockApi'
+import { renderReview } from '@tests/renderReview'
+import {
+  buildEventItem,
+  buildSeriesItem,
+  buildSourceUpdateItem,
+  buildWeekendItem,
+} from '@tests/reviewFactories'
+
+const CHANGED_AT = '2027-07-10T09:59:00-04:00'
+const SUBMISSION = buildEventItem(
+  { title: 'Porch Poetry', priceText: '$5', description: 'Bring a poem.' },
+  { contact: 'poet@example.com' },
+)
+
+function renderDetail(item, options) {
+  return renderReview([item], { url: `/editor/review/${item.id}`, ...options })
+}
+
+it('shows the full record and its contact when a card is pressed', async () => {
+  await renderReview([SUBMISSION])
+
+  await pressButton(/Submitted event/)
+
+  expect(screen.getByText('$5')).toBeOnTheScreen()
+  expect(screen.getByText('Bring a poem.')).toBeOnTheScreen()
+  expect(screen.getByRole('link', { name: 'poet@example.com' })).toBeOnTheScreen()
+})
+
+it('shows the listed and the proposed value of a source update', async () => {
+  await renderDetail(
+    buildSourceUpdateItem({ startsAt: '2027-07-10T20:00:00-04:00' }, { changedDetails: ['time'] }),
+  )
+
+  expect(screen.getByText('Sat, Jul 10 7:00 PM')).toBeOnTheScreen()
+  expect(screen.getByText('Sat, Jul 10 8:00 PM')).toBeOnTheScreen()
+})
+
+it('shows the details in which one date of a series differs', async () => {
+  const exceptions = [{ startsAt: '2027-07-20T10:30:00-04:00', priceText: '$12' }]
+
+  await renderDetail(buildSeriesItem({ occurrenceDates: ['2027-07-13', '2027-07-20'], exceptions }))
+
+  expect(screen.getByText('$12')).toBeOnTheScreen()
+})
+
+it('shows the schedule of a weekend', async () => {
+  await renderDetail(buildWeekendItem({ schedule: [buildScheduleItem({ time: '10:00' })] }))
+
+  expect(screen.getByText('10:00 AM · Opening parade')).toBeOnTheScreen()
+})
+
+it('opens the listed event that the item may duplicate', async () => {
+  const event = buildEvent()
+  const possibleDuplicate = { id: event.id, title: event.title, day: event.firstDate }
+  await renderDetail({ ...SUBMISSION, possibleDuplicate }, { events: [event] })
+
+  await pressButton('See the listed one')
+
+  expect(screen).toHavePathname(`/events/${event.id}`)
+})
+
+it('returns to the queue after a decision', async () => {
+  await renderDetail(SUBMISSION)
+
+  await pressButton('Approve Porch Poetry')
+
+  expect(screen).toHavePathname('/editor/review')
+})
+
+it('says so when the item has left the queue', async () => {
+  const { queue } = await renderDetail(SUBMISSION)
+
+  queue.items = []
+  await returnFromBackground()
+
+  expect(screen.getByRole('heading', { name: 'No longer waiting' })).toBeOnTheScreen()
+})
+
+describe('after a refetch changes the item', () => {
+  beforeEach(async () => {
+    const { queue } = await renderDetail(SUBMISSION)
+    queue.items = [{ ...SUBMISSION, updatedAt: CHANGED_AT }]
+    await returnFromBackground()
+  })
+
+  it('offers no decision', () => {
+    expect(screen.queryByRole('button', { name: /Approve/ })).not.toBeOnTheScreen()
+  })
+
+  it('approves the new version once the editor has opened it', async () => {
+    await pressButton('This just changed. See the latest')
+
+    await pressButton('Approve Porch Poetry')
+
+    expect(getRequestBodies('post', '/review')).toEqual([{ updatedAt: CHANGED_AT }])
+  })
+})
+
+describe('in a split view', () => {
+  beforeEach(() => renderReview([buildWeekendItem(), SUBMISSION], { window: TABLET_WINDOW }))
+
+  it('shows the pressed item without navigating', async () => {
+    await pressButton(/Submitted event/)
+
+    expect(screen.getByRole('heading', { name: 'Porch Poetry' })).toBeOnTheScreen()
+    expect(screen).toHavePathname('/editor/review')
+  })
+
+  it('starts with the earliest date under Soonest first', async () => {
+    await pressControl('radio', 'Soonest first')
+
+    expect(screen.getByRole('heading', { name: 'Porch Poetry' })).toBeOnTheScreen()
+  })
+
+  it('shows the first remaining item after a decision', async () => {
+    await pressButton('Approve Agricultural Fair')
+
+    expect(screen.getByRole('heading', { name: 'Porch Poetry' })).toBeOnTheScreen()
+  })
+})
