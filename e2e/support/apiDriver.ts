@@ -48,6 +48,11 @@ export async function createApiDriver(request) {
     sendRequest,
     loadSampleData: () => sendRequest('POST', '/test/sample-data'),
     createEvent: (overrides) => createRecord('events', overrides),
+    createSeries: (overrides) =>
+      createRecord('series', {
+        event: { ...DEFAULT_RECORDS.events, ...overrides },
+        occurrenceDates: ['2027-07-10', '2027-07-17', '2027-07-24'],
+      }),
     createWeekend: (overrides) => createRecord('weekends', overrides),
     createGuide: (overrides) => createRecord('guides', overrides),
   }

@@ -1,0 +1,201 @@
+import { screen } from '@testing-library/react-native'
+import { enterText, pickDateTime, pressButton, pressControl } from '@tests/actions'
+import {
+  buildEditorEvent,
+  LOADED_VERSION,
+  mockBatchDecisions,
+  mockEditorRecords,
+  renderAsEditor,
+  SAVED_VERSION,
+} from '@tests/editorRecords'
+import { getRequestBodies, mockApi } from '@tests/mockApi'
+
+const SERIES_ID = '5f2b7d94-6c1a-4e3b-9a80-7b6c5d4e3f21'
+
+beforeEach(mockBatchDecisions)
+
+async function openEvent(overrides) {
+  const event = buildEditorEvent(overrides)
+  mockEditorRecords('events', [event], buildEditorEvent())
+  await renderAsEditor(`/editor/events/${event.id}`)
+  return event
+}
+
+/** One event per status, on consecutive Tuesdays from July 13. */
+function buildSeries(statuses) {
+  const events = statuses.map((status, index) =>
+    buildEditorEvent({
+      status,
+      seriesId: SERIES_ID,
+      startsAt: `2027-07-${13 + index * 7}T10:30:00-04:00`,
+    }),
+  )
+  const referenceEvent = events.find((event) => event.status === 'pending') ?? events[0]
+  return { id: SERIES_ID, events, referenceEvent, updatedAt: LOADED_VERSION }
+}
+
+function getDecidedIds(action) {
+  return getRequestBodies('post', `/review/${action}`).flatMap(({ items }) =>
+    items.map((item) => item.id),
+  )
+}
+
+describe('new event', () => {
+  async function fillNewEvent() {
+    mockEditorRecords('events', [], buildEditorEvent())
+    mockEditorRecords('series', [], buildSeries(['approved']))
+    await renderAsEditor('/editor/events/new')
+    await enterText('Title', 'Story Time')
+    await pickDateTime('Date', '2027-07-13')
+    await pickDateTime('Starts', '10:30')
+    await pressControl('radio', 'Chilmark')
+    await enterText('Place', 'Chilmark Library')
+  }
+
+  it.each([
+    ['Publish', 'approved'],
+    ['Save for later', 'pending'],
+  ])('%s creates the event as %s', async (label, status) => {
+    await fillNewEvent()
+
+    await pressButton(label)
+
+    expect(getRequestBodies('put', '/events/')).toMatchObject([
+      { title: 'Story Time', startsAt: '2027-07-13T10:30:00-04:00', status },
+    ])
+  })
+
+  it('creates a series without its skipped date', async () => {
+    await fillNewEvent()
+    await pressButton(/^Repeats/)
+    await pressControl('radio', 'Weekly')
+    await pickDateTime('Until', '2027-07-27')
+    await pressControl('checkbox', 'Tue, Jul 20')
+
+    await pressButton('Publish')
+
+    expect(getRequestBodies('put', '/series/')[0].occurrenceDates).toEqual([
+      '2027-07-13',
+      '2027-07-27',
+    ])
+  })
+})
+
+describe('stored event', () => {
+  it('cancels with a note', async () => {
+    await openEvent()
+    await pressControl('radio', 'Canceled')
+    await enterText('Status note (optional)', 'High winds')
+
+    await pressButton('Save')
+
+    expect(getRequestBodies('put', '/events/')).toMatchObject([
+      { scheduleStatus: 'canceled', scheduleStatusNote: 'High winds', updatedAt: LOADED_VERSION },
+    ])
+  })
+
+  it('unpublishes with the version that the save returned', async () => {
+    const event = await openEvent()
+
+    await pressButton('Unpublish')
+
+    expect(getRequestBodies('post', '/review/reopen')).toEqual([
+      { items: [{ id: event.id, updatedAt: SAVED_VERSION }] },
+    ])
+  })
+
+  it('saves a pending event without approving it', async () => {
+    await openEvent({ status: 'pending' })
+
+    await pressButton('Save')
+
+    expect(screen.getByText('Saved')).toBeOnTheScreen()
+    expect(getDecidedIds('approve')).toEqual([])
+  })
+
+  it.each(['pending', 'rejected'])('publishes a %s event', async (status) => {
+    const event = await openEvent({ status })
+
+    await pressButton('Publish')
+
+    expect(getDecidedIds('approve')).toEqual([event.id])
+  })
+
+  it('duplicates under a new id, without the cancellation', async () => {
+    const event = await openEvent({ scheduleStatus: 'canceled' })
+    await pressButton('Duplicate')
+
+    await pressButton('Publish')
+
+    expect(mockApi.history.put[0].url).not.toContain(event.id)
+    expect(getRequestBodies('put', '/events/')).toMatchObject([
+      { title: 'Harbor Band Concert', scheduleStatus: 'scheduled' },
+    ])
+  })
+})
+
+describe('series member', () => {
+  async function openSecondDate(scopeLabel) {
+    const series = buildSeries(['approved', 'approved', 'approved'])
+    mockEditorRecords('events', [...series.events])
+    mockEditorRecords('series', [series])
+    await renderAsEditor(`/editor/events/${series.events[1].id}`)
+    await pressControl('radio', scopeLabel)
+    return series.events.map((event) => event.id)
+  }
+
+  it.each([
+    ['This date', 'single'],
+    ['This and later dates', 'following'],
+  ])('saves "%s" with scope=%s', async (label, scope) => {
+    const ids = await openSecondDate(label)
+    await enterText('Title', 'Band Concert')
+
+    await pressButton('Save')
+
+    expect(mockApi.history.put[0].url).toBe(`/events/${ids[1]}?scope=${scope}`)
+  })
+
+  it('deletes this and later dates', async () => {
+    const ids = await openSecondDate('This and later dates')
+
+    await pressButton('Delete this and later dates')
+
+    expect(mockApi.history.delete[0].url).toBe(`/events/${ids[1]}?scope=following`)
+  })
+
+  it('unpublishes this and later dates without copying content to them', async () => {
+    const ids = await openSecondDate('This and later dates')
+
+    await pressButton('Unpublish')
+
+    expect(getDecidedIds('reopen')).toEqual([ids[1], ids[2]])
+    expect(mockApi.history.put[0].url).toContain('scope=single')
+  })
+})
+
+describe('pending series', () => {
+  async function publishSeries() {
+    const series = buildSeries(['approved', 'rejected', 'pending'])
+    mockEditorRecords('series', [series])
+    await renderAsEditor(`/editor/series/${SERIES_ID}`)
+    await pressButton('Publish')
+    return series
+  }
+
+  it('sends every stored date, whatever its status', async () => {
+    await publishSeries()
+
+    expect(getRequestBodies('put', '/series/')[0].occurrenceDates).toEqual([
+      '2027-07-13',
+      '2027-07-20',
+      '2027-07-27',
+    ])
+  })
+
+  it('approves only the pending dates', async () => {
+    const series = await publishSeries()
+
+    expect(getDecidedIds('approve')).toEqual([series.events[2].id])
+  })
+})

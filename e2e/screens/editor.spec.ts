@@ -1,0 +1,148 @@
+import { chooseFile } from '../support/chooseFile'
+import { defineScreen, failRequests, LONGEST_TITLE, stallRequests } from '../support/defineScreen'
+import { expect } from '../support/fixtures'
+
+const TEXT_FILE = { name: 'notes.png', mimeType: 'image/png', buffer: Buffer.from('Not an image') }
+
+const openEditorUrl = (app, path) => app.openUrl(`/editor/${path}`, { isSignedIn: true })
+const scrollToTop = (locator) => locator.evaluate((element) => element.scrollIntoView())
+
+async function openSampleRecord({ app, api }, collection, isMatch) {
+  await api.loadSampleData()
+  const { items } = await api.sendRequest('GET', `/editor/${collection}`)
+  await openEditorUrl(app, `${collection}/${items.find(isMatch).id}`)
+  await expect(app.getControl('button', 'Save')).toBeVisible()
+}
+
+const openFeaturedWeekend = (fixtures) =>
+  openSampleRecord(
+    fixtures,
+    'weekends',
+    ({ featured, schedule }) => featured && schedule.some((item) => item.eventId),
+  )
+
+for (const collection of ['events', 'weekends', 'guides', 'sponsors', 'venues']) {
+  defineScreen(`editor-${collection}`, async ({ app, api }) => {
+    await api.loadSampleData()
+    await openEditorUrl(app, collection)
+    await expect(app.getText(new RegExp(`^\\d+ ${collection}$`))).toBeVisible()
+    await expect(app.getControl('progressbar', 'Loading')).toBeHidden()
+  })
+}
+
+defineScreen('editor-events-loading', async ({ app, page }) => {
+  await stallRequests(page, '/editor/events')
+  await openEditorUrl(app, 'events')
+  await expect(app.getControl('progressbar', 'Loading')).toBeVisible()
+})
+
+defineScreen('editor-events-error', async ({ app, page }) => {
+  await failRequests(page, '/editor/events')
+  await openEditorUrl(app, 'events')
+  await expect(app.getText('That didn’t load')).toBeVisible()
+})
+
+defineScreen('editor-events-longest-title', async ({ app, api }) => {
+  await api.createSeries({ title: LONGEST_TITLE, status: 'pending', scheduleStatus: 'postponed' })
+  await openEditorUrl(app, 'events')
+  await expect(app.getText('3 events')).toBeVisible()
+})
+
+defineScreen('editor-guides-empty', async ({ app }) => {
+  await openEditorUrl(app, 'guides')
+  await expect(app.getText('Write the first guide')).toBeVisible()
+})
+
+defineScreen('editor-event-form', (fixtures) =>
+  openSampleRecord(fixtures, 'events', (event) => event.seriesId),
+)
+
+defineScreen('editor-event-canceled', async ({ app, api }) => {
+  await openSampleRecord({ app, api }, 'events', (event) => event.status === 'approved')
+  await app.getControl('radio', 'Canceled').click()
+  await app.getControl('textbox', 'Status note (optional)').fill('Called off for high winds')
+  await scrollToTop(app.getText('Change of plans'))
+})
+
+defineScreen('editor-event-conflict', async ({ app, api }) => {
+  const event = await api.createEvent()
+  await openEditorUrl(app, `events/${event.id}`)
+  await app.getControl('textbox', 'Title').fill('Band Concert on the Lawn')
+  await api.sendRequest('POST', `/review/${event.id}/reopen`, {})
+  await app.pressButton('Save')
+  await expect(app.getSheet('This event has changed')).toBeVisible()
+})
+
+defineScreen('editor-event-not-found', async ({ app }) => {
+  await openEditorUrl(app, 'events/00000000-0000-4000-8000-000000000000')
+  await expect(app.getText('This event is gone')).toBeVisible()
+})
+
+defineScreen('editor-series-form', async ({ app, api }) => {
+  const series = await api.createSeries({ status: 'pending' })
+  await openEditorUrl(app, `series/${series.id}`)
+  await expect(app.getControl('button', 'Publish')).toBeVisible()
+})
+
+defineScreen('editor-weekend-cover', async (fixtures) => {
+  await openFeaturedWeekend(fixtures)
+  await scrollToTop(fixtures.app.getText('Cover'))
+})
+
+defineScreen('editor-weekend-illustrations', async (fixtures) => {
+  await openFeaturedWeekend(fixtures)
+  await fixtures.app.pressButton('Illustrations')
+  await expect(fixtures.app.getSheet('Illustrations')).toBeVisible()
+})
+
+defineScreen('editor-weekend-schedule', async ({ app, api }) => {
+  await openFeaturedWeekend({ app, api })
+  await app
+    .getControl('button', /Linked$/)
+    .first()
+    .click()
+  await app
+    .getControl('textbox', 'What’s happening')
+    .evaluate((input) => input.scrollIntoView({ block: 'center' }))
+  await expect(app.getText('Loading…')).toBeHidden()
+})
+
+defineScreen('editor-weekend-event-picker', async ({ app, api }) => {
+  await openFeaturedWeekend({ app, api })
+  await app.pressButton('Add to the schedule')
+  await app.pressButton('Linked event (optional), None')
+  await expect(app.getSheet('Choose the event')).toContainText(/[AP]M/)
+})
+
+defineScreen('editor-guide-form', (fixtures) =>
+  openSampleRecord(fixtures, 'guides', (guide) => guide.published),
+)
+
+defineScreen('editor-guide-preview', async ({ app, api }) => {
+  await openSampleRecord({ app, api }, 'guides', (guide) => guide.published)
+  await app.getControl('radio', 'Preview').click()
+})
+
+defineScreen('editor-guide-place-error', async ({ app, api }) => {
+  await openSampleRecord({ app, api }, 'guides', (guide) => guide.places.length > 0)
+  await app.pressButton('Add a place')
+  await app.pressButton('Save')
+  await expect(app.getText('Enter a name.')).toBeInViewport()
+})
+
+defineScreen('editor-sponsor-uploading', async ({ app, api, page }) => {
+  await openSampleRecord({ app, api }, 'sponsors', (sponsor) => sponsor.slot === 'events')
+  await stallRequests(page, '/uploads')
+  await chooseFile(page, 'Replace banner', TEXT_FILE)
+  await expect(app.getControl('progressbar', 'Uploading')).toBeVisible()
+})
+
+defineScreen('editor-sponsor-upload-refused', async ({ app, page }) => {
+  await openEditorUrl(app, 'sponsors/new')
+  await chooseFile(page, 'Upload banner', TEXT_FILE)
+  await expect(app.getText(/can’t be read as a picture/)).toBeVisible()
+})
+
+defineScreen('editor-venue-form', (fixtures) =>
+  openSampleRecord(fixtures, 'venues', (venue) => venue.lat && venue.aliases.length > 0),
+)
