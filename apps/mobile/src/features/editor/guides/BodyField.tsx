@@ -16,7 +16,9 @@ const PREVIEW_OPTIONS = [
   { value: false, label: 'Write', icon: PenLine },
   { value: true, label: 'Preview', icon: Eye },
 ]
-const SYNTAX_HINT = '## Heading · **bold** · - list item · > tip · [link](https://example.com)'
+const SYNTAX_HINT =
+  'Start a line with ## for a heading, - for a list or > for a tip. In a sentence, use **bold** and [words](https://example.com).'
+const MIN_INPUT_HEIGHT = 320
 
 export function BodyField(): ReactNode {
   const [isPreviewing, setIsPreviewing] = useState(false)
@@ -45,6 +47,7 @@ export function BodyField(): ReactNode {
             value={markdown}
             onChangeText={onChange}
             isInvalid={fieldState.invalid}
+            style={{ minHeight: MIN_INPUT_HEIGHT }}
             multiline
             scrollEnabled={false}
           />

@@ -75,7 +75,7 @@ export function RecordListScreen<Item extends VersionedRecord>({
     >
       <ListScreen
         title={title}
-        subtitle={countText}
+        subtitle={list.query.isPending ? 'Loading…' : countText}
         parentHref="/editor"
         actions={
           <Button

@@ -42,7 +42,7 @@ export function RecordLoader<Item extends VersionedRecord>({
         <EmptyState
           illustrationKey="fishing"
           title={`This ${recordType.name} is gone`}
-          message="It may have been deleted by another editor."
+          message="Another editor may have deleted it."
           action={{ label: 'Back to the list', onPress: closeForm }}
         />
       ) : (

@@ -32,7 +32,10 @@ export function RecordScreen<Item extends VersionedRecord>(
 
   const host: FormHost = {
     setIsDirty,
-    openRecord: (id) => setTarget(({ formKey }) => ({ id, formKey: formKey + 1 })),
+    openRecord(id) {
+      setIsDirty(false)
+      setTarget(({ formKey }) => ({ id, formKey: formKey + 1 }))
+    },
     closeForm: () => setIsClosed(true),
   }
 

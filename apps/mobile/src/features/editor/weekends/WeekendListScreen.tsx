@@ -36,11 +36,11 @@ export function WeekendListScreen(): ReactNode {
 
 function summarizeWeekend(weekend: EditorWeekend, today: IsoDate): RecordSummary {
   const tags = getListingTags(weekend, { isPast: weekend.endDate < today })
-  const featuredTag = { label: `Featured #${weekend.featureOrder}`, icon: Star }
+  const label = weekend.featureOrder > 0 ? `Featured #${weekend.featureOrder}` : 'Featured'
   return {
     title: weekend.title,
     details: [formatDateRange(weekend.startDate, weekend.endDate)],
-    tags: weekend.featured ? [featuredTag, ...tags] : tags,
+    tags: weekend.featured ? [{ label, icon: Star }, ...tags] : tags,
     thumbnail: <Cover source={weekend} />,
   }
 }

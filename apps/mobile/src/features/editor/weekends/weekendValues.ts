@@ -59,7 +59,7 @@ export function toWeekendValues(weekend: EditorWeekend | undefined): WeekendValu
     ...toScheduleStatusValues(weekend),
     cover: toCoverValues(weekend),
     featured: weekend?.featured ?? false,
-    featureOrder: String(weekend?.featureOrder ?? 1),
+    featureOrder: String(weekend?.featureOrder ?? 0),
     sponsorId: weekend?.sponsorId ?? null,
     schedule: (weekend?.schedule ?? []).map(({ title, day, time, place, eventId }) => ({
       title,
