@@ -1,3 +1,5 @@
+from io import BytesIO
+
 import pytest
 
 from tests.factories import VenueFactory
@@ -14,6 +16,14 @@ def test_stores_imported_events_as_pending(editor_client):
     assert [(event.status, event.source) for event in list_stored_events()] == [
         ("pending", "import")
     ]
+
+
+def test_decodes_a_percent_encoded_file_name(editor_client):
+    file = (BytesIO(build_calendar(build_vevent())), "Caf%C3%A9%20nights.ics")
+
+    editor_client.post("/imports", data={"file": file, "town": "edgartown"})
+
+    assert editor_client.get("/review").json[0]["sourceName"] == "Café nights.ics"
 
 
 def test_lists_new_and_skipped_items(editor_client):

@@ -1,5 +1,7 @@
 """Imports an uploaded file or the content of a feed."""
 
+from urllib.parse import unquote
+
 from tidings.core.concurrency import acquire_editor_write_lock
 from tidings.core.database import db
 from tidings.core.fields import MAX_TITLE_LENGTH
@@ -19,7 +21,9 @@ from tidings.imports.schemas import ImportInput, ImportResult
 def import_file(upload: ImportInput) -> ImportResult:
     mapper = EventMapper(upload.town, upload.category)
     calendar = parse_file(upload.file.read(), get_date_window(), mapper.resolve_town)
-    file_name = UNSTORABLE_CHARACTER_PATTERN.sub("", upload.file.filename or "Uploaded file")
+    # React Native percent-encodes the file name of a multipart upload.
+    decoded_name = unquote(upload.file.filename or "Uploaded file")
+    file_name = UNSTORABLE_CHARACTER_PATTERN.sub("", decoded_name)
     return reconcile_calendar(ImportContext(mapper, file_name[:MAX_TITLE_LENGTH]), calendar)
 
 
