@@ -16,6 +16,7 @@ BODY = {"name": "Library", "url": "https://library.example/feed.ics", "town": "c
     ("method", "path"),
     [
         ("GET", "/editor/import-sources"),
+        ("GET", f"/editor{SOURCE_PATH}"),
         ("PUT", SOURCE_PATH),
         ("DELETE", SOURCE_PATH),
         ("POST", f"{SOURCE_PATH}/refresh"),
@@ -31,6 +32,16 @@ def test_lists_a_saved_source_with_its_venue(editor_client):
     [source] = editor_client.get("/editor/import-sources").json
 
     assert (source["name"], source["venue"]["name"]) == ("Library", "Grange Hall")
+
+
+def test_returns_one_source(editor_client):
+    editor_client.put(SOURCE_PATH, json=BODY)
+
+    assert editor_client.get(f"/editor{SOURCE_PATH}").json["name"] == "Library"
+
+
+def test_returns_404_for_an_unknown_source_id(editor_client):
+    assert editor_client.get(f"/editor{SOURCE_PATH}").status_code == 404
 
 
 def test_stores_a_webcal_address_as_https(editor_client):

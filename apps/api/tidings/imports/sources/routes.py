@@ -33,6 +33,14 @@ def list_import_sources() -> EditorImportSourceList:
     return list_sources()
 
 
+@blueprint.get("/editor/import-sources/<uuid:id>")
+@blueprint.auth_required(editor_auth)
+@blueprint.output(EditorImportSource)
+def get_import_source(id: UUID) -> ImportSource:
+    """Get one feed subscription."""
+    return get_source(id)
+
+
 @blueprint.put("/import-sources/<uuid:id>")
 @blueprint.auth_required(editor_auth)
 @blueprint.input(ImportSourceInput, arg_name="body")
