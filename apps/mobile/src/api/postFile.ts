@@ -2,6 +2,8 @@ import type { PickedFile } from '@/services/Services'
 
 import { client } from './generated/client.gen'
 
+export const BYTES_PER_MEGABYTE = 1024 * 1024
+
 interface FileRequest {
   url: '/uploads' | '/imports'
   file: PickedFile

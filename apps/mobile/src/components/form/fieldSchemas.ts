@@ -51,7 +51,7 @@ export function toOptionalUrl(text: string): string | null {
   return text.trim() ? addDefaultScheme(text.trim()) : null
 }
 
-function addDefaultScheme(text: string): string {
+export function addDefaultScheme(text: string): string {
   return SCHEME_PATTERN.test(text) ? text : `https://${text}`
 }
 

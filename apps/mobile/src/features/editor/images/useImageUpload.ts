@@ -3,7 +3,7 @@ import { useState } from 'react'
 
 import { getErrorMessage } from '@/api/errors'
 import { zUploadedImage } from '@/api/generated/zod.gen'
-import { postFile } from '@/api/postFile'
+import { BYTES_PER_MEGABYTE, postFile } from '@/api/postFile'
 import type { PickedFile } from '@/services/Services'
 import { useServices } from '@/services/ServicesProvider'
 
@@ -11,7 +11,6 @@ export const UPLOAD_MUTATION_KEY = ['editor', 'upload']
 
 /** The server's limit, checked here too so that a refusal does not wait for a slow upload. */
 const MAX_UPLOAD_MEGABYTES = 20
-const BYTES_PER_MEGABYTE = 1024 * 1024
 
 export interface ImageUpload {
   chooseImage: () => void

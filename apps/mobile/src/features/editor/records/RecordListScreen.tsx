@@ -6,15 +6,14 @@ import { EmptyState } from '@/components/EmptyState'
 import { SearchInput } from '@/components/form/SearchInput'
 import { QueryFallback } from '@/components/QueryFallback'
 import { ListScreen } from '@/components/screens/ListScreen'
-import { SplitView } from '@/components/screens/SplitView'
 import { formatCount } from '@/domain/textFormats'
 import { useAnnouncement } from '@/services/accessibility'
 
-import { FormHostContext } from './FormHost'
 import { NextPageButton } from './NextPageButton'
 import { EDITING_OFFLINE_TEXT } from './offlineText'
-import { type RecordEditorProps, RecordLoader } from './RecordLoader'
+import type { RecordEditorProps } from './RecordLoader'
 import { RecordRow, RecordRowsSkeleton, type RecordSummary } from './RecordRow'
+import { RecordSplitView } from './RecordSplitView'
 import { NEW_RECORD_ID, type VersionedRecord } from './RecordType'
 import type { RecordList } from './useRecordList'
 import { useRecordSelection } from './useRecordSelection'
@@ -38,10 +37,8 @@ export function RecordListScreen<Item extends VersionedRecord>({
   filters,
   emptyState,
 }: RecordListScreenProps<Item>): ReactNode {
-  const { selectedId, selectRecord, formKey, isFormFullScreen, host } = useRecordSelection(
-    recordType,
-    list.items[0]?.id,
-  )
+  const selection = useRecordSelection(recordType, list.items[0]?.id)
+  const { selectedId, selectRecord } = selection
   const isSearching = list.searchText.trim() !== ''
   const countText =
     list.totalCount === undefined ? undefined : formatCount(list.totalCount, recordType.name)
@@ -63,16 +60,7 @@ export function RecordListScreen<Item extends VersionedRecord>({
   )
 
   return (
-    <SplitView
-      isDetailFullScreen={isFormFullScreen}
-      detail={
-        selectedId !== undefined && (
-          <FormHostContext value={host}>
-            <RecordLoader key={formKey} id={selectedId} recordType={recordType} Form={Form} />
-          </FormHostContext>
-        )
-      }
-    >
+    <RecordSplitView selection={selection} recordType={recordType} Form={Form}>
       <ListScreen
         title={title}
         subtitle={list.query.isPending ? 'Loading…' : countText}
@@ -119,6 +107,6 @@ export function RecordListScreen<Item extends VersionedRecord>({
           )
         }
       />
-    </SplitView>
+    </RecordSplitView>
   )
 }

@@ -3,7 +3,9 @@ import {
   useInfiniteQuery,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query'
-import { useEffect, useState } from 'react'
+import { useState } from 'react'
+
+import { useDebouncedValue } from '@/services/useDebouncedValue'
 
 import type { VersionedRecord } from './RecordType'
 
@@ -36,12 +38,7 @@ export function useRecordList<Item extends VersionedRecord>(
   loadPage: LoadPage<Item>,
 ): RecordList<Item> {
   const [searchText, setSearchText] = useState('')
-  const [search, setSearch] = useState('')
-
-  useEffect(() => {
-    const timeoutId = setTimeout(() => setSearch(searchText.trim()), SEARCH_DEBOUNCE_MS)
-    return () => clearTimeout(timeoutId)
-  }, [searchText])
+  const search = useDebouncedValue(searchText.trim(), SEARCH_DEBOUNCE_MS)
 
   const query = useInfiniteQuery({
     queryKey: ['editor', 'list', ...queryKey, search],

@@ -8,7 +8,7 @@ import type { FormHost } from './FormHost'
 import type { RecordType } from './RecordType'
 import { useConfirmDiscard } from './useConfirmDiscard'
 
-interface RecordSelection {
+export interface RecordSelection {
   selectedId: string | undefined
   selectRecord: (id: string) => void
   /** Changes whenever the form must start again from the stored record. */

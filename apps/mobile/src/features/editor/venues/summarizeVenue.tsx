@@ -1,0 +1,24 @@
+import MapPin from 'lucide-react-native/icons/map-pin'
+import MapPinOff from 'lucide-react-native/icons/map-pin-off'
+
+import type { PublicVenue } from '@/api/generated/types.gen'
+import { Icon } from '@/components/Icon'
+import { joinParts } from '@/domain/textFormats'
+import { TOWN_NAMES } from '@/domain/towns'
+
+import type { RecordSummary } from '../records/RecordRow'
+
+export function summarizeVenue(venue: PublicVenue): RecordSummary {
+  const hasPin = venue.lat !== null
+  return {
+    title: venue.name,
+    details: [joinParts([venue.address, TOWN_NAMES[venue.town], !hasPin && 'No map pin'])],
+    thumbnail: (
+      <Icon
+        icon={hasPin ? MapPin : MapPinOff}
+        size={22}
+        color={hasPin ? 'primary-text' : 'muted-foreground'}
+      />
+    ),
+  }
+}
