@@ -1,4 +1,3 @@
-import type { UseQueryResult } from '@tanstack/react-query'
 import type { ReactNode } from 'react'
 
 import { isConnectionError } from '@/api/errors'
@@ -15,8 +14,13 @@ export const EDITOR_OFFLINE_TEXT = {
   message: 'The editor’s tools need a connection, so that you always see the latest.',
 }
 
+export interface RetryableQuery {
+  error: Error | null
+  refetch: () => Promise<unknown>
+}
+
 interface QueryFallbackProps {
-  query: Pick<UseQueryResult, 'error' | 'refetch'>
+  query: RetryableQuery
   skeleton: ReactNode
   offlineText?: { title: string; message: string }
 }

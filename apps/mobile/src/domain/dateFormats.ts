@@ -41,6 +41,13 @@ export function formatCompactDateRange(firstDate: IsoDate, lastDate: IsoDate): s
   return `${formatDate(firstDate, 'monthDay')} – ${formatDate(lastDate, lastDateStyle)}`
 }
 
+/** "July – August 2027", or "July 2027" if both dates are in one month. */
+export function formatMonthRange(firstDate: IsoDate, lastDate: IsoDate): string {
+  const lastMonthText = formatDate(lastDate, 'monthYear')
+  if (getMonth(firstDate) === getMonth(lastDate)) return lastMonthText
+  return `${formatDate(firstDate, 'month')} – ${lastMonthText}`
+}
+
 /** "7:00 PM" */
 export function formatTime(time: IsoTime): string {
   return `${formatClockTime(time)} ${getMeridiem(time)}`

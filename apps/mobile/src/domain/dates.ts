@@ -27,6 +27,12 @@ export function countDaysBetween(earlierDate: IsoDate, laterDate: IsoDate): numb
   return differenceInCalendarDays(parseISO(laterDate), parseISO(earlierDate))
 }
 
+/** Returns the date from `firstDate` through `lastDate` that is nearest to `date`. */
+export function clampDate(date: IsoDate, firstDate: IsoDate, lastDate: IsoDate): IsoDate {
+  if (date < firstDate) return firstDate
+  return date > lastDate ? lastDate : date
+}
+
 /** Returns 0 for Sunday through 6 for Saturday. */
 export function getWeekdayIndex(date: IsoDate): number {
   return parseISO(date).getDay()

@@ -48,3 +48,7 @@ export function toIslandTimestamp(date: IsoDate, time: IsoTime = '00:00'): strin
   const hoursBehindUtc = differenceInHours(instant, `${wallClock}Z`)
   return `${wallClock}-0${hoursBehindUtc}:00`
 }
+
+export function isDeviceInIslandTimeZone(): boolean {
+  return new Intl.DateTimeFormat().resolvedOptions().timeZone === ISLAND_TIME_ZONE
+}

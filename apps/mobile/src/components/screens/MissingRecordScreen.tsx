@@ -3,7 +3,7 @@ import { type Href, router } from 'expo-router'
 import type { ReactNode } from 'react'
 
 import { EmptyState } from '../EmptyState'
-import { QueryFallback } from '../QueryFallback'
+import { QueryFallback, type RetryableQuery } from '../QueryFallback'
 import { Skeleton, SkeletonBlock } from '../Skeleton'
 import { ScrollScreen } from './ScrollScreen'
 import { useIsDetailPane } from './SplitView'
@@ -12,7 +12,7 @@ interface MissingRecordScreenProps {
   recordName: 'event' | 'weekend' | 'guide'
   parentHref: Href
   /** The query whose result lacks the record. */
-  query: UseQueryResult
+  query: RetryableQuery & Pick<UseQueryResult, 'isSuccess' | 'isFetching'>
 }
 
 /** Replaces a detail screen while its record is loading, cannot be loaded, or does not exist. */

@@ -1,6 +1,7 @@
 import type { UseQueryOptions } from '@tanstack/react-query'
 
-import { listEvents } from '@/api/generated/sdk.gen'
+import { getErrorBody, getErrorStatus } from '@/api/errors'
+import { getEvent, listEvents } from '@/api/generated/sdk.gen'
 import type { PublicEvent } from '@/api/generated/types.gen'
 import { CONTENT_KEY } from '@/api/queryClient'
 import { getMonthBounds, type IsoMonth } from '@/domain/dates'
@@ -19,6 +20,17 @@ export function buildEventMonthQuery(month: IsoMonth): UseQueryOptions<EventMont
       month,
       events: (await listEvents({ query: getMonthBounds(month) })).data,
     }),
+  }
+}
+
+/** Resolves to null if the event is not public. */
+export async function fetchEvent(eventId: string): Promise<PublicEvent | null> {
+  try {
+    return (await getEvent({ path: { id: eventId } })).data
+  } catch (error) {
+    // A 404 without the API's error body comes from a proxy or a captive portal.
+    if (getErrorStatus(error) === 404 && getErrorBody(error)) return null
+    throw error
   }
 }
 

@@ -26,10 +26,10 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
 
   function selectTab(routeName: string): void {
     void selectionAsync()
+    const route = state.routes.find(({ name }) => name === routeName)
     // useScrollToTop listens for this event.
-    const target = state.routes.find((route) => route.name === routeName)?.key
-    navigation.emit({ type: 'tabPress', target, canPreventDefault: true })
-    if (routeName !== selectedRouteName) navigation.navigate(routeName)
+    navigation.emit({ type: 'tabPress', target: route?.key, canPreventDefault: true })
+    if (routeName !== selectedRouteName) navigation.navigate(routeName, route?.params)
   }
 
   return (

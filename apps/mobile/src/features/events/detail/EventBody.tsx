@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react'
+import { useWindowDimensions, View } from 'react-native'
+
+import type { PublicEvent } from '@/api/generated/types.gen'
+import { useListPaneWidth } from '@/components/screens/layout'
+import { useIsDetailPane } from '@/components/screens/SplitView'
+import { LinkedText } from '@/features/links/LinkedText'
+import { useIsLargeText } from '@/services/accessibility'
+
+import { EventLocationCard } from './EventLocationCard'
+import { EventSummaryCard } from './EventSummaryCard'
+
+const MIN_TWO_COLUMN_WIDTH = 680
+
+/** The summary, location and description of an event, in two columns where they fit. */
+export function EventBody({ event }: { event: PublicEvent }): ReactNode {
+  const { width: windowWidth } = useWindowDimensions()
+  const listPaneWidth = useListPaneWidth()
+  const availableWidth = useIsDetailPane() ? windowWidth - listPaneWidth : windowWidth
+  const isLargeText = useIsLargeText()
+
+  if (isLargeText || availableWidth < MIN_TWO_COLUMN_WIDTH) {
+    return (
+      <>
+        <EventSummaryCard event={event} />
+        <EventLocationCard event={event} />
+        <LinkedText text={event.description} />
+      </>
+    )
+  }
+  return (
+    <View className="flex-row gap-4">
+      <View className="flex-1 gap-4">
+        <EventSummaryCard event={event} />
+        <LinkedText text={event.description} />
+      </View>
+      <View className="flex-1">
+        <EventLocationCard event={event} />
+      </View>
+    </View>
+  )
+}

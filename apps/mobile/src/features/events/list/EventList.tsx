@@ -1,0 +1,64 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list'
+import { useScrollToTop } from 'expo-router'
+import { type ReactNode, useEffect, useMemo, useRef } from 'react'
+import { View } from 'react-native'
+
+import { useFloatingBarClearance } from '@/components/screens/layout'
+import { usePullToRefresh } from '@/components/usePullToRefresh'
+
+import type { EventSelection } from '../eventSelection'
+import { EventListCell } from './EventListCell'
+import { EventListFooter } from './EventListFooter'
+import { EventListHeader } from './EventListHeader'
+import { type EventListItem, getItemKey, listHeaderIndices } from './listItems'
+import type { ListContent } from './useListContent'
+import type { ListControls } from './useListControls'
+
+interface EventListProps {
+  content: ListContent
+  controls: ListControls
+  selection: EventSelection | undefined
+  onSelectEvent: (selection: EventSelection) => void
+}
+
+export function EventList({ content, ...cellProps }: EventListProps): ReactNode {
+  const { items, unloadedMonth, getEventCount } = content
+  const { controls } = cellProps
+  const listRef = useRef<FlashListRef<EventListItem>>(null)
+  const headerIndices = useMemo(() => listHeaderIndices(items), [items])
+  const refreshControl = usePullToRefresh()
+  const paddingBottom = useFloatingBarClearance()
+  useScrollToTop(listRef)
+
+  // A link from another screen can change the date while the list is scrolled.
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false })
+  }, [controls.selectedDate])
+
+  return (
+    <FlashList
+      tabIndex={0}
+      ref={listRef}
+      data={items}
+      keyExtractor={getItemKey}
+      getItemType={(item) => item.type}
+      stickyHeaderIndices={headerIndices}
+      renderItem={({ item }) => <EventListCell item={item} {...cellProps} />}
+      ListHeaderComponent={
+        <View className="gap-3 px-4 pb-1">
+          <EventListHeader controls={controls} hasEvents={(date) => Boolean(getEventCount(date))} />
+        </View>
+      }
+      ListFooterComponent={
+        <View className="px-4 pt-2" style={{ paddingBottom }}>
+          <EventListFooter
+            unloadedMonth={unloadedMonth}
+            hasEvents={items.some((item) => item.type === 'event')}
+          />
+        </View>
+      }
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={refreshControl}
+    />
+  )
+}

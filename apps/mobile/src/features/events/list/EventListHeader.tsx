@@ -1,0 +1,105 @@
+import { router } from 'expo-router'
+import CalendarRange from 'lucide-react-native/icons/calendar-range'
+import ChevronDown from 'lucide-react-native/icons/chevron-down'
+import LayoutGrid from 'lucide-react-native/icons/layout-grid'
+import Search from 'lucide-react-native/icons/search'
+import { type ReactNode, useState } from 'react'
+
+import { Button } from '@/components/Button'
+import { ChipRow } from '@/components/ChipRow'
+import { IconButton } from '@/components/IconButton'
+import { MonthGrid } from '@/components/MonthGrid'
+import { OptionSheet } from '@/components/OptionSheet'
+import { ScreenTitle } from '@/components/screens/ScreenTitle'
+import { Sheet } from '@/components/Sheet'
+import type { IsoDate } from '@/domain/dates'
+import { TOWN_OPTIONS } from '@/domain/towns'
+
+import { EVENT_CATEGORY_NAMES, EVENT_CATEGORY_OPTIONS } from '../eventCategories'
+import { DayStrip } from './DayStrip'
+import type { ListControls } from './useListControls'
+
+const ALL_CATEGORIES_OPTION = { value: null, label: 'All kinds', icon: LayoutGrid }
+const CATEGORY_FILTER_OPTIONS = [ALL_CATEGORIES_OPTION, ...EVENT_CATEGORY_OPTIONS]
+const TOWN_FILTER_OPTIONS = [{ value: null, label: 'All' }, ...TOWN_OPTIONS]
+
+interface EventListHeaderProps {
+  controls: ListControls
+  hasEvents: (date: IsoDate) => boolean
+}
+
+export function EventListHeader({ controls, hasEvents }: EventListHeaderProps): ReactNode {
+  const { filter, selectedDate, dateBounds, selectTown, selectCategory, selectDate } = controls
+  const [openSheet, setOpenSheet] = useState<'category' | 'date' | null>(null)
+  const closeSheet = (): void => setOpenSheet(null)
+  const categoryLabel = filter.category
+    ? EVENT_CATEGORY_NAMES[filter.category]
+    : ALL_CATEGORIES_OPTION.label
+
+  function selectDateFromSheet(date: IsoDate): void {
+    selectDate(date)
+    closeSheet()
+  }
+
+  return (
+    <>
+      <ScreenTitle
+        title="Events"
+        actions={
+          <>
+            <Button
+              label={categoryLabel}
+              accessibilityLabel={`Kind of event, ${categoryLabel}`}
+              variant={filter.category ? 'primary' : 'raised'}
+              size="medium"
+              trailingIcon={ChevronDown}
+              onPress={() => setOpenSheet('category')}
+              className="shrink"
+            />
+            <IconButton
+              icon={CalendarRange}
+              accessibilityLabel="Jump to a date"
+              onPress={() => setOpenSheet('date')}
+            />
+            <IconButton
+              icon={Search}
+              accessibilityLabel="Search"
+              onPress={() => router.navigate('/search')}
+            />
+          </>
+        }
+      />
+      <ChipRow
+        accessibilityLabel="Town"
+        options={TOWN_FILTER_OPTIONS}
+        value={filter.town}
+        onChange={selectTown}
+      />
+      <DayStrip
+        selectedDate={selectedDate}
+        lastDate={dateBounds.to}
+        hasDot={hasEvents}
+        onSelect={selectDate}
+      />
+      {openSheet === 'category' && (
+        <OptionSheet
+          title="Kind of event"
+          options={CATEGORY_FILTER_OPTIONS}
+          value={filter.category}
+          onChange={selectCategory}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'date' && (
+        <Sheet title="Jump to a date" onClose={closeSheet}>
+          <MonthGrid
+            selectedDate={selectedDate}
+            bounds={dateBounds}
+            hasDot={hasEvents}
+            onSelect={selectDateFromSheet}
+          />
+        </Sheet>
+      )}
+    </>
+  )
+}
