@@ -28,7 +28,7 @@ export function CoverField(): ReactNode {
 
   return (
     <FieldFrame label="Cover" errorMessage={upload.errorMessage}>
-      <View className="h-48 overflow-hidden rounded-card bg-muted">
+      <View className="aspect-video overflow-hidden rounded-card bg-muted">
         <Cover source={cover} />
       </View>
       <UploadProgress progress={upload.progress} />

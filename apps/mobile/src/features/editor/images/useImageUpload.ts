@@ -4,10 +4,11 @@ import { useState } from 'react'
 import { getErrorMessage } from '@/api/errors'
 import { zUploadedImage } from '@/api/generated/zod.gen'
 import { BYTES_PER_MEGABYTE, postFile } from '@/api/postFile'
+import { EDITOR_KEY } from '@/api/queryClient'
 import type { PickedFile } from '@/services/Services'
 import { useServices } from '@/services/ServicesProvider'
 
-export const UPLOAD_MUTATION_KEY = ['editor', 'upload']
+export const UPLOAD_MUTATION_KEY = [EDITOR_KEY, 'upload']
 
 /** The server's limit, checked here too so that a refusal does not wait for a slow upload. */
 const MAX_UPLOAD_MEGABYTES = 20

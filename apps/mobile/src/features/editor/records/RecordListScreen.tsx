@@ -4,13 +4,12 @@ import type { ReactNode } from 'react'
 import { Button } from '@/components/Button'
 import { EmptyState } from '@/components/EmptyState'
 import { SearchInput } from '@/components/form/SearchInput'
-import { QueryFallback } from '@/components/QueryFallback'
+import { EDITOR_OFFLINE_TEXT, QueryFallback } from '@/components/QueryFallback'
 import { ListScreen } from '@/components/screens/ListScreen'
 import { formatCount } from '@/domain/textFormats'
 import { useAnnouncement } from '@/services/accessibility'
 
 import { NextPageButton } from './NextPageButton'
-import { EDITING_OFFLINE_TEXT } from './offlineText'
 import type { RecordEditorProps } from './RecordLoader'
 import { RecordRow, RecordRowsSkeleton, type RecordSummary } from './RecordRow'
 import { RecordSplitView } from './RecordSplitView'
@@ -102,7 +101,7 @@ export function RecordListScreen<Item extends VersionedRecord>({
             <QueryFallback
               query={list.query}
               skeleton={<RecordRowsSkeleton />}
-              offlineText={EDITING_OFFLINE_TEXT}
+              offlineText={EDITOR_OFFLINE_TEXT}
             />
           )
         }

@@ -2,13 +2,13 @@ import { useQuery } from '@tanstack/react-query'
 import { type ComponentType, type ReactNode, useState } from 'react'
 
 import { getErrorStatus } from '@/api/errors'
+import { EDITOR_KEY } from '@/api/queryClient'
 import { EmptyState } from '@/components/EmptyState'
-import { QueryFallback } from '@/components/QueryFallback'
+import { EDITOR_OFFLINE_TEXT, QueryFallback } from '@/components/QueryFallback'
 import { FormScreen } from '@/components/screens/FormScreen'
 import { Skeleton, SkeletonBlock } from '@/components/Skeleton'
 
 import { useFormHost } from './FormHost'
-import { EDITING_OFFLINE_TEXT } from './offlineText'
 import { NEW_RECORD_ID, type RecordType, type VersionedRecord } from './RecordType'
 
 export interface RecordEditorProps<Item extends VersionedRecord> {
@@ -27,7 +27,7 @@ export function RecordLoader<Item extends VersionedRecord>({
   const [record, setRecord] = useState<Item>()
   const isReady = id === NEW_RECORD_ID || record !== undefined
   const query = useQuery({
-    queryKey: ['editor', recordType.name, id],
+    queryKey: [EDITOR_KEY, recordType.name, id],
     queryFn: () => recordType.loadRecord(id),
     enabled: !isReady,
     gcTime: 0,
@@ -49,7 +49,7 @@ export function RecordLoader<Item extends VersionedRecord>({
         <QueryFallback
           query={query}
           skeleton={<FormSkeleton />}
-          offlineText={EDITING_OFFLINE_TEXT}
+          offlineText={EDITOR_OFFLINE_TEXT}
         />
       )}
     </FormScreen>

@@ -3,6 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import { type ReactNode, useState } from 'react'
 import { type FieldValues, useController } from 'react-hook-form'
 
+import { EDITOR_KEY } from '@/api/queryClient'
 import { FieldFrame, type FieldProps } from '@/components/form/FieldFrame'
 import { PickerButton } from '@/components/form/PickerButton'
 
@@ -27,7 +28,7 @@ export function RecordPickerField<Values extends FieldValues, Item extends Versi
   const { field, fieldState } = useController({ control, name })
   const { ref: controllerRef, value: id, onChange } = field
   const query = useQuery({
-    queryKey: ['editor', 'reference', source.recordType.name, id],
+    queryKey: [EDITOR_KEY, 'reference', source.recordType.name, id],
     queryFn: id ? () => source.recordType.loadRecord(id) : skipToken,
   })
   const fallbackText = query.isError ? 'Chosen, but it didn’t load' : 'Loading…'

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react'
 
 import { SearchInput } from '@/components/form/SearchInput'
-import { QueryFallback } from '@/components/QueryFallback'
+import { EDITOR_OFFLINE_TEXT, QueryFallback } from '@/components/QueryFallback'
 import { Sheet } from '@/components/Sheet'
 import { Text } from '@/components/Text'
 
 import { NextPageButton } from './NextPageButton'
-import { EDITING_OFFLINE_TEXT } from './offlineText'
 import { RecordRow, RecordRowsSkeleton, type RecordSummary } from './RecordRow'
 import type { RecordType, VersionedRecord } from './RecordType'
 import { type LoadPage, useRecordList } from './useRecordList'
@@ -46,7 +45,7 @@ export function RecordPickerSheet<Item extends VersionedRecord>({
         <QueryFallback
           query={list.query}
           skeleton={<RecordRowsSkeleton />}
-          offlineText={EDITING_OFFLINE_TEXT}
+          offlineText={EDITOR_OFFLINE_TEXT}
         />
       )}
       {list.totalCount === 0 && (

@@ -5,6 +5,7 @@ import {
 } from '@tanstack/react-query'
 import { useState } from 'react'
 
+import { EDITOR_KEY } from '@/api/queryClient'
 import { useDebouncedValue } from '@/services/useDebouncedValue'
 
 import type { VersionedRecord } from './RecordType'
@@ -41,7 +42,7 @@ export function useRecordList<Item extends VersionedRecord>(
   const search = useDebouncedValue(searchText.trim(), SEARCH_DEBOUNCE_MS)
 
   const query = useInfiniteQuery({
-    queryKey: ['editor', 'list', ...queryKey, search],
+    queryKey: [EDITOR_KEY, 'list', ...queryKey, search],
     queryFn: async ({ pageParam }) => (await loadPage({ search, page: pageParam })).data,
     initialPageParam: 1,
     getNextPageParam: (page) => page.nextPage,
