@@ -24,6 +24,7 @@ export function Input({
   isInvalid = false,
   onFocus,
   onBlur,
+  style,
   ...props
 }: InputProps): ReactNode {
   const { colors, shadows } = useTheme()
@@ -37,10 +38,11 @@ export function Input({
       {icon && <Icon icon={icon} size={18} />}
       <TextInput
         className={clsx(
-          'min-w-0 flex-1 self-stretch py-3 font-sans text-foreground outline-none',
+          'min-w-0 flex-1 self-stretch py-3 font-sans outline-none',
           // On iOS, a line height misaligns the text of a single-line input.
           props.multiline ? 'min-h-32 text-body' : 'text-[16px]',
         )}
+        style={[{ color: colors.foreground }, style]}
         textAlignVertical={props.multiline ? 'top' : 'center'}
         placeholderTextColor={colors['muted-foreground']}
         cursorColor={colors['primary-text']}
