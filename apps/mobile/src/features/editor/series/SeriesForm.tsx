@@ -32,7 +32,7 @@ function StoredSeriesForm({ series }: { series: EditorSeries }): ReactNode {
     >
       <Notice
         icon={Repeat}
-        message={`What you change applies to every date${publishedText}. A date you skip is deleted.`}
+        message={`What you change applies to every date${publishedText}. A date you leave out is deleted.`}
       />
       <EventFields canRepeat />
     </RecordForm>
