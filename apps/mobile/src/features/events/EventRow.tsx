@@ -14,7 +14,8 @@ import { TOWN_NAMES } from '@/domain/towns'
 import { SiteButton } from '@/features/links/WebsiteButtons'
 import { useIsLargeText } from '@/services/accessibility'
 
-import { EVENT_CATEGORY_ICONS, EVENT_CATEGORY_NAMES } from './eventCategories'
+import { EVENT_CATEGORY_ICONS } from './eventCategories'
+import { EVENT_CATEGORY_NAMES } from './eventCategoryNames'
 import { formatEventDateTime, formatEventLocation, formatEventTimeOnDate } from './eventFormats'
 import type { EventSelection } from './eventSelection'
 
@@ -26,6 +27,8 @@ interface EventRowProps {
   screen: AnalyticsScreen
   /** A prop, so that a clock tick re-renders only the rows whose value changes. */
   hasEnded?: boolean
+  /** True if the row stands for every remaining date of the event's series. */
+  isSeries?: boolean
   isSelected?: boolean
   onPress: (selection: EventSelection) => void
 }
@@ -36,6 +39,7 @@ export const EventRow = memo(function EventRow({
   date,
   screen,
   hasEnded = false,
+  isSeries = false,
   isSelected = false,
   onPress,
 }: EventRowProps): ReactNode {
@@ -50,6 +54,7 @@ export const EventRow = memo(function EventRow({
       event.title,
       date && formatDate(date, 'long'),
       timeText,
+      isSeries && 'Repeats',
       EVENT_CATEGORY_NAMES[event.category],
       event.place,
       TOWN_NAMES[event.town],
@@ -76,6 +81,7 @@ export const EventRow = memo(function EventRow({
           </View>
           <ScheduleStatusTag status={event.scheduleStatus} />
           {showsEnded && <Tag variant="neutral" label="Ended" />}
+          {isSeries && <Tag variant="neutral" label="Repeats" />}
         </View>
         <Text variant="rowTitle" color={statusLabel ? 'muted-foreground' : 'foreground'}>
           {event.title}

@@ -9,14 +9,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles'
 import type { EventCategory } from '@/api/generated/types.gen'
 import { zEventCategory } from '@/api/generated/zod.gen'
 
-export const EVENT_CATEGORY_NAMES: Record<EventCategory, string> = {
-  music: 'Music',
-  art: 'Art',
-  talk: 'Talks',
-  kids: 'Kids',
-  market: 'Markets',
-  other: 'Other',
-}
+import { EVENT_CATEGORY_NAMES } from './eventCategoryNames'
 
 export const EVENT_CATEGORY_ICONS: Record<EventCategory, LucideIcon> = {
   music: Music,

@@ -6,7 +6,7 @@ import { shiftDate } from '@/domain/dates'
 import { type IslandDateTime, splitTimestamp } from '@/domain/islandTime'
 import { joinParts } from '@/domain/textFormats'
 import { TOWN_NAMES } from '@/domain/towns'
-import { EVENT_CATEGORY_NAMES } from '@/features/events/eventCategories'
+import { EVENT_CATEGORY_NAMES } from '@/features/events/eventCategoryNames'
 
 export const EVENT_DETAIL_LABELS: Record<EventDetail, string> = {
   scheduleStatus: 'Status',

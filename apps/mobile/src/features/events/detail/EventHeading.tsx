@@ -7,7 +7,8 @@ import { Tag } from '@/components/Tag'
 import { Text } from '@/components/Text'
 import { useNow, useToday } from '@/services/ClockProvider'
 
-import { EVENT_CATEGORY_ICONS, EVENT_CATEGORY_NAMES } from '../eventCategories'
+import { EVENT_CATEGORY_ICONS } from '../eventCategories'
+import { EVENT_CATEGORY_NAMES } from '../eventCategoryNames'
 import { hasEventEnded } from '../eventProgress'
 
 export function EventHeading({ event }: { event: PublicEvent }): ReactNode {

@@ -13,7 +13,7 @@ import { TOWN_NAMES } from '@/domain/towns'
 import { useToday } from '@/services/ClockProvider'
 
 import { useCalendar } from '../CalendarProvider'
-import { EVENT_CATEGORY_NAMES } from '../eventCategories'
+import { EVENT_CATEGORY_NAMES } from '../eventCategoryNames'
 import { formatDaySummary } from './daySummary'
 import { findNextEventDate, listNearbyTowns } from './emptyDaySuggestions'
 import { MessageCard } from './MessageCard'

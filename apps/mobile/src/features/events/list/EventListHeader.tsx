@@ -15,7 +15,8 @@ import { Sheet } from '@/components/Sheet'
 import type { IsoDate } from '@/domain/dates'
 import { TOWN_OPTIONS } from '@/domain/towns'
 
-import { EVENT_CATEGORY_NAMES, EVENT_CATEGORY_OPTIONS } from '../eventCategories'
+import { EVENT_CATEGORY_OPTIONS } from '../eventCategories'
+import { EVENT_CATEGORY_NAMES } from '../eventCategoryNames'
 import { DayStrip } from './DayStrip'
 import type { ListControls } from './useListControls'
 
