@@ -1,0 +1,67 @@
+import { clsx } from 'clsx'
+import { selectionAsync } from 'expo-haptics'
+import type { ReactNode } from 'react'
+import { Pressable } from 'react-native'
+
+import type { ImportCounts } from '@/api/generated/types.gen'
+import { Card } from '@/components/Card'
+import { Text } from '@/components/Text'
+import { useIsLargeText } from '@/services/accessibility'
+
+import { type Outcome, OUTCOMES } from '../outcomes'
+
+const OUTCOME_LABELS: Record<Outcome, string> = {
+  new: 'New',
+  changed: 'Changed',
+  unchanged: 'Unchanged',
+  skipped: 'Skipped',
+}
+
+interface OutcomeTabsProps {
+  counts: ImportCounts
+  value: Outcome
+  onChange: (outcome: Outcome) => void
+}
+
+/** Shows the count of each outcome, and selects one that has items. */
+export function OutcomeTabs({ counts, value, onChange }: OutcomeTabsProps): ReactNode {
+  const isLargeText = useIsLargeText()
+
+  function selectOutcome(outcome: Outcome): void {
+    void selectionAsync()
+    onChange(outcome)
+  }
+
+  return (
+    <Card role="radiogroup" aria-label="Show" className="flex-row flex-wrap p-1.5">
+      {OUTCOMES.map((outcome) => {
+        const isEmpty = counts[outcome] === 0
+        const isSelected = outcome === value && !isEmpty
+        const unselectedColor = isEmpty ? 'muted-foreground' : 'foreground'
+        const color = isSelected ? 'background' : unselectedColor
+        return (
+          <Pressable
+            key={outcome}
+            role="radio"
+            aria-label={`${counts[outcome]} ${outcome}`}
+            aria-checked={isSelected}
+            disabled={isEmpty}
+            onPress={() => selectOutcome(outcome)}
+            className={clsx(
+              'grow items-center rounded-field pb-2.5 pt-1.5 active:opacity-70',
+              isLargeText ? 'basis-2/5' : 'basis-1/5',
+              isSelected && 'bg-foreground',
+            )}
+          >
+            <Text variant="cardTitle" color={color}>
+              {counts[outcome]}
+            </Text>
+            <Text variant="tag" color={color}>
+              {OUTCOME_LABELS[outcome]}
+            </Text>
+          </Pressable>
+        )
+      })}
+    </Card>
+  )
+}

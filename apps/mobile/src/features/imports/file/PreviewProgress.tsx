@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react'
+import { ActivityIndicator, View } from 'react-native'
+
+import { Card } from '@/components/Card'
+import { Text } from '@/components/Text'
+import { UploadProgress } from '@/features/editor/images/UploadProgress'
+import { RecordRowsSkeleton } from '@/features/editor/records/RecordRow'
+import { useAnnouncement } from '@/services/accessibility'
+import { useTheme } from '@/theme/ThemeProvider'
+
+/** `progress` is the uploaded fraction. At 1, the server is parsing the file. */
+export function PreviewProgress({ progress }: { progress: number }): ReactNode {
+  const { colors } = useTheme()
+  const isUploading = progress < 1
+  const title = isUploading ? 'Sending your file' : 'Reading your file'
+  useAnnouncement(title)
+  return (
+    <View className="gap-3">
+      <Card className="gap-1.5 p-4">
+        <Text variant="cardTitle">{title}</Text>
+        {isUploading ? (
+          <UploadProgress progress={progress} />
+        ) : (
+          <View className="flex-row items-center gap-2.5 py-[3px]">
+            <ActivityIndicator aria-hidden color={colors['primary-text']} />
+            <Text variant="note" color="muted-foreground" className="flex-1">
+              A large calendar can take a minute or two.
+            </Text>
+          </View>
+        )}
+      </Card>
+      <RecordRowsSkeleton />
+    </View>
+  )
+}
