@@ -36,7 +36,7 @@ export function FeaturedCarousel({
 
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>()
   const scrollOffset = useScrollOffset(scrollViewRef)
-  const pagePosition = useDerivedValue(() => scrollOffset.get() / pageWidth)
+  const pagePosition = useDerivedValue(() => scrollOffset.value / pageWidth)
   const [requestedIndex, setRequestedIndex] = useState(0)
   // A refresh can remove cards.
   const pageIndex = Math.min(requestedIndex, pageCount - 1)

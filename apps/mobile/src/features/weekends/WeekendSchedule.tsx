@@ -7,6 +7,8 @@ import { InfoRow } from '@/components/InfoRow'
 import { SectionHeader } from '@/components/SectionHeader'
 import { formatDate } from '@/domain/dateFormats'
 import { countDaysBetween, type IsoDate } from '@/domain/dates'
+import { isDeviceInIslandTimeZone } from '@/domain/islandTime'
+import { joinParts } from '@/domain/textFormats'
 
 import { groupScheduleByDay } from './scheduleDays'
 import { ScheduleItemRow } from './ScheduleItemRow'
@@ -15,9 +17,13 @@ export function WeekendSchedule({ weekend }: { weekend: PublicWeekend }): ReactN
   if (weekend.schedule.length === 0) {
     return weekend.scheduleStatus !== 'canceled' && <NoSchedule />
   }
+  const timeZoneText = !isDeviceInIslandTimeZone() && 'Times in ET'
   return groupScheduleByDay(weekend.schedule).map(({ date, items }) => (
     <Fragment key={date}>
-      <SectionHeader title={formatDate(date, 'long')} detail={formatDayNumber(weekend, date)} />
+      <SectionHeader
+        title={formatDate(date, 'long')}
+        detail={joinParts([formatDayNumber(weekend, date), timeZoneText])}
+      />
       <RowGroup>
         {items.map((item) => (
           <ScheduleItemRow key={item.id} item={item} />
