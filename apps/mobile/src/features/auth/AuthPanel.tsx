@@ -1,7 +1,9 @@
+import { clsx } from 'clsx'
 import type { PropsWithChildren, ReactNode } from 'react'
 import { View } from 'react-native'
 
 import { Cover } from '@/components/Cover'
+import { useIsDetailPane } from '@/components/screens/SplitView'
 import { Text } from '@/components/Text'
 
 interface AuthPanelProps extends PropsWithChildren {
@@ -11,8 +13,9 @@ interface AuthPanelProps extends PropsWithChildren {
 
 /** The narrow column of an account form, under a picture and an explanation. */
 export function AuthPanel({ illustrationKey, message, children }: AuthPanelProps): ReactNode {
+  const isDetailPane = useIsDetailPane()
   return (
-    <View className="w-full max-w-[440px] gap-4 self-center">
+    <View className={clsx('w-full max-w-[480px] gap-4', !isDetailPane && 'self-center')}>
       <View className="aspect-[9/4] overflow-hidden rounded-hero bg-muted">
         <Cover source={{ illustrationKey }} />
       </View>

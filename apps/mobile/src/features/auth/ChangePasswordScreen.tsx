@@ -4,8 +4,6 @@ import { useForm } from 'react-hook-form'
 import type { TextInput } from 'react-native'
 
 import { changePassword } from '@/api/generated/sdk.gen'
-import { Button } from '@/components/Button'
-import { ErrorMessage } from '@/components/form/FieldFrame'
 import { navigateBack } from '@/components/screens/BackButton'
 import { FormScreen } from '@/components/screens/FormScreen'
 import { useShowToast } from '@/components/ToastProvider'
@@ -15,6 +13,7 @@ import { createSubmitHandler } from './createSubmitHandler'
 import { PasswordField } from './CredentialFields'
 import { changePasswordSchema, NEW_PASSWORD_HINT } from './schemas'
 import { useSession } from './SessionProvider'
+import { SubmitButton } from './SubmitButton'
 
 export function ChangePasswordScreen(): ReactNode {
   const { startSession } = useSession()
@@ -55,12 +54,7 @@ export function ChangePasswordScreen(): ReactNode {
           autoComplete="new-password"
           onSubmitEditing={submitForm}
         />
-        <ErrorMessage message={form.formState.errors.root?.message} />
-        <Button
-          label="Change password"
-          isPending={form.formState.isSubmitting}
-          onPress={submitForm}
-        />
+        <SubmitButton control={form.control} label="Change password" onPress={submitForm} />
       </AuthPanel>
     </FormScreen>
   )

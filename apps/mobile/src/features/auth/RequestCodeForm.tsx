@@ -4,12 +4,12 @@ import { useForm } from 'react-hook-form'
 
 import { requestResetCode } from '@/api/generated/sdk.gen'
 import { Button } from '@/components/Button'
-import { ErrorMessage } from '@/components/form/FieldFrame'
 
 import { AuthPanel } from './AuthPanel'
 import { createSubmitHandler } from './createSubmitHandler'
 import { EmailField } from './CredentialFields'
 import { resetCodeSchema } from './schemas'
+import { SubmitButton } from './SubmitButton'
 
 interface RequestCodeFormProps {
   defaultEmail: string
@@ -35,12 +35,7 @@ export function RequestCodeForm({ defaultEmail, onCodeSent }: RequestCodeFormPro
         returnKeyType="send"
         onSubmitEditing={submitForm}
       />
-      <ErrorMessage message={form.formState.errors.root?.message} />
-      <Button
-        label="Email me a code"
-        isPending={form.formState.isSubmitting}
-        onPress={submitForm}
-      />
+      <SubmitButton control={form.control} label="Email me a code" onPress={submitForm} />
       <Button
         label="I already have a code"
         variant="plain"

@@ -5,7 +5,6 @@ import { useForm } from 'react-hook-form'
 
 import { resetPassword } from '@/api/generated/sdk.gen'
 import { Button } from '@/components/Button'
-import { ErrorMessage } from '@/components/form/FieldFrame'
 import { TextField } from '@/components/form/TextField'
 import { navigateBack } from '@/components/screens/BackButton'
 import { useShowToast } from '@/components/ToastProvider'
@@ -16,6 +15,7 @@ import { createSubmitHandler } from './createSubmitHandler'
 import { PasswordField } from './CredentialFields'
 import { NEW_PASSWORD_HINT, resetPasswordSchema } from './schemas'
 import { useSession } from './SessionProvider'
+import { SubmitButton } from './SubmitButton'
 
 interface ResetPasswordFormProps {
   email: string
@@ -56,8 +56,7 @@ export function ResetPasswordForm({ email, onRequestNewCode }: ResetPasswordForm
         autoComplete="new-password"
         onSubmitEditing={submitForm}
       />
-      <ErrorMessage message={form.formState.errors.root?.message} />
-      <Button label="Set password" isPending={form.formState.isSubmitting} onPress={submitForm} />
+      <SubmitButton control={form.control} label="Set password" onPress={submitForm} />
       <Button label="Get a new code" variant="plain" size="medium" onPress={onRequestNewCode} />
     </AuthPanel>
   )

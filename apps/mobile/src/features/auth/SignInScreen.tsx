@@ -6,7 +6,6 @@ import type { TextInput } from 'react-native'
 
 import { signIn } from '@/api/generated/sdk.gen'
 import { Button } from '@/components/Button'
-import { ErrorMessage } from '@/components/form/FieldFrame'
 import { FormScreen } from '@/components/screens/FormScreen'
 import { useAnnouncement } from '@/services/accessibility'
 
@@ -15,6 +14,7 @@ import { createSubmitHandler } from './createSubmitHandler'
 import { EmailField, PasswordField } from './CredentialFields'
 import { signInSchema } from './schemas'
 import { useIsSignedIn, useSession, useSessionStatus } from './SessionProvider'
+import { SubmitButton } from './SubmitButton'
 
 const DEFAULT_MESSAGE = 'For the people who keep the calendar. Visitors never need an account.'
 const EXPIRED_MESSAGE = 'You’ve been signed out. Sign in again to pick up where you left off.'
@@ -63,8 +63,7 @@ export function SignInScreen(): ReactNode {
           returnKeyType="go"
           onSubmitEditing={submitForm}
         />
-        <ErrorMessage message={form.formState.errors.root?.message} />
-        <Button label="Sign in" isPending={form.formState.isSubmitting} onPress={submitForm} />
+        <SubmitButton control={form.control} label="Sign in" onPress={submitForm} />
         <Button
           label="Forgot your password?"
           variant="plain"

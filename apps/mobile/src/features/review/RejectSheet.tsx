@@ -9,21 +9,17 @@ import { rejectReviewItem } from '@/api/generated/sdk.gen'
 import { zRejectionInput } from '@/api/generated/zod.gen'
 import { Button } from '@/components/Button'
 import { ErrorMessage } from '@/components/form/FieldFrame'
+import { createTextSchema, toOptionalText } from '@/components/form/fieldSchemas'
 import { TextField } from '@/components/form/TextField'
 import { Sheet } from '@/components/Sheet'
 import { Text } from '@/components/Text'
-import { useServices } from '@/services/ServicesProvider'
+import { useConfirmDiscard } from '@/features/editor/records/useConfirmDiscard'
 
 import { reviewQueueQuery } from './queries'
 import { getRecord, type ReviewItem } from './reviewItem'
 import { useDecisionHandlers } from './useDecisionHandlers'
 
-const rejectionSchema = z.object({
-  note: z
-    .string()
-    .trim()
-    .refine((note) => zRejectionInput.safeParse({ note }).success, 'That note is too long.'),
-})
+const rejectionSchema = z.object({ note: createTextSchema(zRejectionInput.shape.note) })
 
 interface RejectSheetProps {
   /** The item as it was when the sheet opened, so that the decision carries that `updatedAt`. */
@@ -33,18 +29,18 @@ interface RejectSheetProps {
 }
 
 export function RejectSheet({ item, onClose, onRejected }: RejectSheetProps): ReactNode {
-  const { dialogs } = useServices()
   const queryClient = useQueryClient()
   const { handleSuccess } = useDecisionHandlers()
-  const { control, formState, getValues, handleSubmit, setError } = useForm({
+  const { control, formState, handleSubmit, setError } = useForm({
     resolver: zodResolver(rejectionSchema),
     defaultValues: { note: '' },
   })
+  const confirmDiscard = useConfirmDiscard(formState.isDirty)
   const { title } = getRecord(item)
 
   const submitForm = handleSubmit(async ({ note }) => {
     try {
-      const body = { updatedAt: item.updatedAt, note: note || null }
+      const body = { updatedAt: item.updatedAt, note: toOptionalText(note) }
       const { data } = await rejectReviewItem({ path: { id: item.id }, body })
       onClose()
       onRejected?.()
@@ -56,16 +52,7 @@ export function RejectSheet({ item, onClose, onRejected }: RejectSheetProps): Re
   })
 
   async function confirmClose(): Promise<void> {
-    const canClose =
-      getValues('note') === '' ||
-      (await dialogs.requestConfirmation({
-        title: 'Discard your note?',
-        message: 'It hasn’t been sent.',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep writing',
-        isDestructive: true,
-      }))
-    if (canClose) onClose()
+    if (await confirmDiscard()) onClose()
   }
 
   return (
