@@ -1,6 +1,6 @@
 import type { PublicEvent } from '@/api/generated/types.gen'
 import type { IsoDate } from '@/domain/dates'
-import { TOWN_NEIGHBORS } from '@/domain/towns'
+import { sortByNearestTown } from '@/domain/towns'
 
 import { listEventsOnDate } from '../calendarLookup'
 import type { Calendar } from '../CalendarProvider'
@@ -14,7 +14,5 @@ export function listSameDayEvents(
   date: IsoDate,
 ): PublicEvent[] {
   const otherEvents = listEventsOnDate(calendar, date).filter(({ id }) => id !== event.id)
-  return [event.town, ...TOWN_NEIGHBORS[event.town]]
-    .flatMap((town) => otherEvents.filter((otherEvent) => otherEvent.town === town))
-    .slice(0, MAX_EVENT_COUNT)
+  return sortByNearestTown(otherEvents, event.town).slice(0, MAX_EVENT_COUNT)
 }
