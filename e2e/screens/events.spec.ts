@@ -51,7 +51,11 @@ defineScreen('events-town-fallback-offline', async ({ app, api }) => {
 })
 
 defineScreen('events-category-fallback', async ({ app, api }) => {
-  await api.createEvent({ ...LONGEST_EVENT, startsAt: '2027-07-13T18:00:00-04:00' })
+  await api.createEvent({
+    title: LONGEST_TITLE,
+    url: LONGEST_EVENT.url,
+    startsAt: '2027-07-13T18:00:00-04:00',
+  })
   await app.openUrl('/events?date=2027-07-11')
   await app.pressButton('Kind of event, All kinds')
   await app.getControl('radio', 'Music').click()

@@ -72,7 +72,7 @@ export const EventRow = memo(function EventRow({
         onPress={() => onPress({ eventId: event.id, date })}
         className={clsx('px-4 py-3.5 active:opacity-60', !isLargeText && 'flex-1')}
       >
-        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+        <View className="mb-0.5 flex-row flex-wrap items-center gap-x-2 gap-y-1">
           <View className="shrink flex-row items-center gap-1.5">
             <Icon icon={EVENT_CATEGORY_ICONS[event.category]} size={15} color={timeColor} />
             <Text variant="metadataStrong" color={timeColor} className="shrink">

@@ -38,7 +38,7 @@ export function EventLocationCard({ event }: { event: PublicEvent }): ReactNode 
           <Text variant="bodyStrong">{name}</Text>
           {details.length > 0 && (
             <Text variant="metadata" color="muted-foreground">
-              {joinParts(details)}
+              {joinParts(details, ', ')}
             </Text>
           )}
         </View>

@@ -11,8 +11,9 @@ import { clampDate, countDaysBetween, type IsoDate, listDates, shiftDate } from 
 import { useToday } from '@/services/ClockProvider'
 
 const DAYS_PER_PAGE = 7
-/** Leaves seven 44 pt columns in a 320 pt pane. */
-const HORIZONTAL_MARGIN = 6
+const MIN_PAGE_WIDTH = DAYS_PER_PAGE * 44
+/** Aligns the circle of the first column with the screen margin. */
+const HORIZONTAL_MARGIN = 10
 
 interface DayStripProps {
   selectedDate: IsoDate
@@ -24,7 +25,7 @@ interface DayStripProps {
 /** The days from today through `lastDate`, in pages of seven. */
 export function DayStrip({ selectedDate, lastDate, hasDot, onSelect }: DayStripProps): ReactNode {
   const today = useToday()
-  const pageWidth = useListPaneWidth() - 2 * HORIZONTAL_MARGIN
+  const pageWidth = Math.max(useListPaneWidth() - 2 * HORIZONTAL_MARGIN, MIN_PAGE_WIDTH)
   const pageIndices = Array.from({ length: getPageIndex(lastDate, today) + 1 }, (_, index) => index)
   const [initialPageIndex] = useState(getPageIndex(selectedDate, today))
   const [visiblePageIndex, setVisiblePageIndex] = useState(initialPageIndex)

@@ -45,12 +45,12 @@ export function EventList({ content, ...cellProps }: EventListProps): ReactNode 
       stickyHeaderIndices={headerIndices}
       renderItem={({ item }) => <EventListCell item={item} {...cellProps} />}
       ListHeaderComponent={
-        <View className="gap-3 px-4 pb-1">
+        <View className="gap-3 px-4 pb-2">
           <EventListHeader controls={controls} hasEvents={(date) => Boolean(getEventCount(date))} />
         </View>
       }
       ListFooterComponent={
-        <View className="px-4 pt-2" style={{ paddingBottom }}>
+        <View className="px-4 pt-1" style={{ paddingBottom }}>
           <EventListFooter
             unloadedMonth={unloadedMonth}
             hasEvents={items.some((item) => item.type === 'event')}

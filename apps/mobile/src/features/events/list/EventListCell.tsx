@@ -70,7 +70,7 @@ export function EventListCell({
       )
     case 'emptyDay':
       return (
-        <View className="px-4 pb-3 pt-2">
+        <View className="px-4 pb-3 pt-1">
           <EmptyDayCard controls={controls} />
         </View>
       )

@@ -6,7 +6,6 @@ import { View } from 'react-native'
 
 import { Button } from '@/components/Button'
 import { RowGroup } from '@/components/Card'
-import { NavigationRow } from '@/components/NavigationRow'
 import { Skeleton, SkeletonBlock } from '@/components/Skeleton'
 import { Text } from '@/components/Text'
 import { formatDate } from '@/domain/dateFormats'
@@ -29,7 +28,12 @@ export function EventListFooter({ unloadedMonth, hasEvents }: EventListFooterPro
       title={`${formatDate(unloadedMonth.month, 'month')} didn’t load`}
       message="Its events aren’t on your phone yet."
     >
-      <NavigationRow icon={RotateCw} label="Retry" onPress={() => void unloadedMonth.refetch()} />
+      <Button
+        label="Retry"
+        variant="plain"
+        icon={RotateCw}
+        onPress={() => void unloadedMonth.refetch()}
+      />
     </MessageCard>
   )
 }

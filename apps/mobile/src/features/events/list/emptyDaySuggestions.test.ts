@@ -26,8 +26,8 @@ describe('listNearbyTowns', () => {
     ])
   })
 
-  it('does not count canceled events', () => {
-    const calendar = buildEventCalendar([buildEvent({ scheduleStatus: 'canceled' })])
+  it.each(['canceled', 'postponed'])('does not count %s events', (scheduleStatus) => {
+    const calendar = buildEventCalendar([buildEvent({ scheduleStatus })])
 
     expect(listNearbyTowns(calendar, DATE, CHILMARK_FILTER)).toEqual([])
   })

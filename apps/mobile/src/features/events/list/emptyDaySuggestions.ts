@@ -1,4 +1,4 @@
-// Alternatives to a day on which the filter matches no event. Canceled events are not counted.
+// Alternatives to a day on which the filter matches no event.
 import type { PublicEvent } from '@/api/generated/types.gen'
 import type { IsoDate } from '@/domain/dates'
 import { type Town, TOWN_NEIGHBORS } from '@/domain/towns'
@@ -39,6 +39,7 @@ export function findNextEventDate(
     .find((day) => day.date > date && countEvents(day.events, { town: null, category }) > 0)?.date
 }
 
+/** Canceled and postponed events are not counted. */
 function countEvents(events: readonly PublicEvent[], filter: EventFilter): number {
-  return filterEvents(events, filter).filter((event) => event.scheduleStatus !== 'canceled').length
+  return filterEvents(events, filter).filter((event) => event.scheduleStatus === 'scheduled').length
 }
