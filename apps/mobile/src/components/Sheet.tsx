@@ -81,7 +81,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
                   <IconButton icon={X} accessibilityLabel="Close" onPress={onClose} />
                 </IsOverPictureContext>
               </View>
-              <ScrollView keyboardShouldPersistTaps="handled">
+              <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
                 <View
                   className="gap-3 px-4 pt-2"
                   style={{ paddingBottom: 16 + (isWideWindow ? 0 : insets.bottom) }}

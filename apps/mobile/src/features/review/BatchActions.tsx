@@ -57,7 +57,7 @@ export function BatchActions({ items, selection, onApproved }: BatchActionsProps
         isPending={approval.isPending}
         isDisabled={selectedItems.length === 0}
         onPress={() => approval.mutate(selectedItems)}
-        className="grow"
+        className="shrink grow"
       />
     </>
   )

@@ -12,19 +12,13 @@ import { useDecisionHandlers } from './useDecisionHandlers'
 
 interface ReviewActionsProps {
   item: ReviewItem
-  size: 'medium' | 'large'
   /** Opens `RejectSheet`. Only a submission has someone to read a note, so others skip it. */
   onRequestNote: () => void
   onDecided?: () => void
 }
 
 /** Holds the state of a pending request, so a recycled list cell must key it by `item.id`. */
-export function ReviewActions({
-  item,
-  size,
-  onRequestNote,
-  onDecided,
-}: ReviewActionsProps): ReactNode {
+export function ReviewActions({ item, onRequestNote, onDecided }: ReviewActionsProps): ReactNode {
   const { handleSuccess, handleError } = useDecisionHandlers()
   const { title } = getRecord(item)
   const subject = item.kind === 'sourceUpdate' ? `the update to “${title}”` : `“${title}”`
@@ -53,7 +47,7 @@ export function ReviewActions({
           label="Reject"
           accessibilityLabel={`Reject ${title}`}
           variant="destructive"
-          size={size}
+          size="medium"
           isPending={rejection.isPending}
           isDisabled={approval.isPending}
           onPress={rejectItem}
@@ -63,7 +57,7 @@ export function ReviewActions({
           label="Edit"
           accessibilityLabel={`Edit ${title}`}
           variant="secondary"
-          size={size}
+          size="medium"
           onPress={() => router.push(getEditHref(item))}
           className="grow"
         />
@@ -72,7 +66,7 @@ export function ReviewActions({
         label="Approve"
         accessibilityLabel={`Approve ${title}`}
         icon={Check}
-        size={size}
+        size="medium"
         isPending={approval.isPending}
         isDisabled={rejection.isPending}
         onPress={() => approval.mutate(request, { onSuccess: onDecided })}

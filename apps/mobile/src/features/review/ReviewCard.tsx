@@ -40,7 +40,7 @@ export function ReviewCard({
       {hasActions && (
         <View className="-mt-1 gap-2 px-4 pb-4">
           <OrganizerButton item={item} />
-          <ReviewActions key={item.id} item={item} size="medium" onRequestNote={onRequestNote} />
+          <ReviewActions key={item.id} item={item} onRequestNote={onRequestNote} />
         </View>
       )}
     </Card>

@@ -50,7 +50,7 @@ export function ReviewDetail({
   ) : (
     <ReviewActions
       item={item}
-      size="large"
+
       onRequestNote={() => setIsRejectSheetOpen(true)}
       onDecided={onDecided}
     />
