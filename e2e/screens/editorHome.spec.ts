@@ -1,0 +1,23 @@
+import { defineScreen, failRequests } from '../support/defineScreen'
+import { expect } from '../support/fixtures'
+
+defineScreen('editor-home', async ({ app, api }) => {
+  await api.loadSampleData()
+  await app.openUrl('/more', { isSignedIn: true })
+  await app.pressButton(/^Editor/)
+  await expect(app.getText(/\d+ waiting/)).toBeVisible()
+})
+
+defineScreen('editor-home-date-warning', async ({ app, api, page }) => {
+  const summary = await api.sendRequest('GET', '/editor/summary')
+  const json = { ...summary, maxEventDate: '2027-08-31', isMaxEventDateNear: true }
+  await page.route('**/editor/summary', (route) => route.fulfill({ json }))
+  await app.openUrl('/editor', { isSignedIn: true })
+  await expect(app.getText(/no dates after Aug 31, 2027/)).toBeVisible()
+})
+
+defineScreen('editor-home-error', async ({ app, page }) => {
+  await failRequests(page, '/editor/summary')
+  await app.openUrl('/editor', { isSignedIn: true })
+  await expect(app.getControl('button', 'Retry')).toBeVisible()
+})
