@@ -51,6 +51,11 @@ export function FeaturedCarousel({
     scrollViewRef.current?.scrollTo({ x: nextIndex * pageWidth, animated })
   }
 
+  /** Keeps the current card in place when a window resize changes `pageWidth`. */
+  function alignCurrentPage(): void {
+    scrollViewRef.current?.scrollTo({ x: pageIndex * pageWidth, animated: false })
+  }
+
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     setRequestedIndex(Math.max(0, Math.round(nativeEvent.contentOffset.x / pageWidth)))
   }
@@ -76,6 +81,7 @@ export function FeaturedCarousel({
             showsHorizontalScrollIndicator={false}
             scrollsToTop={false}
             onScroll={handleScroll}
+            onContentSizeChange={alignCurrentPage}
             contentContainerStyle={{ paddingRight: trailingWidth }}
           >
             {weekends.map((weekend, index) => (
