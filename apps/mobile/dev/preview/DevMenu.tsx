@@ -88,6 +88,12 @@ function DeviceSwitches(): ReactNode {
           setState({ notificationPermission: isDenied ? 'denied' : 'undetermined' })
         }
       />
+      <SwitchRow
+        label="Simulate a crash"
+        description="The app crashes when it draws an event’s map."
+        value={settings.isMapCrashEnabled}
+        onChange={(isMapCrashEnabled) => setState({ isMapCrashEnabled })}
+      />
     </RowGroup>
   )
 }

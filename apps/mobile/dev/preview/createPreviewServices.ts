@@ -1,10 +1,10 @@
-import { TileMap } from '@/components/map/TileMap'
 import type { ConfirmationRequest, Services } from '@/services/Services'
 
 import { notificationTaps, pushMessages } from './deviceEvents'
 import { PreviewDateTimePicker } from './PreviewDateTimePicker'
 import { previewFilePicker } from './previewFilePicker'
 import { createPreviewNetwork } from './previewNetwork'
+import { PreviewPinMap } from './PreviewPinMap'
 import { useDeviceSettings, useDeviceState } from './previewState'
 
 const TOKEN_KEY = 'preview:token'
@@ -67,7 +67,7 @@ export function createPreviewServices(apiUrl: string): Services {
       clearToken: async () => localStorage.removeItem(TOKEN_KEY),
     },
     DateTimePicker: PreviewDateTimePicker,
-    PinMap: TileMap,
+    PinMap: PreviewPinMap,
   }
 }
 

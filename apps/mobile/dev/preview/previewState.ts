@@ -13,6 +13,7 @@ export type PermissionStatus = 'undetermined' | 'granted' | 'denied'
 
 export interface DeviceSettings extends AccessibilityState {
   isOffline: boolean
+  isMapCrashEnabled: boolean
   calendarPermission: PermissionStatus
   notificationPermission: PermissionStatus
 }
@@ -22,6 +23,7 @@ export const useDeviceSettings = create<DeviceSettings>()(
   persist(
     (): DeviceSettings => ({
       isOffline: false,
+      isMapCrashEnabled: false,
       isScreenReaderEnabled: false,
       isReduceMotionEnabled: false,
       fontScale: 1,
