@@ -1,3 +1,4 @@
+import { act } from '@testing-library/react-native'
 import { AxiosError } from 'axios'
 import { createStore } from 'zustand'
 
@@ -13,7 +14,8 @@ client.instance.interceptors.request.use((config) => {
 })
 
 export function createFakeNetwork(isOnline) {
-  onlineStatus.setState(isOnline)
+  // Before a restart, the previous app is still mounted.
+  act(() => onlineStatus.setState(isOnline))
   return {
     onStatusChange(listener) {
       listener(onlineStatus.getState())

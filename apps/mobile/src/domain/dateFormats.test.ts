@@ -1,4 +1,4 @@
-import { formatDateRange, formatTime, formatTimeRange } from './dateFormats'
+import { formatCompactDateRange, formatDateRange, formatTime, formatTimeRange } from './dateFormats'
 
 it.each([
   ['00:05', '12:05 AM'],
@@ -21,4 +21,12 @@ it.each([
   ['2027-08-18', '2027-08-18', 'Wed, Aug 18'],
 ])('formats the dates %s to %s as %s', (firstDate, lastDate, expected) => {
   expect(formatDateRange(firstDate, lastDate)).toBe(expected)
+})
+
+it.each([
+  ['2027-08-20', '2027-08-20', 'Fri, Aug 20'],
+  ['2027-08-12', '2027-08-15', 'Aug 12 – 15'],
+  ['2027-09-12', '2027-10-16', 'Sep 12 – Oct 16'],
+])('formats %s to %s compactly as %s', (firstDate, lastDate, expected) => {
+  expect(formatCompactDateRange(firstDate, lastDate)).toBe(expected)
 })
