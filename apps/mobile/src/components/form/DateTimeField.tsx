@@ -36,6 +36,8 @@ export function DateTimeField<Values extends FieldValues>({
   const [isPickerOpen, setIsPickerOpen] = useState(false)
   const { field, fieldState } = useController({ control, name })
   const { ref: controllerRef, value, onChange } = field
+  // Half a row is too narrow for an icon, a date and the clear button.
+  const hasIcon = mode === 'date' && !(isClearable && value)
 
   function formatValue(isoValue: string): string {
     if (mode === 'time') return formatTime(isoValue)
@@ -59,7 +61,7 @@ export function DateTimeField<Values extends FieldValues>({
       <PickerButton
         label={label}
         valueText={value ? formatValue(value) : undefined}
-        icon={mode === 'date' ? Calendar : undefined}
+        icon={hasIcon ? Calendar : undefined}
         isInvalid={fieldState.invalid}
         onPress={() => setIsPickerOpen(true)}
         onClear={isClearable ? () => onChange('') : undefined}

@@ -14,7 +14,7 @@ import { VenueSuggestions } from './VenueSuggestions'
 const FIELD_NAMES = ['town', 'place', 'address', 'pin'] as const
 
 export function LocationFields(): ReactNode {
-  const { control, setValue } = useFormContext<LocationValues>()
+  const { control, setFocus, setValue } = useFormContext<LocationValues>()
   const [town, place, address, pin] = useWatch({ control, name: FIELD_NAMES })
   // Not reset on blur, so that the suggestions stay reachable once the keyboard is dismissed.
   const [areSuggestionsOpen, setAreSuggestionsOpen] = useState(false)
@@ -43,7 +43,13 @@ export function LocationFields(): ReactNode {
           onFocus={() => setAreSuggestionsOpen(true)}
         />
         {areSuggestionsOpen && (
-          <VenueSuggestions query={place} town={town} onSelect={selectVenue} />
+          // setFocus scrolls the field to the top, which lifts the suggestions above the keyboard.
+          <VenueSuggestions
+            query={place}
+            town={town}
+            onSelect={selectVenue}
+            onLayout={() => setFocus('place')}
+          />
         )}
       </View>
       <TextField

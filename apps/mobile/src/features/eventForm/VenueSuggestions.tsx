@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query'
 import type { ReactNode } from 'react'
-import { Pressable } from 'react-native'
+import { Pressable, View } from 'react-native'
 
 import type { PublicVenue } from '@/api/generated/types.gen'
 import { RowGroup } from '@/components/Card'
@@ -16,9 +16,15 @@ interface VenueSuggestionsProps {
   query: string
   town: Town | null
   onSelect: (venue: PublicVenue) => void
+  onLayout: () => void
 }
 
-export function VenueSuggestions({ query, town, onSelect }: VenueSuggestionsProps): ReactNode {
+export function VenueSuggestions({
+  query,
+  town,
+  onSelect,
+  onLayout,
+}: VenueSuggestionsProps): ReactNode {
   const { data: venues = [] } = useQuery(venuesQuery)
   const suggestions = suggestVenues(venues, query, town)
   const isEmpty = suggestions.length === 0
@@ -26,23 +32,25 @@ export function VenueSuggestions({ query, town, onSelect }: VenueSuggestionsProp
   if (isEmpty) return null
 
   return (
-    <RowGroup>
-      {suggestions.map((venue) => (
-        <Pressable
-          key={venue.id}
-          role="button"
-          aria-label={`${venue.name}, ${TOWN_NAMES[venue.town]}`}
-          onPress={() => onSelect(venue)}
-          className="min-h-11 px-4 py-2.5 active:opacity-60"
-        >
-          <Text variant="label" color="primary-text">
-            {venue.name}
-          </Text>
-          <Text variant="metadata" color="muted-foreground">
-            {joinParts([venue.address, TOWN_NAMES[venue.town]])}
-          </Text>
-        </Pressable>
-      ))}
-    </RowGroup>
+    <View onLayout={onLayout}>
+      <RowGroup>
+        {suggestions.map((venue) => (
+          <Pressable
+            key={venue.id}
+            role="button"
+            aria-label={`${venue.name}, ${TOWN_NAMES[venue.town]}`}
+            onPress={() => onSelect(venue)}
+            className="min-h-11 px-4 py-2.5 active:opacity-60"
+          >
+            <Text variant="label" color="primary-text">
+              {venue.name}
+            </Text>
+            <Text variant="metadata" color="muted-foreground">
+              {joinParts([venue.address, TOWN_NAMES[venue.town]])}
+            </Text>
+          </Pressable>
+        ))}
+      </RowGroup>
+    </View>
   )
 }

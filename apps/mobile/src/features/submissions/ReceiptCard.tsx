@@ -50,7 +50,7 @@ function ListingButtons({ receipt: { id, status, recordId, values } }: ReceiptPr
       />
       {status === 'approved' && recordId !== null && (
         <Button
-          label={`View ${kind}`}
+          label="View"
           accessibilityLabel={`View ${kind}: ${title}`}
           variant="subtle"
           size="small"

@@ -32,7 +32,7 @@ export function SubmissionsScreen(): ReactNode {
         <EmptyState
           illustrationKey="lanterns"
           title="Nothing sent yet"
-          message="Know of something happening on the island? Send it in, and follow its review here."
+          message="Know of something happening? Send it in, and follow its review here."
           action={{ label: 'Submit an event', onPress: openSubmitForm }}
         />
       }

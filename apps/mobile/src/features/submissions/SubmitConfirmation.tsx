@@ -1,4 +1,5 @@
 import { router } from 'expo-router'
+import Plus from 'lucide-react-native/icons/plus'
 import type { ReactNode } from 'react'
 
 import { useIsOnline } from '@/api/useIsOnline'
@@ -39,24 +40,24 @@ export function SubmitConfirmation({
     else router.dismissTo('/submissions')
   }
 
-  const footer = (
-    <>
-      <Button
-        label="Add another"
-        variant="secondary"
-        onPress={onSubmitAnother}
-        className="shrink"
-      />
-      <Button label="My submissions" onPress={openSubmissions} className="grow" />
-    </>
-  )
-
   return (
-    <FormScreen title="Submit an event" parentHref="/more" footer={footer}>
+    <FormScreen
+      title="Submit an event"
+      parentHref="/more"
+      footer={<Button label="My submissions" onPress={openSubmissions} className="grow" />}
+    >
       <EmptyState {...outcome} />
       <Card className="p-4">
         <ReceiptHeading receipt={receipt} />
       </Card>
+      <Button
+        label="Submit another"
+        icon={Plus}
+        variant="plain"
+        size="medium"
+        onPress={onSubmitAnother}
+        className="self-center"
+      />
     </FormScreen>
   )
 }
@@ -79,7 +80,7 @@ function describeOutcome(receipt: Receipt, isOnline: boolean): Outcome {
       return {
         illustrationKey: 'ferry',
         title: 'Sent for review',
-        message: 'Thank you! An editor checks every date before it appears in Tidings.',
+        message: 'Thank you! An editor checks every date before it appears.',
       }
   }
 }

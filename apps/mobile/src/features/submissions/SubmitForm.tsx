@@ -1,6 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod'
-import CircleAlert from 'lucide-react-native/icons/circle-alert'
-import Clock from 'lucide-react-native/icons/clock'
 import Mail from 'lucide-react-native/icons/mail'
 import { type ReactNode, useState } from 'react'
 import { FormProvider, useForm, useWatch } from 'react-hook-form'
@@ -11,7 +9,6 @@ import { Button } from '@/components/Button'
 import { ChipRow } from '@/components/ChipRow'
 import { ErrorMessage } from '@/components/form/FieldFrame'
 import { TextField } from '@/components/form/TextField'
-import { Notice } from '@/components/Notice'
 import type { Option } from '@/components/Option'
 import { FormScreen } from '@/components/screens/FormScreen'
 import { useMaxEventDate } from '@/features/config/queries'
@@ -21,8 +18,9 @@ import { useToday } from '@/services/ClockProvider'
 import { useUserData, useUserDataStore } from '@/storage/UserDataProvider'
 
 import { DiscardDraftButton } from './DiscardDraftButton'
-import { createDraft, DRAFT_ERROR_MESSAGE, findUnsentDraft } from './draft'
-import { isDailyLimitReached, MAX_DAILY_SUBMISSION_COUNT, RECEIPTS } from './receipts'
+import { createDraft, findUnsentDraft } from './draft'
+import { DraftNotices } from './DraftNotices'
+import { isDailyLimitReached, RECEIPTS } from './receipts'
 import { createSubmissionFormSchema } from './submissionFormSchema'
 import { useDraftAutosave } from './useDraftAutosave'
 import { useSubmitDraft } from './useSubmitDraft'
@@ -31,7 +29,6 @@ const KIND_OPTIONS: Option<SubmissionKind>[] = [
   { value: 'event', label: 'Event' },
   { value: 'weekend', label: 'Big weekend' },
 ]
-const DAILY_LIMIT_MESSAGE = `You can send ${MAX_DAILY_SUBMISSION_COUNT} submissions a day. We’ll keep this draft for tomorrow.`
 
 interface SubmitFormProps {
   onSubmitted: (receiptId: string) => void
@@ -89,10 +86,11 @@ export function SubmitForm({ onSubmitted, onDiscarded }: SubmitFormProps): React
         }
         footer={footer}
       >
-        {isLimitReached && <Notice icon={Clock} message={DAILY_LIMIT_MESSAGE} />}
-        {autosave.hasFailed && (
-          <Notice icon={CircleAlert} variant="destructive" message={DRAFT_ERROR_MESSAGE} />
-        )}
+        <DraftNotices
+          draft={draft}
+          isLimitReached={isLimitReached}
+          hasAutosaveFailed={autosave.hasFailed}
+        />
         <View pointerEvents={isSubmitting ? 'none' : 'auto'} className="gap-4">
           <ChipRow
             accessibilityLabel="What to submit"
@@ -106,6 +104,7 @@ export function SubmitForm({ onSubmitted, onDiscarded }: SubmitFormProps): React
             name="contact"
             label="Your email or phone (optional)"
             hint="Only the editor sees this. Leave an email address to hear the decision."
+            placeholder="In case we have a question"
             icon={Mail}
             inputMode="email"
             autoComplete="email"
