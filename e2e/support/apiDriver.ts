@@ -53,6 +53,8 @@ export async function createApiDriver(request) {
         event: { ...DEFAULT_RECORDS.events, ...overrides },
         occurrenceDates: ['2027-07-10', '2027-07-17', '2027-07-24'],
       }),
+    updateEvent: (event, fields) =>
+      sendRequest('PUT', `/events/${event.id}`, { ...event, ...fields }),
     createWeekend: (overrides) => createRecord('weekends', overrides),
     createGuide: (overrides) => createRecord('guides', overrides),
   }

@@ -25,7 +25,7 @@ export function useReminderNotifications(): void {
 }
 
 /** Returns the reminders that trigger after `now`, for the listings that go ahead. */
-export function buildNotifications(bookmarks: Bookmark[], now: number): LocalNotification[] {
+function buildNotifications(bookmarks: Bookmark[], now: number): LocalNotification[] {
   return bookmarks
     .flatMap(({ id, current, leadTime }) => {
       if (leadTime === null || current.scheduleStatus !== 'scheduled') return []
