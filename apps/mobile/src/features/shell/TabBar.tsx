@@ -12,6 +12,8 @@ import { FloatingBar } from '@/components/FloatingBar'
 import { Icon } from '@/components/Icon'
 import { useListPaneWidth } from '@/components/screens/layout'
 import { Text } from '@/components/Text'
+import { ChangeDot } from '@/features/bookmarks/ChangeDot'
+import { useBookmarkCounts } from '@/features/bookmarks/useBookmarkCounts'
 
 export const TABS = [
   { routeName: 'index', label: 'Weekends', icon: Sailboat },
@@ -22,6 +24,7 @@ export const TABS = [
 
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const width = useListPaneWidth()
+  const { changedCount } = useBookmarkCounts()
   const selectedRouteName = state.routes[state.index]?.name
 
   function selectTab(routeName: string): void {
@@ -38,10 +41,12 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
         {TABS.map(({ routeName, label, icon }) => {
           const isSelected = routeName === selectedRouteName
           const color = isSelected ? 'background' : 'muted-foreground'
+          const hasChangeDot = routeName === 'more' && changedCount > 0
           return (
             <Pressable
               key={routeName}
               role="tab"
+              aria-label={hasChangeDot ? `${label}, changes in Saved` : undefined}
               aria-selected={isSelected}
               onPress={() => selectTab(routeName)}
               className={clsx(
@@ -49,7 +54,10 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
                 isSelected && 'bg-foreground',
               )}
             >
-              <Icon icon={icon} color={color} />
+              <View>
+                <Icon icon={icon} color={color} />
+                {hasChangeDot && <ChangeDot className="absolute -right-2.5 -top-1" />}
+              </View>
               <Text variant="columnLabel" color={color}>
                 {label}
               </Text>
