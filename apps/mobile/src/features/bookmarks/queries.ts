@@ -1,7 +1,7 @@
 import type { UseQueryOptions } from '@tanstack/react-query'
 
-import { getErrorBody, getErrorStatus } from '@/api/errors'
-import { getEvent, listWeekends } from '@/api/generated/sdk.gen'
+import { listWeekends } from '@/api/generated/sdk.gen'
+import { fetchEvent } from '@/features/events/queries'
 
 import { createSnapshot, getInterval, type Snapshot } from './snapshot'
 
@@ -19,14 +19,8 @@ export function buildLatestSnapshotQuery(snapshot: Snapshot): UseQueryOptions<Sn
 }
 
 async function fetchEventSnapshot(snapshot: Snapshot): Promise<Snapshot> {
-  try {
-    const { data: event } = await getEvent({ path: { id: snapshot.id } })
-    return createSnapshot({ kind: 'event', event })
-  } catch (error) {
-    // A 404 without the API's error body comes from a proxy or a captive portal.
-    if (getErrorStatus(error) === 404 && getErrorBody(error)) return markRemoved(snapshot)
-    throw error
-  }
+  const event = await fetchEvent(snapshot.id)
+  return event ? createSnapshot({ kind: 'event', event }) : markRemoved(snapshot)
 }
 
 async function fetchWeekendSnapshot(snapshot: Snapshot): Promise<Snapshot> {
