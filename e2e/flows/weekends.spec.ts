@@ -23,6 +23,17 @@ test('acceptance check 4: a weekend shows three day sections in date order', asy
   ])
 })
 
+test('a weekend links to the Events tab on one of its days', async ({ app, api }) => {
+  await api.createWeekend()
+  await api.createEvent({ startsAt: '2027-08-13T19:00:00-04:00' })
+  await app.openUrl('/')
+  await app.pressButton(/^Agricultural Fair/)
+
+  await app.pressButton('See everything on Aug 13')
+
+  await expect(app.getControl('heading', /^Fri, Aug 13/).first()).toBeInViewport()
+})
+
 test.describe('featured carousel', () => {
   const FAIR_CARD = /^Featured: Fair, 33 days to go/
   const LANTERN_CARD = /^Featured: Lantern Night, 39 days to go/

@@ -6,6 +6,19 @@ defineScreen('more', async ({ app }) => {
   await expect(app.getControl('heading', 'More')).toBeVisible()
 })
 
+defineScreen('more-saved-change-signed-in', async ({ app, api }) => {
+  const weekend = await api.createWeekend()
+  await app.openUrl(`/weekends/${weekend.id}`, { isSignedIn: true })
+  await app.pressButton('Save')
+  await expect(app.getControl('button', 'Remove from Saved')).toBeVisible()
+  await api.sendRequest('PUT', `/weekends/${weekend.id}`, {
+    ...weekend,
+    scheduleStatus: 'canceled',
+  })
+  await app.openUrl('/more')
+  await expect(app.getText('1 change to your plans')).toBeVisible()
+})
+
 defineScreen('appearance', async ({ app }) => {
   await app.openUrl('/more')
   await app.pressButton(/^Appearance/)

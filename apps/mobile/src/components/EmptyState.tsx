@@ -23,7 +23,7 @@ export function EmptyState({
       <View className="mb-3 size-[200px] overflow-hidden rounded-full bg-muted">
         <Cover source={{ illustrationKey }} />
       </View>
-      <Text role="heading" variant="heroTitle" className="text-center">
+      <Text role="heading" aria-level={1} variant="heroTitle" className="text-center">
         {title}
       </Text>
       <Text color="body-foreground" className="text-center">

@@ -24,7 +24,7 @@ export function SubmitCard({ isSelected, onPress }: SubmitCardProps): ReactNode 
     >
       <Card isSelected={isSelected} className="flex-row items-center gap-2 p-2.5 pr-4">
         {!isLargeText && (
-          <View className="size-[84px] overflow-hidden rounded-2xl bg-muted">
+          <View className="aspect-square w-1/4 max-w-[84px] overflow-hidden rounded-2xl bg-muted">
             <Cover source={{ illustrationKey: 'fireworks' }} />
           </View>
         )}
