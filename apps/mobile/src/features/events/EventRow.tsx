@@ -1,4 +1,5 @@
 import { clsx } from 'clsx'
+import Repeat from 'lucide-react-native/icons/repeat'
 import { memo, type ReactNode } from 'react'
 import { Pressable, View } from 'react-native'
 
@@ -78,10 +79,10 @@ export const EventRow = memo(function EventRow({
             <Text variant="metadataStrong" color={timeColor} className="shrink">
               {timeText}
             </Text>
+            {isSeries && <Icon icon={Repeat} size={14} color="muted-foreground" />}
           </View>
           <ScheduleStatusTag status={event.scheduleStatus} />
           {showsEnded && <Tag variant="neutral" label="Ended" />}
-          {isSeries && <Tag variant="neutral" label="Repeats" />}
         </View>
         <Text variant="rowTitle" color={statusLabel ? 'muted-foreground' : 'foreground'}>
           {event.title}

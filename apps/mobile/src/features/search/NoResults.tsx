@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+
+import { EmptyState } from '@/components/EmptyState'
+import { QueryFallback } from '@/components/QueryFallback'
+import { SectionHeader } from '@/components/SectionHeader'
+import { Skeleton, SkeletonBlock } from '@/components/Skeleton'
+
+import type { SearchQuery } from './matching/querySearchIndex'
+import { useMissingContent } from './useMissingContent'
+
+interface NoResultsProps {
+  query: SearchQuery
+  isIndexing: boolean
+  onChangeQuery: (query: SearchQuery) => void
+}
+
+/** Explains an empty list: the content is loading, is not on the device, or has no match. */
+export function NoResults({ query, isIndexing, onChangeQuery }: NoResultsProps): ReactNode {
+  const { isLoading, failedQuery, isCalendarMissing } = useMissingContent()
+  if (failedQuery && isCalendarMissing) return <QueryFallback query={failedQuery} skeleton={null} />
+  if (isLoading || isIndexing) return <ResultsSkeleton />
+
+  if (query.filters.length > 0) {
+    return (
+      <EmptyState
+        illustrationKey="harbor"
+        title="Nothing like that is listed"
+        message="There may be more on another day, or at another price."
+        action={{ label: 'Clear filters', onPress: () => onChangeQuery({ ...query, filters: [] }) }}
+      />
+    )
+  }
+  return (
+    <EmptyState
+      illustrationKey="fishing"
+      title="No matches"
+      message="Check the spelling, or try a town, a place or a kind of event."
+      action={{ label: 'Start over', onPress: () => onChangeQuery({ ...query, text: '' }) }}
+    />
+  )
+}
+
+function ResultsSkeleton(): ReactNode {
+  return (
+    <View className="gap-3">
+      <SectionHeader title="Searching…" />
+      <Skeleton>
+        {[0, 1, 2, 3].map((index) => (
+          <SkeletonBlock key={index} className="h-[92px] rounded-card" />
+        ))}
+      </Skeleton>
+    </View>
+  )
+}
