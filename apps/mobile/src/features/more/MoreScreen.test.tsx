@@ -1,9 +1,11 @@
-import AsyncStorage from '@react-native-async-storage/async-storage'
 import { screen } from '@testing-library/react-native'
 import { pressButton, pressControl, returnFromBackground, TABLET_WINDOW } from '@tests/actions'
 import { buildWeekend } from '@tests/factories'
 import { createFakeServices } from '@tests/fakeServices'
 import { renderApp, restartApp } from '@tests/renderApp'
+import { failStorageWrites } from '@tests/storageFaults'
+import { buildReceipt } from '@tests/submissionFactories'
+import { storeSubmissionData } from '@tests/submitActions'
 
 const ROW_HEADINGS = [
   ['Submit an event', 'Submit an event'],
@@ -58,6 +60,15 @@ describe('More', () => {
     expect(screen.getByRole('button', { name: 'Sign out' })).toBeOnTheScreen()
   })
 
+  it('summarizes submissions by their most notable status', async () => {
+    const receipts = [buildReceipt({ status: 'sent' }), buildReceipt({ status: 'approved' })]
+    await storeSubmissionData({ receipts })
+
+    await renderApp('/more', { services: createFakeServices({ isOnline: false }) })
+
+    expect(screen.getByRole('button', { name: 'My submissions' })).toHaveTextContent(/1 approved$/)
+  })
+
   it('shows the number of saved items', async () => {
     await renderWithSavedWeekend()
 
@@ -101,9 +112,7 @@ describe('Appearance', () => {
 
   it('reports a failed write', async () => {
     await renderApp('/appearance')
-    // The write is retried once, after the cache is evicted.
-    const error = new Error('SQLITE_FULL')
-    AsyncStorage.setItem.mockRejectedValueOnce(error).mockRejectedValueOnce(error)
+    failStorageWrites()
 
     await pressControl('radio', 'Dark')
 
