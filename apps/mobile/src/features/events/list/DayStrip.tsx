@@ -68,7 +68,7 @@ export function DayStrip({ selectedDate, lastDate, hasDot, onSelect }: DayStripP
 
   return (
     <View className="gap-2 pt-1">
-      <View className="min-h-5 flex-row flex-wrap items-center justify-between gap-y-2">
+      <View className="min-h-5 flex-row flex-wrap items-center justify-between gap-x-4 gap-y-2">
         <Text variant="label">{formatMonthRange(...getPageBounds(visiblePageIndex))}</Text>
         {selectedDate !== today && (
           <Button

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx'
 import { router } from 'expo-router'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import { memo, type ReactNode } from 'react'
@@ -11,12 +12,14 @@ import { SCHEDULE_STATUS_LABELS, ScheduleStatusTag } from '@/components/Schedule
 import { Text } from '@/components/Text'
 import { formatCompactDateRange } from '@/domain/dateFormats'
 import { joinParts } from '@/domain/textFormats'
+import { useIsLargeText } from '@/services/accessibility'
 
 export const WeekendLink = memo(function WeekendLink({
   weekend,
 }: {
   weekend: PublicWeekend
 }): ReactNode {
+  const isLargeText = useIsLargeText()
   const captionParts = ['Big weekend', formatCompactDateRange(weekend.startDate, weekend.endDate)]
   const statusLabel = SCHEDULE_STATUS_LABELS[weekend.scheduleStatus]
   return (
@@ -26,10 +29,14 @@ export const WeekendLink = memo(function WeekendLink({
       onPress={() => router.navigate(`/weekends/${weekend.id}`)}
       className="active:opacity-70"
     >
-      <Card className="flex-row items-center gap-3 p-1.5 pr-4">
-        <View className="size-[52px] overflow-hidden rounded-field bg-muted">
-          <Cover source={weekend} />
-        </View>
+      <Card
+        className={clsx('flex-row items-center gap-3', isLargeText ? 'p-4' : 'py-1.5 pl-1.5 pr-4')}
+      >
+        {!isLargeText && (
+          <View className="size-[52px] overflow-hidden rounded-field bg-muted">
+            <Cover source={weekend} />
+          </View>
+        )}
         <View className="flex-1">
           <View className="flex-row flex-wrap items-center gap-x-2">
             <Text variant="tag" color="primary-text" className="shrink">
