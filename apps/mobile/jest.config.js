@@ -22,7 +22,7 @@ module.exports = {
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ['**/*.test.{ts,tsx}'],
+    testMatch: ['**/*.test.{ts,tsx}', `**/*.test.${platform}.{ts,tsx}`],
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFilesAfterEnv: ['<rootDir>/tests/setup.ts'],
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],

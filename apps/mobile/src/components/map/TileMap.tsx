@@ -35,7 +35,8 @@ export function TileMap(coordinates: Coordinates): ReactNode {
 
 export function MapPin(): ReactNode {
   return (
-    <View className="size-[30px] items-center justify-center">
+    // A map marker takes its size from its first native child, so this view must not be flattened.
+    <View collapsable={false} className="size-[30px] items-center justify-center">
       <View className="absolute inset-0 rounded-full bg-primary-text opacity-25" />
       <View className="size-[17px] rounded-full border-[2.5px] border-card bg-primary-text" />
     </View>

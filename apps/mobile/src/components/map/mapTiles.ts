@@ -59,6 +59,15 @@ export function projectCoordinates({ lat, lng }: Coordinates): TilePosition {
   }
 }
 
+/** The inverse of `projectCoordinates`. */
+export function unprojectPosition({ x, y }: TilePosition): Coordinates {
+  const mercatorY = (1 - (2 * y) / TILES_PER_AXIS) * Math.PI
+  return {
+    lat: (Math.atan(Math.sinh(mercatorY)) * 180) / Math.PI,
+    lng: (x / TILES_PER_AXIS) * 360 - 180,
+  }
+}
+
 export function isOnMap(coordinates: Coordinates): boolean {
   const position = projectCoordinates(coordinates)
   const x = position.x - MAP_FRAME.x
