@@ -32,8 +32,6 @@ export async function postFile({
     url,
     body,
     security: [{ scheme: 'bearer', type: 'http' }],
-    // Android rejects a FormData body without this header; the platform appends the boundary.
-    headers: { 'Content-Type': 'multipart/form-data' },
     timeout: timeoutMs ?? client.getConfig().timeout,
     onUploadProgress: (event) => onProgress?.(event.progress ?? 0),
   })
