@@ -25,13 +25,17 @@ export function SwitchRow({ label, description, value, onChange }: SwitchRowProp
           </Text>
         )}
       </View>
-      <Switch
-        aria-label={label}
-        value={value}
-        onValueChange={onChange}
-        trackColor={{ true: colors.primary, false: colors['muted-foreground'] }}
-        thumbColor={colors['primary-foreground']}
-      />
+      {/* On iOS, Switch sets alignSelf: 'flex-start', which this view confines. */}
+      <View>
+        <Switch
+          // The native Switch ignores aria-label.
+          accessibilityLabel={label}
+          value={value}
+          onValueChange={onChange}
+          trackColor={{ true: colors.primary, false: colors['muted-foreground'] }}
+          thumbColor={colors['primary-foreground']}
+        />
+      </View>
     </View>
   )
 }

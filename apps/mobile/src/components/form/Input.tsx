@@ -1,7 +1,7 @@
 import { clsx } from 'clsx'
 import type { LucideIcon } from 'lucide-react-native'
 import { type ReactNode, type Ref, useState } from 'react'
-import { TextInput, type TextInputProps, View } from 'react-native'
+import { Platform, TextInput, type TextInputProps, View } from 'react-native'
 
 import { useTheme } from '@/theme/ThemeProvider'
 
@@ -46,6 +46,8 @@ export function Input({
         textAlignVertical={props.multiline ? 'top' : 'center'}
         placeholderTextColor={colors['muted-foreground']}
         cursorColor={colors['primary-text']}
+        // Colors the caret on iOS. On Android it would draw an opaque highlight over selected text.
+        selectionColor={Platform.select({ ios: colors['primary-text'] })}
         onFocus={(event) => {
           setIsFocused(true)
           onFocus?.(event)

@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient'
 import { useIsFocused } from 'expo-router'
 import { StatusBar } from 'expo-status-bar'
 import type { PropsWithChildren, ReactNode } from 'react'
-import { ScrollView, View } from 'react-native'
+import { ScrollView, useWindowDimensions, View } from 'react-native'
 
 import { useTheme } from '@/theme/ThemeProvider'
 
@@ -17,6 +17,8 @@ import { useScrollThreshold } from './useScrollThreshold'
 
 const CONTENT_OVERLAP = 30
 const TOP_BAR_HEIGHT = 52
+/** Keeps the heading visible on a phone in landscape. */
+const MAX_COVER_WINDOW_FRACTION = 0.55
 
 interface CoverScreenProps extends ScreenProps, PropsWithChildren {
   cover: CoverSource
@@ -30,7 +32,7 @@ export function CoverScreen({
   ...topBarProps
 }: CoverScreenProps): ReactNode {
   const { colors } = useTheme()
-  const coverHeight = useIsWideWindow() ? 450 : 330
+  const coverHeight = useCoverHeight()
   const topInset = useTopInset()
   const paddingBottom = useFloatingBarClearance()
   const isFocused = useIsFocused()
@@ -47,7 +49,12 @@ export function CoverScreen({
           <TopBar {...topBarProps} isScrolled={isScrolled} />
         </IsOverPictureContext>
       </View>
-      <ScrollView tabIndex={0} onScroll={handleScroll} scrollEventThrottle={32}>
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        onScroll={handleScroll}
+        scrollEventThrottle={32}
+      >
         <View className="bg-muted" style={{ height: coverHeight }}>
           <Cover source={cover} />
           {/* Keeps the light status bar legible over a pale picture. */}
@@ -68,4 +75,9 @@ export function CoverScreen({
       {footer && <ActionBar>{footer}</ActionBar>}
     </View>
   )
+}
+
+function useCoverHeight(): number {
+  const preferredHeight = useIsWideWindow() ? 450 : 330
+  return Math.min(preferredHeight, useWindowDimensions().height * MAX_COVER_WINDOW_FRACTION)
 }

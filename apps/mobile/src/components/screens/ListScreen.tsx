@@ -57,6 +57,7 @@ export function ListScreen<Item>({
         ListFooterComponent={<ContentColumn>{listFooter}</ContentColumn>}
         contentContainerStyle={{ paddingBottom }}
         maintainVisibleContentPosition={{ disabled: true }}
+        keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         onEndReached={onEndReached}

@@ -16,7 +16,12 @@ export function ScrollScreen({
   const paddingBottom = useFloatingBarClearance()
   return (
     <ScreenFrame {...screenProps} isScrolled={isScrolled}>
-      <ScrollView tabIndex={0} onScroll={handleScroll} scrollEventThrottle={32}>
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        onScroll={handleScroll}
+        scrollEventThrottle={32}
+      >
         <ContentColumn className="gap-3" style={{ paddingBottom }}>
           <ScreenHeading {...screenProps} />
           {children}

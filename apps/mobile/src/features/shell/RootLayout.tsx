@@ -8,6 +8,7 @@ import { useStackScreenOptions } from '@/components/screens/useStackScreenOption
 import { CalendarProvider } from '@/features/events/CalendarProvider'
 
 import { BackgroundTasks } from './BackgroundTasks'
+import { NavigationTheme } from './NavigationTheme'
 
 export function RootLayout(): ReactNode {
   const screenOptions = useStackScreenOptions()
@@ -22,7 +23,9 @@ export function RootLayout(): ReactNode {
         className="flex-1 bg-background"
         style={{ paddingLeft: insets.left, paddingRight: insets.right }}
       >
-        <Stack screenOptions={screenOptions} />
+        <NavigationTheme>
+          <Stack screenOptions={screenOptions} />
+        </NavigationTheme>
       </View>
       <BackgroundTasks />
     </CalendarProvider>

@@ -6,7 +6,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days'
 import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import Sailboat from 'lucide-react-native/icons/sailboat'
 import type { ReactNode } from 'react'
-import { Pressable, View } from 'react-native'
+import { Platform, Pressable, View, type ViewProps } from 'react-native'
 
 import { FloatingBar } from '@/components/FloatingBar'
 import { Icon } from '@/components/Icon'
@@ -21,6 +21,10 @@ export const TABS = [
   { routeName: 'guides', label: 'Guides', icon: BookOpen },
   { routeName: 'more', label: 'More', icon: Ellipsis },
 ]
+
+// VoiceOver announces "tab, 1 of 4" only inside a `tabbar`, a role that Android rejects.
+const TAB_BAR_ROLE_PROPS: ViewProps =
+  Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' }
 
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const width = useListPaneWidth()
@@ -37,7 +41,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
 
   return (
     <View pointerEvents="box-none" className="absolute inset-y-0 left-0" style={{ width }}>
-      <FloatingBar role="tablist" className="flex-row">
+      <FloatingBar {...TAB_BAR_ROLE_PROPS} className="flex-row">
         {TABS.map(({ routeName, label, icon }) => {
           const isSelected = routeName === selectedRouteName
           const color = isSelected ? 'background' : 'muted-foreground'
