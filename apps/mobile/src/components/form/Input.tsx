@@ -38,7 +38,7 @@ export function Input({
       {icon && <Icon icon={icon} size={18} />}
       <TextInput
         className={clsx(
-          'min-w-0 flex-1 self-stretch bg-card py-3 font-sans outline-none',
+          'min-w-0 flex-1 self-stretch bg-card px-0 py-3 font-sans outline-none',
           // On iOS, a line height misaligns the text of a single-line input.
           props.multiline ? 'min-h-32 text-body' : 'text-[16px]',
         )}
