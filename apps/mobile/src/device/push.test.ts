@@ -23,6 +23,11 @@ async function receivePacket(data) {
   await jest.advanceTimersByTimeAsync(0)
 }
 
+async function changeAppState(state) {
+  emitAppState(state)
+  await jest.advanceTimersByTimeAsync(0)
+}
+
 async function openConnection() {
   await push.register()
   getWebSocket().onopen()
@@ -31,7 +36,7 @@ async function openConnection() {
   return getWebSocket()
 }
 
-afterEach(() => emitAppState('background'))
+afterEach(() => changeAppState('background'))
 
 it('connects over a WebSocket without an identifier', async () => {
   const webSocket = await openConnection()
@@ -66,7 +71,7 @@ it('does not call a listener that has unsubscribed', async () => {
 it('closes the connection in the background', async () => {
   const webSocket = await openConnection()
 
-  emitAppState('background')
+  await changeAppState('background')
 
   expect(webSocket.close).toHaveBeenCalledTimes(1)
 })
@@ -74,8 +79,8 @@ it('closes the connection in the background', async () => {
 it('reconnects on returning to the foreground', async () => {
   await openConnection()
 
-  emitAppState('background')
-  emitAppState('active')
+  await changeAppState('background')
+  await changeAppState('active')
 
   expect(WebSocket).toHaveBeenCalledTimes(2)
 })
@@ -83,8 +88,8 @@ it('reconnects on returning to the foreground', async () => {
 it('keeps the connection while a system dialog is open', async () => {
   const webSocket = await openConnection()
 
-  emitAppState('inactive')
-  emitAppState('active')
+  await changeAppState('inactive')
+  await changeAppState('active')
 
   expect(webSocket.close).not.toHaveBeenCalled()
   expect(WebSocket).toHaveBeenCalledTimes(1)
