@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { type FieldValues, useController } from 'react-hook-form'
+import type { FieldValues } from 'react-hook-form'
 import { View } from 'react-native'
 
 import { toggleItem } from '@/domain/toggleItem'
@@ -7,28 +7,20 @@ import { toggleItem } from '@/domain/toggleItem'
 import { Chip } from '../Chip'
 import type { Option } from '../Option'
 import { FieldFrame, type FieldProps } from './FieldFrame'
+import { useField } from './useField'
 
 interface ChipFieldProps<Values extends FieldValues, Value> extends FieldProps<Values, Value> {
   options: readonly Option<string | number | null>[]
 }
 
 export function SingleChipField<Values extends FieldValues>({
-  control,
-  name,
-  label,
-  hint,
   options,
+  ...fieldProps
 }: ChipFieldProps<Values, string | null>): ReactNode {
-  const { field, fieldState } = useController({ control, name })
-  const { ref: controllerRef, value: selectedValue, onChange } = field
+  const { value: selectedValue, onChange, frameProps } = useField(fieldProps)
   return (
-    <FieldFrame
-      label={label}
-      hint={hint}
-      errorMessage={fieldState.error?.message}
-      controllerRef={controllerRef}
-    >
-      <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
+    <FieldFrame {...frameProps}>
+      <View role="radiogroup" aria-label={fieldProps.label} className="flex-row flex-wrap gap-2">
         {options.map(({ value, ...option }) => (
           <Chip
             key={option.label}
@@ -44,24 +36,15 @@ export function SingleChipField<Values extends FieldValues>({
 }
 
 export function MultipleChipField<Values extends FieldValues>({
-  control,
-  name,
-  label,
-  hint,
   options,
+  ...fieldProps
 }: ChipFieldProps<Values, string[] | number[]>): ReactNode {
-  const { field, fieldState } = useController({ control, name })
-  const { ref: controllerRef, value: fieldValue, onChange } = field
+  const { value: fieldValue, onChange, frameProps } = useField(fieldProps)
   const selectedValues: unknown[] = fieldValue
 
   return (
-    <FieldFrame
-      label={label}
-      hint={hint}
-      errorMessage={fieldState.error?.message}
-      controllerRef={controllerRef}
-    >
-      <View role="group" aria-label={label} className="flex-row flex-wrap gap-2">
+    <FieldFrame {...frameProps}>
+      <View role="group" aria-label={fieldProps.label} className="flex-row flex-wrap gap-2">
         {options.map(({ value, ...option }) => (
           <Chip
             key={option.label}

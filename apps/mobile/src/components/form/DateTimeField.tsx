@@ -1,6 +1,6 @@
 import Calendar from 'lucide-react-native/icons/calendar'
 import { type ReactNode, useState } from 'react'
-import { type FieldValues, useController } from 'react-hook-form'
+import type { FieldValues } from 'react-hook-form'
 
 import { formatDate, formatTime } from '@/domain/dateFormats'
 import { useToday } from '@/services/ClockProvider'
@@ -8,6 +8,7 @@ import { useServices } from '@/services/ServicesProvider'
 
 import { FieldFrame, type FieldProps } from './FieldFrame'
 import { PickerButton } from './PickerButton'
+import { useField } from './useField'
 
 interface DateTimeFieldProps<Values extends FieldValues> extends FieldProps<Values, string> {
   mode: 'date' | 'time'
@@ -21,21 +22,17 @@ interface DateTimeFieldProps<Values extends FieldValues> extends FieldProps<Valu
 
 /** Holds an island date or time as an ISO string, or '' while empty. */
 export function DateTimeField<Values extends FieldValues>({
-  control,
-  name,
-  label,
-  hint,
   mode,
   suggestedValue,
   isClearable = false,
   isErrorHidden = false,
   onPick,
+  ...fieldProps
 }: DateTimeFieldProps<Values>): ReactNode {
   const { DateTimePicker } = useServices()
   const today = useToday()
   const [isPickerOpen, setIsPickerOpen] = useState(false)
-  const { field, fieldState } = useController({ control, name })
-  const { ref: controllerRef, value, onChange } = field
+  const { value, onChange, isInvalid, frameProps } = useField(fieldProps)
   // Half a row is too narrow for an icon, a date and the clear button.
   const hasIcon = mode === 'date' && !(isClearable && value)
 
@@ -52,24 +49,19 @@ export function DateTimeField<Values extends FieldValues>({
   }
 
   return (
-    <FieldFrame
-      label={label}
-      hint={hint}
-      errorMessage={isErrorHidden ? undefined : fieldState.error?.message}
-      controllerRef={controllerRef}
-    >
+    <FieldFrame {...frameProps} errorMessage={isErrorHidden ? undefined : frameProps.errorMessage}>
       <PickerButton
-        label={label}
+        label={fieldProps.label}
         valueText={value ? formatValue(value) : undefined}
         icon={hasIcon ? Calendar : undefined}
-        isInvalid={fieldState.invalid}
+        isInvalid={isInvalid}
         onPress={() => setIsPickerOpen(true)}
         onClear={isClearable ? () => onChange('') : undefined}
       />
       {isPickerOpen && (
         <DateTimePicker
           mode={mode}
-          title={label}
+          title={fieldProps.label}
           value={value || suggestedValue || (mode === 'date' ? today : '12:00')}
           onConfirm={confirmValue}
           onDismiss={() => setIsPickerOpen(false)}

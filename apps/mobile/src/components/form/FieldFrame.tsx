@@ -25,7 +25,7 @@ export interface FieldProps<Values extends FieldValues, Value> {
   hint?: string
 }
 
-interface FieldFrameProps extends PropsWithChildren {
+export interface FieldFrameProps extends PropsWithChildren {
   label: string
   hint?: string
   errorMessage?: string

@@ -1,43 +1,35 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import { type ReactNode, useState } from 'react'
-import { type FieldValues, useController } from 'react-hook-form'
+import type { FieldValues } from 'react-hook-form'
 
 import type { Option } from '../Option'
 import { OptionSheet } from '../OptionSheet'
 import { FieldFrame, type FieldProps } from './FieldFrame'
 import { PickerButton } from './PickerButton'
+import { useField } from './useField'
 
 interface SelectFieldProps<Values extends FieldValues> extends FieldProps<Values, string | null> {
   options: readonly Option<string | null>[]
 }
 
 export function SelectField<Values extends FieldValues>({
-  control,
-  name,
-  label,
-  hint,
   options,
+  ...fieldProps
 }: SelectFieldProps<Values>): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false)
-  const { field, fieldState } = useController({ control, name })
-  const { ref: controllerRef, value, onChange } = field
+  const { value, onChange, isInvalid, frameProps } = useField(fieldProps)
   return (
-    <FieldFrame
-      label={label}
-      hint={hint}
-      errorMessage={fieldState.error?.message}
-      controllerRef={controllerRef}
-    >
+    <FieldFrame {...frameProps}>
       <PickerButton
-        label={label}
+        label={fieldProps.label}
         valueText={options.find((option) => option.value === value)?.label}
         trailingIcon={ChevronDown}
-        isInvalid={fieldState.invalid}
+        isInvalid={isInvalid}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
         <OptionSheet
-          title={label}
+          title={fieldProps.label}
           options={options}
           value={value}
           onChange={onChange}

@@ -1,9 +1,10 @@
 import Globe from 'lucide-react-native/icons/globe'
 import type { ReactNode } from 'react'
-import { type FieldValues, useController } from 'react-hook-form'
+import type { FieldValues } from 'react-hook-form'
 
 import { FieldFrame, type FieldProps } from './FieldFrame'
 import { Input, type InputProps } from './Input'
+import { useField } from './useField'
 
 export const URL_INPUT_PROPS = {
   icon: Globe,
@@ -22,21 +23,20 @@ export function TextField<Values extends FieldValues>({
   hint,
   ...inputProps
 }: TextFieldProps<Values>): ReactNode {
-  const { field, fieldState } = useController({ control, name })
-  const { ref: controllerRef, value, onChange, onBlur } = field
+  const { value, onChange, onBlur, isInvalid, frameProps } = useField({
+    control,
+    name,
+    label,
+    hint,
+  })
   return (
-    <FieldFrame
-      label={label}
-      hint={hint}
-      errorMessage={fieldState.error?.message}
-      controllerRef={controllerRef}
-    >
+    <FieldFrame {...frameProps}>
       <Input
         aria-label={label}
         value={value}
         onChangeText={onChange}
         onBlur={onBlur}
-        isInvalid={fieldState.invalid}
+        isInvalid={isInvalid}
         {...inputProps}
       />
     </FieldFrame>

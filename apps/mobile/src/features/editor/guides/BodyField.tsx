@@ -1,12 +1,12 @@
 import Eye from 'lucide-react-native/icons/eye'
 import PenLine from 'lucide-react-native/icons/pen-line'
 import { type ReactNode, useState } from 'react'
-import { useController } from 'react-hook-form'
 import { View } from 'react-native'
 
 import { ChipRow } from '@/components/ChipRow'
 import { FieldFrame } from '@/components/form/FieldFrame'
 import { Input } from '@/components/form/Input'
+import { useField } from '@/components/form/useField'
 import { Text } from '@/components/Text'
 import { GuideBody } from '@/features/guides/GuideBody'
 
@@ -22,15 +22,13 @@ const MIN_INPUT_HEIGHT = 320
 
 export function BodyField(): ReactNode {
   const [isPreviewing, setIsPreviewing] = useState(false)
-  const { field, fieldState } = useController<GuideValues, 'bodyMarkdown'>({ name: 'bodyMarkdown' })
-  const { ref: controllerRef, value: markdown, onChange } = field
+  const { value, onChange, isInvalid, frameProps } = useField<GuideValues, 'bodyMarkdown'>({
+    name: 'bodyMarkdown',
+    label: 'Text',
+    hint: isPreviewing ? undefined : SYNTAX_HINT,
+  })
   return (
-    <FieldFrame
-      label="Text"
-      hint={isPreviewing ? undefined : SYNTAX_HINT}
-      errorMessage={fieldState.error?.message}
-      controllerRef={controllerRef}
-    >
+    <FieldFrame {...frameProps}>
       <View className="gap-3">
         <ChipRow
           accessibilityLabel="Write or preview"
@@ -39,14 +37,14 @@ export function BodyField(): ReactNode {
           onChange={setIsPreviewing}
         />
         {isPreviewing ? (
-          <BodyPreview markdown={markdown} />
+          <BodyPreview markdown={value} />
         ) : (
           <Input
             aria-label="Text"
             placeholder="What would you tell a friend who’s coming over?"
-            value={markdown}
+            value={value}
             onChangeText={onChange}
-            isInvalid={fieldState.invalid}
+            isInvalid={isInvalid}
             style={{ minHeight: MIN_INPUT_HEIGHT }}
             multiline
             scrollEnabled={false}

@@ -1,11 +1,12 @@
 import { skipToken, useQuery } from '@tanstack/react-query'
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import { type ReactNode, useState } from 'react'
-import { type FieldValues, useController } from 'react-hook-form'
+import type { FieldValues } from 'react-hook-form'
 
 import { EDITOR_KEY } from '@/api/queryClient'
 import { FieldFrame, type FieldProps } from '@/components/form/FieldFrame'
 import { PickerButton } from '@/components/form/PickerButton'
+import { useField } from '@/components/form/useField'
 
 import { RecordPickerSheet, type RecordSource } from './RecordPickerSheet'
 import type { VersionedRecord } from './RecordType'
@@ -25,8 +26,7 @@ export function RecordPickerField<Values extends FieldValues, Item extends Versi
   ...source
 }: RecordPickerFieldProps<Values, Item>): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false)
-  const { field, fieldState } = useController({ control, name })
-  const { ref: controllerRef, value: id, onChange } = field
+  const { value: id, onChange, isInvalid, frameProps } = useField({ control, name, label, hint })
   const query = useQuery({
     queryKey: [EDITOR_KEY, 'reference', source.recordType.name, id],
     queryFn: id ? () => source.recordType.loadRecord(id) : skipToken,
@@ -41,18 +41,13 @@ export function RecordPickerField<Values extends FieldValues, Item extends Versi
   }
 
   return (
-    <FieldFrame
-      label={label}
-      hint={hint}
-      errorMessage={fieldState.error?.message}
-      controllerRef={controllerRef}
-    >
+    <FieldFrame {...frameProps}>
       <PickerButton
         label={label}
         valueText={id ? recordTitle : undefined}
         placeholder="None"
         trailingIcon={id ? undefined : ChevronDown}
-        isInvalid={fieldState.invalid}
+        isInvalid={isInvalid}
         onPress={() => setIsSheetOpen(true)}
         onClear={() => onChange(null)}
       />

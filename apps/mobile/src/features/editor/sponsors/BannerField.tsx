@@ -2,12 +2,12 @@ import { Image } from 'expo-image'
 import ImageIcon from 'lucide-react-native/icons/image'
 import ImageUp from 'lucide-react-native/icons/image-up'
 import type { ReactNode } from 'react'
-import { useController } from 'react-hook-form'
 import { StyleSheet, View } from 'react-native'
 
 import { Button } from '@/components/Button'
 import { Card } from '@/components/Card'
 import { FieldFrame } from '@/components/form/FieldFrame'
+import { useField } from '@/components/form/useField'
 import { Icon } from '@/components/Icon'
 import { BANNER_ASPECT_RATIO } from '@/features/sponsors/SponsorBanner'
 
@@ -16,16 +16,18 @@ import { useImageUpload } from '../images/useImageUpload'
 import type { SponsorValues } from './sponsorValues'
 
 export function BannerField(): ReactNode {
-  const { field, fieldState } = useController<SponsorValues, 'bannerUrl'>({ name: 'bannerUrl' })
-  const { ref: controllerRef, value: bannerUrl, onChange } = field
+  const {
+    value: bannerUrl,
+    onChange,
+    frameProps,
+  } = useField<SponsorValues, 'bannerUrl'>({
+    name: 'bannerUrl',
+    label: 'Banner',
+    hint: '1200 × 200 pixels fits exactly. Other shapes are cropped as shown.',
+  })
   const upload = useImageUpload(onChange)
   return (
-    <FieldFrame
-      label="Banner"
-      hint="1200 × 200 pixels fits exactly. Other shapes are cropped as shown."
-      errorMessage={upload.errorMessage ?? fieldState.error?.message}
-      controllerRef={controllerRef}
-    >
+    <FieldFrame {...frameProps} errorMessage={upload.errorMessage ?? frameProps.errorMessage}>
       <Card className="gap-3 p-3">
         <View
           className="items-center justify-center overflow-hidden rounded-xl bg-muted"

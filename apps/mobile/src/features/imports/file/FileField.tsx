@@ -2,12 +2,13 @@ import { clsx } from 'clsx'
 import FileText from 'lucide-react-native/icons/file-text'
 import FileUp from 'lucide-react-native/icons/file-up'
 import type { ReactNode } from 'react'
-import { useController, type UseFormReturn } from 'react-hook-form'
+import type { UseFormReturn } from 'react-hook-form'
 import { Pressable, View } from 'react-native'
 
 import { BYTES_PER_MEGABYTE } from '@/api/postFile'
 import { Card } from '@/components/Card'
 import { FieldFrame } from '@/components/form/FieldFrame'
+import { useField } from '@/components/form/useField'
 import { Icon } from '@/components/Icon'
 import { Text } from '@/components/Text'
 import { joinParts } from '@/domain/textFormats'
@@ -19,8 +20,11 @@ const BYTES_PER_KILOBYTE = 1024
 
 export function FileField({ form }: { form: UseFormReturn<ImportFormValues> }): ReactNode {
   const { filePicker } = useServices()
-  const { field, fieldState } = useController({ control: form.control, name: 'file' })
-  const { ref: controllerRef, value: file } = field
+  const {
+    value: file,
+    isInvalid,
+    frameProps,
+  } = useField({ control: form.control, name: 'file', label: 'File' })
 
   async function pickFile(): Promise<void> {
     try {
@@ -32,13 +36,8 @@ export function FileField({ form }: { form: UseFormReturn<ImportFormValues> }): 
   }
 
   return (
-    <FieldFrame label="File" errorMessage={fieldState.error?.message} controllerRef={controllerRef}>
-      <Card
-        className={clsx(
-          'border-[1.5px]',
-          fieldState.invalid ? 'border-destructive' : 'border-card',
-        )}
-      >
+    <FieldFrame {...frameProps}>
+      <Card className={clsx('border-[1.5px]', isInvalid ? 'border-destructive' : 'border-card')}>
         <Pressable
           role="button"
           aria-label={file ? `${file.name}, choose another file` : 'Choose a file'}
