@@ -1,1 +1,1 @@
-export { SavedScreen as default } from '@/features/bookmarks/SavedScreen'
+export { SavedScreen as default } from '@/features/bookmarks/plan/SavedScreen'

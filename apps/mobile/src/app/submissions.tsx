@@ -1,1 +1,1 @@
-export { SubmissionsScreen as default } from '@/features/submissions/SubmissionsScreen'
+export { SubmissionsScreen as default } from '@/features/submissions/list/SubmissionsScreen'

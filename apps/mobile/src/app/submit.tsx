@@ -1,1 +1,1 @@
-export { SubmitScreen as default } from '@/features/submissions/SubmitScreen'
+export { SubmitScreen as default } from '@/features/submissions/form/SubmitScreen'

@@ -9,9 +9,9 @@ import { useRevalidateOnChange } from '@/components/form/useRevalidateOnChange'
 import { EVENT_CATEGORY_OPTIONS } from '@/features/events/eventCategories'
 
 import type { EventFormValues } from './eventFormValues'
-import { LocationFields } from './LocationFields'
-import { PeriodFields } from './PeriodFields'
-import { DescriptionField, TitleField, WebsiteField } from './TextFields'
+import { LocationFields } from './fields/LocationFields'
+import { PeriodFields } from './fields/PeriodFields'
+import { DescriptionField, TitleField, WebsiteField } from './fields/TextFields'
 
 /** Requires a `FormProvider` whose values extend `EventFormValues`. */
 export function EventFields({ canRepeat }: { canRepeat: boolean }): ReactNode {

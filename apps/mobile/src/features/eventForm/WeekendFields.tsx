@@ -7,7 +7,7 @@ import { FieldRow } from '@/components/form/FieldFrame'
 import { useRevalidateOnChange } from '@/components/form/useRevalidateOnChange'
 import { TOWN_OPTIONS } from '@/domain/towns'
 
-import { DescriptionField, TitleField, WebsiteField } from './TextFields'
+import { DescriptionField, TitleField, WebsiteField } from './fields/TextFields'
 import type { WeekendFormValues } from './weekendFormValues'
 
 const WEEKEND_TOWN_OPTIONS = [{ value: null, label: 'Island-wide' }, ...TOWN_OPTIONS]

@@ -14,7 +14,7 @@ import type { UserDataEntry } from '@/storage/userData'
 import { useDateParam } from '../useDateParam'
 import type { EventFilter } from './eventFilter'
 
-const TOWN_FILTER_PREFERENCE: UserDataEntry<Town | null> = {
+export const TOWN_FILTER_PREFERENCE: UserDataEntry<Town | null> = {
   key: 'townFilter',
   version: 1,
   schema: z.enum(TOWNS).nullable(),

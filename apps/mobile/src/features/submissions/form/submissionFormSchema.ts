@@ -6,7 +6,7 @@ import type { DateWindow } from '@/features/eventForm/dateWindow'
 import { createEventFormSchema } from '@/features/eventForm/eventFormSchema'
 import { createWeekendFormSchema } from '@/features/eventForm/weekendFormSchema'
 
-import { type SubmissionValues, submissionValuesSchema } from './submissionValues'
+import { type SubmissionValues, submissionValuesSchema } from '../submissionValues'
 
 const contact = createTextSchema(zEventSubmission.shape.contact)
 

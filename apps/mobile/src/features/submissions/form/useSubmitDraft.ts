@@ -7,10 +7,10 @@ import { useToday } from '@/services/ClockProvider'
 import { useServices } from '@/services/ServicesProvider'
 import { useUserDataStore } from '@/storage/UserDataProvider'
 
-import type { Draft } from './draft'
-import type { Receipt } from './receipts'
-import { enqueueSubmission, sendReceipt } from './submissionQueue'
-import type { SubmissionValues } from './submissionValues'
+import type { Draft } from '../draft'
+import type { Receipt } from '../receipts'
+import { enqueueSubmission, sendReceipt } from '../submissionQueue'
+import type { SubmissionValues } from '../submissionValues'
 
 const STORAGE_ERROR_MESSAGE =
   'This wasn’t sent, because your phone couldn’t save it. Free up some space and try again.'

@@ -6,8 +6,8 @@ import { useShowToast } from '@/components/ToastProvider'
 import { useServices } from '@/services/ServicesProvider'
 import { useUserDataStore } from '@/storage/UserDataProvider'
 
-import { createDraft, DRAFT, DRAFT_ERROR_MESSAGE, findUnsentDraft } from './draft'
-import type { Receipt } from './receipts'
+import { createDraft, DRAFT, DRAFT_ERROR_MESSAGE, findUnsentDraft } from '../draft'
+import type { Receipt } from '../receipts'
 
 const REPLACE_DRAFT_REQUEST = {
   title: 'Replace your draft?',

@@ -1,6 +1,6 @@
 import { buildEventSnapshot, buildWeekendSnapshot } from '@tests/snapshotFactories'
 
-import { createBookmark } from './bookmarks'
+import { createBookmark } from '../bookmarks'
 import { buildPlan, findOverlaps } from './plan'
 
 function buildPlanAt(timestamp, snapshots) {

@@ -10,9 +10,9 @@ import { FormScreen } from '@/components/screens/FormScreen'
 import { useIsDetailPane } from '@/components/screens/SplitView'
 import { useAnnouncement } from '@/services/accessibility'
 
-import { formatQueueReason } from './receiptFormats'
-import { ReceiptHeading } from './ReceiptHeading'
-import type { Receipt } from './receipts'
+import { formatQueueReason } from '../receiptFormats'
+import { ReceiptHeading } from '../ReceiptHeading'
+import type { Receipt } from '../receipts'
 
 interface SubmitConfirmationProps {
   receipt: Receipt

@@ -8,9 +8,9 @@ import { ListScreen } from '@/components/screens/ListScreen'
 import { useScreenView } from '@/features/analytics/usageTracking'
 import { useUserData } from '@/storage/UserDataProvider'
 
+import { type Receipt, RECEIPTS } from '../receipts'
+import { useReceiptRefresh } from '../useSubmissionSync'
 import { ReceiptCard } from './ReceiptCard'
-import { type Receipt, RECEIPTS } from './receipts'
-import { useReceiptRefresh } from './useSubmissionSync'
 
 export function SubmissionsScreen(): ReactNode {
   useScreenView('submissions')

@@ -17,12 +17,12 @@ import { formatPlanText } from '@/features/sharing/shareText'
 import { useNow, useToday } from '@/services/ClockProvider'
 import { useUserData } from '@/storage/UserDataProvider'
 
-import { type Bookmark, BOOKMARKS } from './bookmarks'
+import { type Bookmark, BOOKMARKS } from '../bookmarks'
+import { hasChangeNotice } from '../changes'
+import { useBookmarkActions } from '../useBookmarkActions'
 import { ChangeNotice } from './ChangeNotice'
-import { hasChangeNotice } from './changes'
 import { buildPlan, findOverlaps, type Plan, type PlanDay } from './plan'
 import { SavedRow } from './SavedRow'
-import { useBookmarkActions } from './useBookmarkActions'
 
 const PLAN_TITLE = 'My Martha’s Vineyard plan'
 

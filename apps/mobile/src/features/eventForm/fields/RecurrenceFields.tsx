@@ -5,10 +5,10 @@ import { SingleChipField } from '@/components/form/ChipFields'
 import { DateTimeField } from '@/components/form/DateTimeField'
 import { useMaxEventDate } from '@/features/config/queries'
 
-import type { EventFormValues } from './eventFormValues'
+import type { EventFormValues } from '../eventFormValues'
+import { fitsBothMonthlyModes, getWeekdays, listRuleDates } from '../recurrence'
+import { formatMonthlyWeekday, formatRecurrence } from '../recurrenceFormats'
 import { OccurrencePreview } from './OccurrencePreview'
-import { fitsBothMonthlyModes, getWeekdays, listRuleDates } from './recurrence'
-import { formatMonthlyWeekday, formatRecurrence } from './recurrenceFormats'
 import { WeekdayPicker } from './WeekdayPicker'
 
 /** The details of the chosen frequency, and the dates that it yields. */

@@ -18,9 +18,9 @@ import { ReminderButton } from '@/features/reminders/ReminderButton'
 import { useIsLargeText } from '@/services/accessibility'
 import { useNow, useToday } from '@/services/ClockProvider'
 
-import type { Bookmark } from './bookmarks'
-import { getRoutePath, hasEnded, type Snapshot, SNAPSHOT_STATUS_LABELS } from './snapshot'
-import { useBookmarkActions } from './useBookmarkActions'
+import type { Bookmark } from '../bookmarks'
+import { getRoutePath, hasEnded, type Snapshot, SNAPSHOT_STATUS_LABELS } from '../snapshot'
+import { useBookmarkActions } from '../useBookmarkActions'
 
 interface SavedRowProps {
   bookmark: Bookmark

@@ -3,8 +3,8 @@ import { areIntervalsOverlapping } from 'date-fns/areIntervalsOverlapping'
 
 import type { IsoDate } from '@/domain/dates'
 
-import { type Bookmark, excludeBookmarks } from './bookmarks'
-import { getInterval, hasEnded, type Snapshot } from './snapshot'
+import { type Bookmark, excludeBookmarks } from '../bookmarks'
+import { getInterval, hasEnded, type Snapshot } from '../snapshot'
 
 export interface PlanDay {
   date: IsoDate

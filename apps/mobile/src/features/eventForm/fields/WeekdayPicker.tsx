@@ -8,7 +8,7 @@ import { Text } from '@/components/Text'
 import { toggleItem } from '@/domain/toggleItem'
 import { useTheme } from '@/theme/ThemeProvider'
 
-import { WEEKDAY_NAMES } from './recurrenceFormats'
+import { WEEKDAY_NAMES } from '../recurrenceFormats'
 
 interface WeekdayPickerProps {
   weekdays: number[]

@@ -9,9 +9,9 @@ import { Card } from '@/components/Card'
 import { Text } from '@/components/Text'
 import { ReportChangeButton } from '@/features/links/ReportChangeButton'
 
-import { formatDatesAndTown, formatQueueReason } from './receiptFormats'
-import { ReceiptHeading } from './ReceiptHeading'
-import type { Receipt } from './receipts'
+import { formatDatesAndTown, formatQueueReason } from '../receiptFormats'
+import { ReceiptHeading } from '../ReceiptHeading'
+import type { Receipt } from '../receipts'
 import { ResubmitButton } from './ResubmitButton'
 
 interface ReceiptProps {

@@ -8,7 +8,7 @@ import { SingleChipField } from '@/components/form/ChipFields'
 import { TextField } from '@/components/form/TextField'
 import { TOWN_OPTIONS } from '@/domain/towns'
 
-import { getCurrentPin, type LocationValues, toLocationValues } from './eventLocation'
+import { getCurrentPin, type LocationValues, toLocationValues } from '../eventLocation'
 import { VenueSuggestions } from './VenueSuggestions'
 
 const FIELD_NAMES = ['town', 'place', 'address', 'pin'] as const

@@ -8,8 +8,8 @@ import { SwitchField } from '@/components/form/SwitchField'
 import type { Option } from '@/components/Option'
 import { countDaysBetween, type IsoDate, shiftDate } from '@/domain/dates'
 
-import type { EventFormValues } from './eventFormValues'
-import type { Frequency } from './recurrence'
+import type { EventFormValues } from '../eventFormValues'
+import type { Frequency } from '../recurrence'
 import { RecurrenceFields } from './RecurrenceFields'
 import { TimeFields } from './TimeFields'
 

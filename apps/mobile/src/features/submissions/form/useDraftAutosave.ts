@@ -3,8 +3,8 @@ import type { UseFormReturn } from 'react-hook-form'
 
 import { useUserDataStore } from '@/storage/UserDataProvider'
 
-import { DRAFT, type Draft } from './draft'
-import type { SubmissionValues } from './submissionValues'
+import { DRAFT, type Draft } from '../draft'
+import type { SubmissionValues } from '../submissionValues'
 
 /** Stores the form's values in `draft` after each change. */
 export function useDraftAutosave(

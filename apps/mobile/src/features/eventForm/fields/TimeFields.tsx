@@ -8,7 +8,7 @@ import { DateTimeField } from '@/components/form/DateTimeField'
 import { ErrorMessage, FieldRow } from '@/components/form/FieldFrame'
 import { shiftDate } from '@/domain/dates'
 
-import type { EventFormValues } from './eventFormValues'
+import type { EventFormValues } from '../eventFormValues'
 
 export function TimeFields(): ReactNode {
   const { control, setValue } = useFormContext<EventFormValues>()

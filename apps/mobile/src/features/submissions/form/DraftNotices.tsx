@@ -7,8 +7,8 @@ import { Notice } from '@/components/Notice'
 import { useAnnouncement } from '@/services/accessibility'
 import { useUserData } from '@/storage/UserDataProvider'
 
-import { type Draft, DRAFT_ERROR_MESSAGE } from './draft'
-import { MAX_DAILY_SUBMISSION_COUNT, RECEIPTS } from './receipts'
+import { type Draft, DRAFT_ERROR_MESSAGE } from '../draft'
+import { MAX_DAILY_SUBMISSION_COUNT, RECEIPTS } from '../receipts'
 
 const DAILY_LIMIT_MESSAGE = `You can send ${MAX_DAILY_SUBMISSION_COUNT} submissions a day. We’ll keep this draft for tomorrow.`
 

@@ -14,10 +14,10 @@ import { joinParts } from '@/domain/textFormats'
 import { useCalendarCopyStatus } from '@/features/deviceCalendar/calendarCopies'
 import { formatEventDateTime } from '@/features/events/eventFormats'
 
-import type { Bookmark } from './bookmarks'
-import { describeChanges } from './changes'
-import { formatLocation, getRoutePath } from './snapshot'
-import { useBookmarkActions } from './useBookmarkActions'
+import type { Bookmark } from '../bookmarks'
+import { describeChanges } from '../changes'
+import { formatLocation, getRoutePath } from '../snapshot'
+import { useBookmarkActions } from '../useBookmarkActions'
 
 export function ChangeNotice({ bookmark }: { bookmark: Bookmark }): ReactNode {
   const { id, acknowledged, current } = bookmark

@@ -4,7 +4,7 @@ import { type ReactNode, useCallback, useReducer, useRef, useState } from 'react
 import { useScreenView } from '@/features/analytics/usageTracking'
 import { useUserData } from '@/storage/UserDataProvider'
 
-import { RECEIPTS } from './receipts'
+import { RECEIPTS } from '../receipts'
 import { SubmitConfirmation } from './SubmitConfirmation'
 import { SubmitForm } from './SubmitForm'
 

@@ -6,7 +6,7 @@ import { useShowToast } from '@/components/ToastProvider'
 import { useServices } from '@/services/ServicesProvider'
 import { useUserData } from '@/storage/UserDataProvider'
 
-import { DRAFT } from './draft'
+import { DRAFT } from '../draft'
 
 interface DiscardDraftButtonProps {
   draftId: string
