@@ -10,9 +10,7 @@ from uuid import NAMESPACE_URL, UUID, uuid5
 
 from pydantic import BaseModel, ValidationError
 
-from tidings.core.fields import (
-    Timestamp,
-)
+from tidings.core.fields import Timestamp
 from tidings.core.island_time import combine_island_time, get_island_date
 from tidings.core.towns import Town
 from tidings.core.validation_messages import format_summary
@@ -74,6 +72,7 @@ class SkippedEntry(BaseModel):
 
 
 class ParsedCalendar(BaseModel):
+    is_icalendar: bool = False
     entries: list[SourceEntry] = []
     skipped: list[SkippedEntry] = []
     # Kept apart so that years of history are listed after the skips that need attention.

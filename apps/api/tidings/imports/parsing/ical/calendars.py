@@ -3,6 +3,7 @@
 import re
 from collections import defaultdict
 from collections.abc import Iterator
+from dataclasses import dataclass
 
 from icalendar import Calendar, Component, vUTCOffset
 
@@ -23,7 +24,7 @@ from tidings.imports.parsing.ical.properties import (
     is_private,
     read_source_values,
 )
-from tidings.imports.parsing.ical.recurrence import Occurrence, expand_event
+from tidings.imports.parsing.ical.recurrence import Occurrence, OccurrenceLoader, expand_event
 from tidings.imports.parsing.ical.timing import resolve_calendar_zone
 
 # Without a VTIMEZONE, icalendar reads these names as no zone, or "EST" as a zone without DST.
@@ -45,12 +46,25 @@ PRIVATE_MESSAGE = "It’s a private entry."
 vUTCOffset.ignore_exceptions = True
 
 
+@dataclass(frozen=True)
+class ExpandedEvent:
+    key: str
+    component: Component
+    occurrence_loaders: list[OccurrenceLoader]
+
+
 def parse_calendars(request: ParseRequest) -> ParsedCalendar:
-    result = ParsedCalendar()
+    result = ParsedCalendar(is_icalendar=True)
+    events: list[ExpandedEvent] = []
+    occurrence_count = 0
     for calendar in _load_calendars(request.text):
-        for event, overrides in _group_components(calendar):
-            _add_event(result, request, calendar, event, overrides)
-            check_event_count(len(result.entries))
+        for component, overrides in _group_components(calendar):
+            if event := _expand_or_skip_event(result, request, calendar, component, overrides):
+                events.append(event)
+                occurrence_count += len(event.occurrence_loaders)
+                check_event_count(occurrence_count)
+    for event in events:
+        _add_entries(result, event)
     result.make_keys_unique()
     return result
 
@@ -107,43 +121,45 @@ def _get_sequence(event: Component) -> int:
     return sequence if isinstance(sequence, int) else 0
 
 
-def _add_event(
+def _expand_or_skip_event(
     result: ParsedCalendar,
     request: ParseRequest,
     calendar: Calendar,
     event: Component,
     overrides: list[Component],
-) -> None:
+) -> ExpandedEvent | None:
+    """Return None after adding to `result` the reason that `event` is not imported."""
     calendar_zone = resolve_calendar_zone(get_text(calendar, "X-WR-TIMEZONE"))
     try:
-        occurrences = expand_event(event, overrides, calendar_zone, request.window)
+        loaders = expand_event(event, overrides, calendar_zone, request.window)
     except ValueError as error:
         result.skipped.append(SkippedEntry(title=get_label(event), reason=str(error)))
-        return
-    if not occurrences:
+        return None
+    if not loaders:
         reason = request.window.describe_exclusion(get_timestamp(event, "DTSTART"))
         result.out_of_range.append(SkippedEntry(title=get_label(event), reason=reason))
-    elif is_private(event):
+        return None
+    if is_private(event):
         result.skipped.append(SkippedEntry(title=get_label(event), reason=PRIVATE_MESSAGE))
-    else:
-        event_key = build_event_key(calendar, event, request.feed_url)
-        for occurrence in occurrences:
-            _add_occurrence(result, event_key, occurrence)
+        return None
+    return ExpandedEvent(build_event_key(calendar, event, request.feed_url), event, loaders)
 
 
-def _add_occurrence(result: ParsedCalendar, event_key: str, occurrence: Occurrence) -> None:
-    component = occurrence.component
-    if is_private(component):
-        result.skipped.append(SkippedEntry(title=get_label(component), reason=PRIVATE_MESSAGE))
-        return
-    try:
-        entry = SourceEntry(key=event_key, values=read_source_values(component, occurrence.timing))
-    except ValueError as error:
-        reason = describe_entry_error(error)
-        result.skipped.append(SkippedEntry(title=get_label(component), reason=reason))
-        return
-    if occurrence.original_date:
-        # The date and not the time, so that the key survives a new start time for the series.
-        entry.key += f"|{occurrence.original_date}"
-        entry.series_key = event_key
-    result.entries.append(entry)
+def _add_entries(result: ParsedCalendar, event: ExpandedEvent) -> None:
+    for load_occurrence in event.occurrence_loaders:
+        try:
+            result.entries.append(_build_entry(event.key, load_occurrence()))
+        except ValueError as error:
+            reason = describe_entry_error(error)
+            result.skipped.append(SkippedEntry(title=get_label(event.component), reason=reason))
+
+
+def _build_entry(event_key: str, occurrence: Occurrence) -> SourceEntry:
+    if is_private(occurrence.component):
+        raise ValueError(PRIVATE_MESSAGE)
+    values = read_source_values(occurrence.component, occurrence.timing)
+    if occurrence.original_date is None:
+        return SourceEntry(key=event_key, values=values)
+    # The date and not the time, so that the key survives a new start time for the series.
+    key = f"{event_key}|{occurrence.original_date}"
+    return SourceEntry(key=key, series_key=event_key, values=values)

@@ -1,7 +1,9 @@
 """Expands one event, after correcting or refusing what recurring-ical-events would misread."""
 
+from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import UTC, date, datetime, time
+from functools import partial
 from zoneinfo import ZoneInfo
 
 import recurring_ical_events
@@ -31,30 +33,30 @@ class Occurrence:
     original_date: date | None = None
 
 
+# Loading an occurrence costs several times more than finding it, so callers count them first.
+OccurrenceLoader = Callable[[], Occurrence]
+
+
 def expand_event(
     event: Component, overrides: list[Component], calendar_zone: ZoneInfo, window: DateWindow
-) -> list[Occurrence]:
+) -> list[OccurrenceLoader]:
     """Return the occurrences that overlap `window`. A ValueError states why there can be none."""
     remove_invalid_properties(event)
     try:
         if overrides or not RECURRENCE_PROPERTY_NAMES.isdisjoint(event):
             return [
-                Occurrence(
-                    component,
-                    read_timing(component, calendar_zone),
-                    _get_original_date(component, event),
-                )
-                for component in _expand_series([event, *overrides], calendar_zone, window)
+                partial(_load_occurrence, instance, event, calendar_zone)
+                for instance in _expand_series([event, *overrides], calendar_zone, window)
             ]
         timing = read_timing(event, calendar_zone)
     except OverflowError as error:
         raise ValueError(EXPANSION_ERROR_MESSAGE) from error
-    return [Occurrence(event, timing)] if window.overlaps(timing) else []
+    return [partial(Occurrence, event, timing)] if window.overlaps(timing) else []
 
 
 def _expand_series(
     components: list[Component], calendar_zone: ZoneInfo, window: DateWindow
-) -> list[Component]:
+) -> list[recurring_ical_events.Occurrence]:
     # A calendar for each series keeps one invalid series from failing the others.
     calendar = Calendar()
     calendar["X-WR-TIMEZONE"] = calendar_zone.key
@@ -62,7 +64,8 @@ def _expand_series(
         _prepare_component(component, calendar_zone)
         calendar.add_component(component)
     try:
-        return list(recurring_ical_events.of(calendar).between(window.starts_at, window.ends_at))
+        query = recurring_ical_events.of(calendar)
+        return list(query.occurrences_between(window.starts_at, window.ends_at))
     except EXPANSION_ERRORS as error:
         raise ValueError(EXPANSION_ERROR_MESSAGE) from error
 
@@ -80,9 +83,16 @@ def _prepare_component(component: Component, calendar_zone: ZoneInfo) -> None:
             _normalize_until(rule, component)
 
 
-def _get_original_date(occurrence: Component, event: Component) -> date:
+def _load_occurrence(
+    instance: recurring_ical_events.Occurrence, event: Component, calendar_zone: ZoneInfo
+) -> Occurrence:
     event_zone = get_timestamp(event, "DTSTART").tzinfo
-    return get_timestamp(occurrence, "RECURRENCE-ID").astimezone(event_zone).date()
+    try:
+        component = instance.as_component(keep_recurrence_attributes=False)
+        original_date = get_timestamp(component, "RECURRENCE-ID").astimezone(event_zone).date()
+        return Occurrence(component, read_timing(component, calendar_zone), original_date)
+    except EXPANSION_ERRORS as error:
+        raise ValueError(EXPANSION_ERROR_MESSAGE) from error
 
 
 def _check_frequency(rule: vRecur) -> None:
