@@ -28,25 +28,35 @@ class EventQuery(RequestSchema):
         return to_date
 
 
-class PublicEvent(ResponseSchema):
-    id: UUID
+class EventSummary(ResponseSchema):
+    """The fields that a row in a list shows."""
+
     title: str
     starts_at: datetime
     ends_at: datetime | None
     all_day: bool
-    first_date: date
-    last_date: date
     town: Town
     place: str
+    category: EventCategory
+    schedule_status: ScheduleStatus
+
+
+class BaseEvent(EventSummary):
+    """The fields of an event that exist before it is stored."""
+
     address: str | None
     lat: float | None
     lng: float | None
-    category: EventCategory
     price_text: str | None
     url: str | None
     phone: str | None
     description: str
-    schedule_status: ScheduleStatus
+
+
+class PublicEvent(BaseEvent):
+    id: UUID
+    first_date: date
+    last_date: date
     schedule_status_note: str | None
     weekend_id: UUID | None
     series_id: UUID | None

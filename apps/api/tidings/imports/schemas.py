@@ -1,23 +1,14 @@
 from datetime import datetime
 from enum import StrEnum
-from typing import Annotated
 
 from apiflask.fields import UploadFile
-from pydantic import AfterValidator, Field
+from pydantic import Field, field_validator
 
 from tidings.core.island_time import ISLAND_TIME_ZONE
 from tidings.core.schemas import RequestSchema, ResponseSchema
-from tidings.core.statuses import ScheduleStatus
 from tidings.core.towns import Town
 from tidings.events.models import EventCategory
-
-
-def _convert_to_island_offset(timestamp: datetime) -> datetime:
-    # A fixed offset, unlike the zone, keeps == reliable in the hour that repeats when DST ends.
-    return datetime.fromisoformat(timestamp.astimezone(ISLAND_TIME_ZONE).isoformat())
-
-
-IslandTimestamp = Annotated[datetime, AfterValidator(_convert_to_island_offset)]
+from tidings.events.schemas import BaseEvent, EventSummary
 
 
 class EventDetail(StrEnum):
@@ -34,24 +25,16 @@ class EventDetail(StrEnum):
     DESCRIPTION = "description"
 
 
-class EventValues(ResponseSchema):
+class EventValues(BaseEvent):
     """The fields of an event that an import can set."""
 
-    title: str
-    starts_at: IslandTimestamp
-    ends_at: IslandTimestamp | None
-    all_day: bool
-    town: Town
-    place: str
-    address: str | None
-    lat: float | None
-    lng: float | None
-    category: EventCategory
-    price_text: str | None
-    url: str | None
-    phone: str | None
-    description: str
-    schedule_status: ScheduleStatus
+    @field_validator("starts_at", "ends_at")
+    @classmethod
+    def convert_to_island_offset(cls, timestamp: datetime | None) -> datetime | None:
+        if timestamp is None:
+            return None
+        # A fixed offset, unlike the zone, keeps == reliable in the hour that repeats when DST ends.
+        return datetime.fromisoformat(timestamp.astimezone(ISLAND_TIME_ZONE).isoformat())
 
 
 class ImportInput(RequestSchema):
@@ -63,17 +46,9 @@ class ImportInput(RequestSchema):
     dry_run: bool = Field(default=False, description="Return the result without saving it.")
 
 
-class ImportedItem(ResponseSchema):
-    title: str
-    starts_at: datetime
-    ends_at: datetime | None
-    all_day: bool
-    town: Town
-    place: str
-    category: EventCategory
+class ImportedItem(EventSummary):
     is_location_unmatched: bool
     changed_details: list[EventDetail]
-    schedule_status: ScheduleStatus
 
 
 class SkippedItem(ResponseSchema):
