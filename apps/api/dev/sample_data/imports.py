@@ -2,6 +2,7 @@
 
 from collections.abc import Mapping
 from datetime import date
+from uuid import uuid4
 
 from dev.sample_data.events import build_event
 from dev.sample_data.feeds import build_feed_url, read_feed_templates, render_feed
@@ -59,4 +60,6 @@ def _add_earlier_import(context: ImportContext, entry: SourceEntry, event: Event
     times = {"starts_at": event.starts_at, "ends_at": event.ends_at}
     earlier_values = context.mapper.map_values(entry.values.model_copy(update=times))
     record_values = build_record_values(context, earlier_values)
-    db.session.add(ImportRecord(source_key=entry.source_key, event=event, **record_values))
+    db.session.add(
+        ImportRecord(source_key=entry.source_key, calendar_id=uuid4(), event=event, **record_values)
+    )

@@ -57,6 +57,9 @@ class ImportRecord(Record):
     source_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("import_sources.id", ondelete="SET NULL"), index=True
     )
+    # Shared by the records of imports that have an entry in common. Names cannot identify a
+    # calendar: every Google export is "basic.ics", and every Outlook calendar is "Calendar".
+    calendar_id: Mapped[UUID] = mapped_column(index=True)
     event_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("events.id", ondelete="SET NULL"), unique=True
     )

@@ -33,6 +33,7 @@ def upgrade() -> None:
             source_values jsonb NOT NULL,
             source_name text NOT NULL,
             source_id uuid REFERENCES import_sources ON DELETE SET NULL,
+            calendar_id uuid NOT NULL,
             event_id uuid UNIQUE REFERENCES events ON DELETE SET NULL,
             assumed_town town,
             created_at timestamptz NOT NULL,
@@ -40,6 +41,7 @@ def upgrade() -> None:
         );
         CREATE INDEX ix_import_records_content_key ON import_records (content_key);
         CREATE INDEX ix_import_records_source_id ON import_records (source_id);
+        CREATE INDEX ix_import_records_calendar_id ON import_records (calendar_id);
 
         CREATE TABLE source_updates (
             id uuid PRIMARY KEY,

@@ -1,6 +1,7 @@
 """Compares a parsed calendar with earlier imports. It never changes a listed event."""
 
 from collections.abc import Iterable
+from uuid import uuid4
 
 from tidings.core.concurrency import acquire_editor_write_lock, apply_changes
 from tidings.core.statuses import ReviewStatus
@@ -20,10 +21,10 @@ from tidings.imports.reconciliation.records import (
     ImportContext,
     MappedEntry,
     build_record_values,
-    find_removed_records,
     insert_pending_events,
     match_records,
 )
+from tidings.imports.reconciliation.removals import find_feed_removals, find_file_removals
 from tidings.imports.schemas import (
     EventDetail,
     ImportCounts,
@@ -46,11 +47,13 @@ def reconcile_calendar(context: ImportContext, calendar: ParsedCalendar) -> Impo
             reconciler.add_known_entry(entry, values, record)
         else:
             reconciler.add_new_entry(entry, values)
-    # A file can be any excerpt of a calendar, so only a feed's omissions mean anything.
+    # A CSV row that is missing may only have a new title or time, so it is not a removal.
     if context.source_id:
-        for record, source_values in find_removed_records(context.source_id, entries):
-            reconciler.add_removal(record, context.mapper.map_values(source_values))
-    insert_pending_events(context, reconciler.new_entries)
+        reconciler.add_removals(find_feed_removals(context.source_id, entries))
+    elif calendar.is_icalendar:
+        reconciler.add_removals(find_file_removals(records.values(), entries))
+    calendar_id = next((record.calendar_id for record in records.values()), uuid4())
+    insert_pending_events(context, calendar_id, reconciler.new_entries)
     return reconciler.build_result(calendar)
 
 
@@ -83,9 +86,12 @@ class Reconciler:
             record.source_key = entry.source_key
             self._compare_values(record, record.event, values)
 
-    def add_removal(self, record: ImportRecord, values: MappedValues) -> None:
-        if record.event and record.event.status is not ReviewStatus.REJECTED:
-            self._compare_values(record, record.event, values)
+    def add_removals(self, records: Iterable[ImportRecord]) -> None:
+        for record in records:
+            values = SourceValues.model_validate(record.source_values)
+            values.status = EntryStatus.REMOVED
+            if record.event:
+                self._compare_values(record, record.event, self._context.mapper.map_values(values))
 
     def build_result(self, calendar: ParsedCalendar) -> ImportResult:
         skipped = [*calendar.skipped, *self._skipped, *calendar.out_of_range]

@@ -8,11 +8,10 @@ from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm import joinedload
 
 from tidings.core.database import db
-from tidings.core.island_time import get_current_time
 from tidings.core.statuses import ReviewStatus
 from tidings.events.models import Event, EventSource
 from tidings.imports.models import ImportRecord
-from tidings.imports.parsing.entries import EntryStatus, SourceEntry, SourceValues, hash_key
+from tidings.imports.parsing.entries import SourceEntry, hash_key
 from tidings.imports.reconciliation.bulk_insert import insert_rows
 from tidings.imports.reconciliation.mapping import EventMapper, MappedValues
 
@@ -40,43 +39,22 @@ def build_record_values(context: ImportContext, values: MappedValues) -> dict[st
 def match_records(entries: list[MappedEntry]) -> dict[UUID, ImportRecord]:
     """Map the entries' source keys to records. The content key finds one whose UID has changed."""
     has_source_key = ImportRecord.source_key.in_([entry.source_key for entry, _ in entries])
-    records = {record.source_key: record for record in _load_records(has_source_key)}
+    records = {record.source_key: record for record in load_records(has_source_key)}
 
     unmatched_entries: dict[UUID, list[SourceEntry]] = defaultdict(list)
     for entry, values in entries:
         if entry.source_key not in records:
             unmatched_entries[values.content_key].append(entry)
-    for record in _load_records(ImportRecord.content_key.in_(unmatched_entries)):
+    for record in load_records(ImportRecord.content_key.in_(unmatched_entries)):
         candidates = unmatched_entries[record.content_key]
         if candidates and record.source_key not in records:
             records[candidates.pop().source_key] = record
     return records
 
 
-def find_removed_records(
-    source_id: UUID, entries: list[SourceEntry]
-) -> list[tuple[ImportRecord, SourceValues]]:
-    """Return the upcoming records that the feed has dropped, with their values marked removed.
-
-    Many feeds export only their next events, so a feed says nothing beyond its last entry.
-    """
-    if not entries:
-        return []
-    last_start = max(entry.values.starts_at for entry in entries)
-    absent_records = _load_records(
-        ImportRecord.source_id == source_id,
-        ImportRecord.source_key.not_in([entry.source_key for entry in entries]),
-        ImportRecord.event.has(Event.starts_at > get_current_time()),
-    )
-    return [
-        (record, values.model_copy(update={"status": EntryStatus.REMOVED}))
-        for record in absent_records
-        if (values := SourceValues.model_validate(record.source_values)).starts_at < last_start
-        and values.status is EntryStatus.ACTIVE
-    ]
-
-
-def insert_pending_events(context: ImportContext, entries: list[MappedEntry]) -> None:
+def insert_pending_events(
+    context: ImportContext, calendar_id: UUID, entries: list[MappedEntry]
+) -> None:
     if not entries:
         return
     event_rows = [
@@ -94,6 +72,7 @@ def insert_pending_events(context: ImportContext, entries: list[MappedEntry]) ->
             **build_record_values(context, values),
             "id": uuid4(),
             "source_key": entry.source_key,
+            "calendar_id": calendar_id,
             "event_id": event_row["id"],
         }
         for (entry, values), event_row in zip(entries, event_rows, strict=True)
@@ -102,6 +81,6 @@ def insert_pending_events(context: ImportContext, entries: list[MappedEntry]) ->
     insert_rows(ImportRecord, record_rows)
 
 
-def _load_records(*conditions: ColumnElement[bool]) -> list[ImportRecord]:
+def load_records(*conditions: ColumnElement[bool]) -> list[ImportRecord]:
     statement = select(ImportRecord).options(joinedload(ImportRecord.event)).where(*conditions)
     return list(db.session.scalars(statement))
