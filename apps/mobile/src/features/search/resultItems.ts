@@ -1,3 +1,4 @@
+import { concatenateLists } from './matching/concatenateLists'
 import type { SearchSection } from './matching/querySearchIndex'
 import type { SearchResult } from './matching/searchIndex'
 
@@ -13,13 +14,14 @@ export function buildResultItems(
   sections: SearchSection[],
   expandedKinds: ResultKind[],
 ): ResultItem[] {
-  return sections.flatMap((section, index): ResultItem[] => {
+  const itemLists = sections.map((section, index): ResultItem[] => {
     const { kind, results } = section
     const header = { kind: 'header', section } as const
     const isExpanded = index === sections.length - 1 || expandedKinds.includes(kind)
     if (isExpanded || results.length <= COLLAPSED_RESULT_COUNT) return [header, ...results]
     return [header, ...results.slice(0, COLLAPSED_RESULT_COUNT), { kind: 'showAll', section }]
   })
+  return concatenateLists(itemLists)
 }
 
 export function getResultItemKey(item: ResultItem): string {

@@ -1,6 +1,7 @@
 import { toSearchWords } from '@/domain/searchWords'
 
-import { completeAlias, type Locality } from './localities'
+import { concatenateLists } from './concatenateLists'
+import { completeAlias, findLocality, type Locality } from './localities'
 import { createEntryPredicate, type SearchClock, type SearchFilter } from './searchFilters'
 import type { IndexEntry, SearchIndex, SearchResult } from './searchIndex'
 import { parseTextQuery, rankEntry, RANKS, type TextQuery } from './textQuery'
@@ -39,10 +40,10 @@ export function querySearchIndex(
 ): SearchResponse {
   const isEligible = createEntryPredicate(filters, clock)
 
-  function searchWords(words: string[]): SearchResponse {
+  function searchWords(words: string[], predicate = isEligible): SearchResponse {
     const textQuery = parseTextQuery(words, localities)
     const sections = SECTION_KINDS.map((kind) =>
-      buildSection(kind, groupMatchesByRank(entriesByKind[kind].filter(isEligible), textQuery)),
+      buildSection(kind, groupMatchesByRank(entriesByKind[kind].filter(predicate), textQuery)),
     )
       .filter(({ results }) => results.length > 0)
       .sort((a, b) => a.bestRank - b.bestRank)
@@ -55,7 +56,9 @@ export function querySearchIndex(
   if (response.sections.length > 0 || response.locality) return response
   // Completion is only a fallback, so that "lobster" is not read as Lobsterville if it has matches.
   const completedWords = completeAlias(localities, words)
-  return completedWords ? searchWords(completedWords) : response
+  if (!completedWords) return response
+  const town = findLocality(localities, completedWords)?.town
+  return searchWords(completedWords, (entry) => entry.town === town && isEligible(entry))
 }
 
 /**
@@ -86,7 +89,7 @@ function groupMatchesByRank(entries: IndexEntry[], textQuery: TextQuery): Search
 function buildSection(kind: SearchResult['kind'], resultsByRank: SearchResult[][]): SearchSection {
   return {
     kind,
-    results: resultsByRank.flat(),
+    results: concatenateLists(resultsByRank),
     bestRank: resultsByRank.findIndex((results) => results.length > 0),
   }
 }

@@ -41,7 +41,11 @@ export function createSearchTerm(word: string): SearchTerm {
 /** Returns the offset in `words` by which every term has matched, or -1 if one does not match. */
 export function findMatchOffset({ words }: SearchText, terms: SearchTerm[]): number {
   let matchOffset = 0
-  for (const { prefix, isPlural } of terms) {
+  // This runs for every entry, and without a JIT an iterator costs as much as the match itself.
+  for (let index = 0; index < terms.length; index += 1) {
+    const term = terms[index]
+    if (!term) break
+    const { prefix, isPlural } = term
     const offset = isPlural ? findSingularOrPlural(words, prefix) : words.indexOf(prefix)
     if (offset === -1) return -1
     if (offset > matchOffset) matchOffset = offset
