@@ -59,6 +59,25 @@ def test_edit_keeps_the_unedited_details_of_each_date(editor_client, put_series,
     assert get_series_values("priceText") == [None, None, "$5"]
 
 
+def test_added_date_does_not_inherit_a_cancellation(editor_client, put_series, get_series_values):
+    event = put_series().json["referenceEvent"] | {"scheduleStatus": "canceled"}
+    canceled_event = editor_client.put(f"/events/{event['id']}", json=event).json
+
+    put_series(["2027-10-26", "2027-11-16"], **canceled_event)
+
+    assert get_series_values("scheduleStatus") == ["canceled", "scheduled"]
+
+
+def test_added_date_does_not_inherit_a_rejection(editor_client, put_series, get_series_values):
+    series = put_series(status="pending").json
+    editor_client.post(f"/review/{series['referenceEvent']['id']}/reject")
+    version = editor_client.post(f"/review/{series['id']}/approve").json["updatedAt"]
+
+    put_series(["2027-10-26", "2027-11-02", "2027-11-16"], updatedAt=version)
+
+    assert get_series_values("status") == ["rejected", "approved", "approved"]
+
+
 def test_get_returns_dates_of_every_review_status(editor_client, put_series):
     series = put_series(status="pending").json
     editor_client.post(f"/review/{series['events'][0]['id']}/approve")

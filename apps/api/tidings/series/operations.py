@@ -18,11 +18,15 @@ from tidings.core.concurrency import (
 from tidings.core.database import db
 from tidings.core.date_window import check_date_window
 from tidings.core.listings import check_initial_status
-from tidings.core.statuses import ReviewStatus
+from tidings.core.statuses import ReviewStatus, ScheduleStatus
 from tidings.events.content_schemas import EventContent
 from tidings.events.models import Event, EventSource
 from tidings.series.occurrences import build_series_events, expand_field_groups, move_to_date
 from tidings.series.schemas import EditorSeries, SeriesInput
+
+# An added date does not inherit the cancellation of the reference event.
+SCHEDULED_VALUES = {"schedule_status": ScheduleStatus.SCHEDULED, "schedule_status_note": None}
+REFERENCE_STATUS_ORDER = [ReviewStatus.PENDING, ReviewStatus.APPROVED, ReviewStatus.REJECTED]
 
 
 def upsert_series(series_id: UUID, body: SeriesInput) -> None:
@@ -60,8 +64,8 @@ def _get_version(events: Sequence[Event]) -> datetime:
 
 
 def _get_reference_event(events: Sequence[Event]) -> Event:
-    """Return the event that the review queue shows: the first pending one, else the first."""
-    return next((event for event in events if event.status is ReviewStatus.PENDING), events[0])
+    """Return the first pending event, which the review queue shows, else the first listed one."""
+    return min(events, key=lambda event: REFERENCE_STATUS_ORDER.index(event.status))
 
 
 def _update_events(series_id: UUID, events: Sequence[Event], body: SeriesInput) -> None:
@@ -82,8 +86,11 @@ def _update_events(series_id: UUID, events: Sequence[Event], body: SeriesInput) 
             apply_changes(event, values | {"series_id": series_id})
         else:
             db.session.delete(event)
+    content = body.event
+    if "schedule_status" not in field_names:
+        content = content.model_copy(update=SCHEDULED_VALUES)
     added_dates = sorted(requested_dates - stored_dates)
-    _add_events(series_id, body.event, added_dates, reference.status, reference.source)
+    _add_events(series_id, content, added_dates, reference.status, reference.source)
 
 
 def _add_events(
