@@ -6,6 +6,7 @@ from apiflask import APIFlask, HTTPError
 from flask import Response, current_app, jsonify
 from pydantic import ValidationError
 from sqlalchemy import exc
+from werkzeug.exceptions import RequestEntityTooLarge
 
 from tidings.core.schemas import ResponseSchema
 from tidings.core.validation_messages import format_field_error, format_summary
@@ -27,6 +28,7 @@ def register_error_handlers(app: APIFlask) -> None:
     app.config["HTTP_ERROR_SCHEMA"] = ApiError.model_json_schema()
     app.config["VALIDATION_ERROR_SCHEMA"] = ApiError.model_json_schema()
     app.error_processor(_handle_http_error)
+    app.register_error_handler(RequestEntityTooLarge, _handle_oversized_request)
     app.register_error_handler(RecursionError, _handle_recursion_error)
     app.register_error_handler(exc.OperationalError, _handle_database_outage)
     app.register_error_handler(exc.TimeoutError, _handle_database_outage)
@@ -51,6 +53,11 @@ def _describe_validation_error(error: ValidationError) -> ApiError:
             ".".join(map(str, detail["loc"])): format_field_error(detail) for detail in details
         },
     )
+
+
+def _handle_oversized_request(_error: RequestEntityTooLarge) -> Response:
+    message = "This is too much to send at once. Shorten it and try again."
+    return _handle_http_error(HTTPError(HTTPStatus.REQUEST_ENTITY_TOO_LARGE, message))
 
 
 def _handle_recursion_error(_error: RecursionError) -> Response:

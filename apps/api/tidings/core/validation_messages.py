@@ -12,6 +12,7 @@ MESSAGE_TEMPLATES = {
     "too_long": "Add at most {max_length:,}.",
     "greater_than_equal": "Enter a number no lower than {ge:g}.",
     "less_than_equal": "Enter a number no higher than {le:g}.",
+    "model_type": "Expected a JSON object.",
     "enum": "Choose one of {expected}.",
     "date_from_datetime_parsing": "Enter a valid date.",
     "datetime_from_date_parsing": "Enter a valid date and time.",
