@@ -1,8 +1,10 @@
 from datetime import date, datetime
+from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field, RootModel, ValidationInfo, field_validator
 
+from tidings.core.fields import NORMALIZE_OPTIONAL_TEXT
 from tidings.core.schemas import RequestSchema, ResponseSchema
 from tidings.core.statuses import ScheduleStatus
 from tidings.core.towns import Town
@@ -11,11 +13,16 @@ from tidings.events.models import EventCategory
 MAX_RANGE_DAYS = 93
 
 
-class EventQuery(RequestSchema):
+class EventFilter(RequestSchema):
+    """A blank parameter, as in "?town=", applies no filter."""
+
+    town: Annotated[Town | None, NORMALIZE_OPTIONAL_TEXT] = None
+    category: Annotated[EventCategory | None, NORMALIZE_OPTIONAL_TEXT] = None
+
+
+class EventQuery(EventFilter):
     from_date: date = Field(alias="from", description="First island date, inclusive.")
     to_date: date = Field(alias="to", description="Last island date, inclusive.")
-    town: Town | None = None
-    category: EventCategory | None = None
 
     @field_validator("to_date")
     @classmethod

@@ -1,8 +1,5 @@
-from tidings.core.schemas import RequestSchema
-from tidings.core.towns import Town
-from tidings.events.models import EventCategory
+from tidings.events.schemas import EventFilter
 
 
-class FeedQuery(RequestSchema):
-    town: Town | None = None
-    category: EventCategory | None = None
+class FeedQuery(EventFilter):
+    pass

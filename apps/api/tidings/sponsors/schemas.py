@@ -1,14 +1,16 @@
 from datetime import date
+from typing import Annotated
 from uuid import UUID
 
 from pydantic import RootModel
 
+from tidings.core.fields import NORMALIZE_OPTIONAL_TEXT
 from tidings.core.schemas import RequestSchema, ResponseSchema
 from tidings.sponsors.models import SponsorSlot
 
 
 class SponsorQuery(RequestSchema):
-    slot: SponsorSlot | None = None
+    slot: Annotated[SponsorSlot | None, NORMALIZE_OPTIONAL_TEXT] = None
 
 
 class PublicSponsor(ResponseSchema):
