@@ -86,7 +86,7 @@ def test_accepts_the_first_and_last_island_date(client, starts_at):
 @pytest.mark.parametrize(
     ("start_date", "end_date", "field_path"),
     [
-        ("2027-07-08", "2027-07-09", "payload.endDate"),
+        ("2027-07-09", "2027-07-11", "payload.startDate"),
         ("2027-09-19", "2027-09-18", "payload.endDate"),
         ("2028-01-01", "2028-01-02", "payload.startDate"),
     ],

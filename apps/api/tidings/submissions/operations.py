@@ -7,7 +7,7 @@ from apiflask import HTTPError
 from sqlalchemy import func, select
 
 from tidings.core.database import db
-from tidings.core.date_window import check_date_window, check_max_date, check_min_date
+from tidings.core.date_window import check_date_window
 from tidings.core.fields import DEFAULT_ILLUSTRATION_KEY
 from tidings.core.island_time import combine_island_time, get_current_date
 from tidings.core.rate_limits import limiter
@@ -66,8 +66,7 @@ def _build_events(payload: EventPayload, record_id: UUID) -> list[Event]:
 
 
 def _build_weekend(payload: WeekendContent, record_id: UUID) -> Weekend:
-    check_max_date(payload.start_date, "payload.startDate")
-    check_min_date(payload.end_date, "payload.endDate")
+    check_date_window(payload.start_date, "payload.startDate")
     return Weekend(
         **payload.model_dump(),
         id=record_id,

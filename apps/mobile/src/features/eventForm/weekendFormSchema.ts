@@ -17,18 +17,15 @@ const weekendFieldsSchema = z.object({
   description: createTextSchema(apiFields.description),
 })
 
-/** Validates `WeekendFormValues`, whose dates must overlap the window. Add fields with `safeExtend`. */
-export function createWeekendFormSchema({
-  minDate,
-  maxDate,
-}: DateWindow): typeof weekendFieldsSchema {
+/** Validates `WeekendFormValues`, whose first day must be in the window. Add fields with `safeExtend`. */
+export function createWeekendFormSchema(dateWindow: DateWindow): typeof weekendFieldsSchema {
   return weekendFieldsSchema.superRefine(({ startDate, endDate }, context) =>
     addFieldIssues(context, {
-      startDate: findDateError(startDate, { maxDate }),
+      startDate: findDateError(startDate, dateWindow),
       endDate:
         endDate && endDate < startDate
           ? 'The last day can’t be before the first day.'
-          : findDateError(endDate, { minDate }),
+          : findDateError(endDate, { minDate: dateWindow.minDate }),
     }),
   )
 }
