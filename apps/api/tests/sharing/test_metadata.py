@@ -11,7 +11,7 @@ def test_open_graph_describes_event(client):
         "og:site_name": "Tidings",
         "og:type": "website",
         "og:title": "Harbor Band Concert",
-        "og:description": "Sat, Jul 10, 2027 · 7 PM ET · Old Whaling Church, Edgartown",
+        "og:description": "Sat, Jul 10, 2027 · 7:00 PM ET · Old Whaling Church, Edgartown",
         "og:url": f"https://tidings.example/share/events/{event.id}",
         "og:image": "https://tidings.example/assets/covers/lanterns.webp",
     }

@@ -40,12 +40,12 @@ def test_each_category_has_icon(client, category):
     ("starts_at", "ends_at", "expected"),
     [
         ("2027-07-11T00:30Z", None, "Sat, Jul 10, 2027 8:30 PM ET"),
-        ("2027-12-11T17:00Z", "2027-12-11T19:00Z", "Sat, Dec 11, 2027 12 PM – 2 PM ET"),
-        ("2027-07-11T01:00Z", "2027-07-11T05:00Z", "Sat, Jul 10, 2027 9 PM – 1 AM ET"),
+        ("2027-12-11T17:00Z", "2027-12-11T19:00Z", "Sat, Dec 11, 2027 12:00 – 2:00 PM ET"),
+        ("2027-07-11T01:00Z", "2027-07-11T05:00Z", "Sat, Jul 10, 2027 9:00 PM – 1:00 AM ET"),
         (
             "2027-07-10T14:00Z",
             "2027-07-11T20:00Z",
-            "Sat, Jul 10 – Sun, Jul 11, 2027 Sat 10 AM – Sun 4 PM ET",
+            "Sat, Jul 10 – Sun, Jul 11, 2027 Starts 10:00 AM, ends 4:00 PM ET",
         ),
     ],
 )
@@ -141,7 +141,7 @@ def test_groups_schedule_by_day(client):
         "Thursday, Aug 12",
         "10:15 AM Parade",
         "Friday, Aug 13",
-        "7 PM Bands",
+        "7:00 PM Bands",
     ]
 
 

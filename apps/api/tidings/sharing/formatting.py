@@ -57,8 +57,15 @@ def format_date_range(first_date: date, last_date: date) -> str:
 
 
 def format_time(value: datetime | time) -> str:
-    minutes = f":{value:%M}" if value.minute else ""
-    return f"{value.hour % 12 or 12}{minutes} {value:%p}"
+    return f"{value.hour % 12 or 12}:{value:%M %p}"
+
+
+def format_time_range(start: datetime, end: datetime) -> str:
+    """Return "7:30 – 9:30 PM" or "9:00 PM – 1:00 AM", as the app does."""
+    start_text = format_time(start)
+    if start.date() == end.date():
+        start_text = start_text.removesuffix(f" {end:%p}")
+    return f"{start_text} – {format_time(end)}"
 
 
 def format_schedule_time(iso_time: str) -> str:
@@ -71,7 +78,6 @@ def format_event_times(event: PublicEvent) -> str:
     start_text = format_time(event.starts_at)
     if event.ends_at is None:
         return f"{start_text} ET"
-    end_text = format_time(event.ends_at)
     if event.first_date == event.last_date:
-        return f"{start_text} – {end_text} ET"
-    return f"{event.starts_at:%a} {start_text} – {event.ends_at:%a} {end_text} ET"
+        return f"{format_time_range(event.starts_at, event.ends_at)} ET"
+    return f"Starts {start_text}, ends {format_time(event.ends_at)} ET"
