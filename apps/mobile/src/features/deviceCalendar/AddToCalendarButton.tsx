@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query'
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus'
 import type { ReactNode } from 'react'
+import { useWindowDimensions } from 'react-native'
 
 import { Button } from '@/components/Button'
 import { useShowToast } from '@/components/ToastProvider'
@@ -15,6 +16,9 @@ import { useUserDataStore } from '@/storage/UserDataProvider'
 
 import { CALENDAR_COPIES, useCalendarCopyStatus } from './calendarCopies'
 import { buildCalendarEntry } from './calendarEntry'
+
+/** In a narrower window, the icon and the label do not both fit beside Visit. */
+const MIN_WINDOW_WIDTH_FOR_ICON = 360
 
 const DUPLICATE_PROMPTS: Record<'current' | 'outdated', ConfirmationRequest> = {
   current: {
@@ -45,6 +49,7 @@ export function AddToCalendarButton({ listing }: { listing: Listing }): ReactNod
   const showToast = useShowToast()
   const snapshot = createSnapshot(listing)
   const copyStatus = useCalendarCopyStatus(snapshot)
+  const hasIcon = useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_ICON
 
   async function addToCalendar(): Promise<void> {
     const isConfirmed =
@@ -74,10 +79,10 @@ export function AddToCalendarButton({ listing }: { listing: Listing }): ReactNod
   return (
     <Button
       label="Add to calendar"
-      icon={CalendarPlus}
+      icon={hasIcon ? CalendarPlus : undefined}
       isPending={isPending}
       onPress={mutate}
-      className="grow"
+      className="shrink grow"
     />
   )
 }
