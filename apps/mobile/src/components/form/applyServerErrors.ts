@@ -4,16 +4,19 @@ import { getErrorBody, getErrorMessage } from '@/api/errors'
 
 /**
  * Shows each of a failed request's `fieldErrors` beside its field, and scrolls to the first.
- * Returns the message for the form as a whole: an error that has no field, else the request's own.
+ * Returns the message that no field shows, or undefined if the fields show all of them.
  */
 export function applyServerErrors<Values extends FieldValues>(
   form: UseFormReturn<Values>,
   error: unknown,
   toFieldName: (serverPath: string) => string = (serverPath) => serverPath,
-): string {
-  let formMessage = getErrorMessage(error)
+): string | undefined {
+  const fieldErrors = Object.entries(getErrorBody(error)?.fieldErrors ?? {})
+  if (fieldErrors.length === 0) return getErrorMessage(error)
+
+  let formMessage: string | undefined
   let shouldFocus = true
-  for (const [serverPath, message] of Object.entries(getErrorBody(error)?.fieldErrors ?? {})) {
+  for (const [serverPath, message] of fieldErrors) {
     const name = toFieldName(serverPath)
     if (isFieldName(form.getValues(), name)) {
       form.setError(name, { type: 'server', message }, { shouldFocus })

@@ -1,6 +1,5 @@
 import type { FieldValues, UseFormReturn } from 'react-hook-form'
 
-import { getErrorBody, getErrorMessage } from '@/api/errors'
 import { applyServerErrors } from '@/components/form/applyServerErrors'
 
 /**
@@ -15,8 +14,8 @@ export function createSubmitHandler<Values extends FieldValues>(
     try {
       await sendRequest(values)
     } catch (error) {
-      if (getErrorBody(error)?.fieldErrors) applyServerErrors(form, error)
-      else form.setError('root', { message: getErrorMessage(error) })
+      const message = applyServerErrors(form, error)
+      if (message) form.setError('root', { message })
     }
   })
 }

@@ -53,7 +53,8 @@ export function RecordForm<Values extends FieldValues>({
   useEffect(() => setIsDirty(isDirty), [setIsDirty, isDirty])
 
   function showError(error: unknown): void {
-    showToast({ message: applyServerErrors(form, error, toFieldName) })
+    const message = applyServerErrors(form, error, toFieldName)
+    showToast({ message: message ?? 'Not saved. Check the highlighted field.' })
   }
 
   function getButtonProps(intent: SaveIntent): Omit<ButtonProps, 'label'> {

@@ -35,7 +35,8 @@ export function useSubmitDraft(
     try {
       const { state, error } = await sendReceipt(store, receipt)
       if (state.status === 'failed') {
-        form.setError('root', { message: applyServerErrors(form, error, toFormFieldName) })
+        const message = applyServerErrors(form, error, toFormFieldName)
+        if (message) form.setError('root', { message })
         onRefused(receipt)
         return
       }
