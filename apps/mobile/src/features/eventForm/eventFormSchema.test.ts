@@ -30,6 +30,18 @@ test.each([
   expect(validateValues(overrides)).toEqual(expected)
 })
 
+test.each([{ place: 'Grange Hall' }, { town: 'aquinnah' }, { address: '1 State Rd' }])(
+  'rejects a pin after the change %p',
+  (change) => {
+    const location = { town: 'chilmark', place: 'Library', address: '' }
+    const pin = { ...location, lat: 41.34, lng: -70.74 }
+
+    expect(validateValues({ ...location, pin, ...change })).toEqual({
+      pin: 'Keep the pin or remove it.',
+    })
+  },
+)
+
 test('reports date errors together with text errors', () => {
   expect(validateValues({ title: '', startDate: '' })).toEqual({
     title: 'Enter a title.',

@@ -12,7 +12,7 @@ import { splitTimestamp, toIslandTimestamp } from '@/domain/islandTime'
 import { addFieldIssues } from './addFieldIssues'
 import { type DateWindow, findDateError } from './dateWindow'
 import type { EventFormValues } from './eventFormValues'
-import type { MapPin } from './eventLocation'
+import { isPinStale, type MapPin } from './eventLocation'
 import { type EventPeriod, toEventPeriod } from './eventPeriod'
 import { listOccurrenceDates, type Recurrence } from './recurrence'
 
@@ -47,6 +47,7 @@ export function createEventFormSchema(dateWindow: DateWindow): typeof eventField
       endDate: findEndDateError(values),
       endTime: findEndTimeError(values),
       'recurrence.untilDate': findRecurrenceError(values, dateWindow),
+      pin: findPinError(values),
     }),
   )
 }
@@ -83,6 +84,10 @@ function findEndTimeError(values: EventFormValues): string | undefined {
 function findDstGapError(date: IsoDate, time: IsoTime): string | undefined {
   const exists = splitTimestamp(toIslandTimestamp(date, time)).time === time
   return exists ? undefined : 'Clocks skip from 2 to 3 AM that night. Choose another time.'
+}
+
+function findPinError({ pin, ...location }: EventFormValues): string | undefined {
+  return pin && isPinStale(pin, location) ? 'Keep the pin or remove it.' : undefined
 }
 
 function findRecurrenceError(

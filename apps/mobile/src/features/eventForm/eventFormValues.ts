@@ -2,7 +2,7 @@
 import type { EventCategory, EventPayload } from '@/api/generated/types.gen'
 import { toOptionalText, toOptionalUrl } from '@/components/form/fieldSchemas'
 
-import { getCurrentPin, type LocationValues, toLocationValues } from './eventLocation'
+import { type LocationValues, toLocationValues } from './eventLocation'
 import { type PeriodValues, toEventPeriod, toPeriodValues } from './eventPeriod'
 import { NO_RECURRENCE, type Recurrence } from './recurrence'
 
@@ -61,15 +61,14 @@ export function toEventFormValues(event: EventContent): EventFormValues {
 /** `values` must have passed the event form's schema. */
 export function toEventContent(values: EventFormValues): EventContent {
   if (values.town === null) throw new Error('values.town is null: values were not validated')
-  const pin = getCurrentPin(values)
   return {
     title: values.title.trim(),
     ...toEventPeriod(values),
     town: values.town,
     place: values.place.trim(),
     address: toOptionalText(values.address),
-    lat: pin?.lat ?? null,
-    lng: pin?.lng ?? null,
+    lat: values.pin?.lat ?? null,
+    lng: values.pin?.lng ?? null,
     category: values.category,
     priceText: toOptionalText(values.priceText),
     url: toOptionalUrl(values.url),

@@ -12,11 +12,14 @@ export interface MapPin {
   lng: number
 }
 
-export interface LocationValues {
+export interface LocationText {
   town: Town | null
   place: string
   address: string
-  /** Can be stale. Read it through `getCurrentPin`. */
+}
+
+export interface LocationValues extends LocationText {
+  /** A stale pin fails validation. */
   pin: MapPin | null
 }
 
@@ -26,10 +29,11 @@ export function toLocationValues(location: EventLocation): LocationValues {
   return { ...text, pin: lat !== null && lng !== null ? { ...text, lat, lng } : null }
 }
 
-/** Returns null once the town, the place or the address differs from the pin's. */
-export function getCurrentPin({ town, place, address, pin }: LocationValues): MapPin | null {
-  if (!pin) return null
-  const isCurrent =
-    pin.town === town && pin.place === place.trim() && pin.address === address.trim()
-  return isCurrent ? pin : null
+export function isPinStale(pin: MapPin, { town, place, address }: LocationText): boolean {
+  return pin.town !== town || pin.place !== place.trim() || pin.address !== address.trim()
+}
+
+/** Assigns the coordinates of `pin` to the edited location. */
+export function relabelPin(pin: MapPin, { town, place, address }: LocationText): MapPin {
+  return { ...pin, town: town ?? pin.town, place: place.trim(), address: address.trim() }
 }

@@ -8,7 +8,8 @@ import { SingleChipField } from '@/components/form/ChipFields'
 import { TextField } from '@/components/form/TextField'
 import { TOWN_OPTIONS } from '@/domain/towns'
 
-import { getCurrentPin, type LocationValues, toLocationValues } from '../eventLocation'
+import { isPinStale, type LocationValues, toLocationValues } from '../eventLocation'
+import { StalePinField } from './StalePinField'
 import { VenueSuggestions } from './VenueSuggestions'
 
 const FIELD_NAMES = ['town', 'place', 'address', 'pin'] as const
@@ -18,7 +19,8 @@ export function LocationFields(): ReactNode {
   const [town, place, address, pin] = useWatch({ control, name: FIELD_NAMES })
   // Not reset on blur, so that the suggestions stay reachable once the keyboard is dismissed.
   const [areSuggestionsOpen, setAreSuggestionsOpen] = useState(false)
-  const hasPin = getCurrentPin({ town, place, address, pin }) !== null
+  const location = { town, place, address }
+  const hasStalePin = pin !== null && isPinStale(pin, location)
 
   function selectVenue(venue: PublicVenue): void {
     const values = toLocationValues({ ...venue, place: venue.name })
@@ -36,7 +38,7 @@ export function LocationFields(): ReactNode {
           name="place"
           label="Place"
           placeholder="A venue, a beach, a street"
-          hint={hasPin ? 'This place gets a pin on the map.' : undefined}
+          hint={pin && !hasStalePin ? 'This place gets a pin on the map.' : undefined}
           icon={MapPin}
           autoCapitalize="words"
           autoCorrect={false}
@@ -60,6 +62,7 @@ export function LocationFields(): ReactNode {
         autoCapitalize="words"
         onFocus={() => setAreSuggestionsOpen(false)}
       />
+      {hasStalePin && <StalePinField pin={pin} location={location} />}
     </>
   )
 }

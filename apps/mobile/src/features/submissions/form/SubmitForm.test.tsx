@@ -77,6 +77,31 @@ test('a suggested venue fills the town, the address and the coordinates', async 
   expect(server.submissions[0].payload).toMatchObject({ place: 'Grange Hall', ...location })
 })
 
+describe('after the place of a pinned event is edited', () => {
+  beforeEach(async () => {
+    const location = { town: 'westTisbury', place: 'Grange Hal', address: '' }
+    await openDraft({ ...location, pin: { ...location, lat: 41.38, lng: -70.67 } })
+    await enterText('Place', 'Grange Hall')
+  })
+
+  test('sends nothing until the pin is kept or removed', async () => {
+    await pressButton('Send for review')
+
+    expect(screen.getByRole('alert', { name: 'Keep the pin or remove it.' })).toBeOnTheScreen()
+    expect(server.submissions).toEqual([])
+  })
+
+  test.each([
+    ['Keep pin', { lat: 41.38, lng: -70.67 }],
+    ['Remove pin', { lat: null, lng: null }],
+  ])('"%s" sends %p', async (label, expected) => {
+    await pressButton(label)
+    await pressButton('Send for review')
+
+    expect(server.submissions[0].payload).toMatchObject(expected)
+  })
+})
+
 test('sends the dates of a weekly series without the skipped one', async () => {
   await openDraft()
   await pressButton('Repeats, Never')
@@ -156,6 +181,16 @@ test('a 4xx keeps the form and shows the server’s message', async () => {
 
   expect(screen.getByRole('alert', { name: 'This can’t be saved.' })).toBeOnTheScreen()
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Toddler Story Time')
+})
+
+test('shows the message of a refused field once', async () => {
+  const message = 'That port doesn’t exist.'
+  server.handlePost = () => [422, { message, fieldErrors: { 'payload.url': message } }]
+  await openDraft({ url: 'example.com:99999' })
+
+  await pressButton('Send for review')
+
+  expect(screen.getAllByText(message)).toHaveLength(1)
 })
 
 test('a failed storage write keeps the form, says so and sends nothing', async () => {
