@@ -1,18 +1,9 @@
+import { EVENT_TITLE, fillEventForm } from '../support/fillEventForm'
 import { expect, test } from '../support/fixtures'
-
-const TITLE = 'Toddler Story Time'
-
-async function fillEventForm(app, dateText) {
-  await app.getControl('textbox', 'Title').fill(TITLE)
-  await app.pickDate('Date', dateText)
-  await app.pickTime('Starts', '10:30 AM')
-  await app.getControl('radio', 'Chilmark').click()
-  await app.getControl('textbox', 'Place').fill('Chilmark Free Public Library')
-}
 
 async function approveSubmission(app) {
   await app.openUrl('/editor/review', { isSignedIn: true })
-  await app.pressButton(`Approve ${TITLE}`)
+  await app.pressButton(`Approve ${EVENT_TITLE}`)
   await expect(app.getControl('button', 'Undo')).toBeVisible()
 }
 
@@ -32,7 +23,7 @@ test('acceptance check 6: an offline submission is Queued, then Sent, then liste
   await app.openUrl('/submissions')
   await expect(app.getText('Approved')).toBeVisible()
   await app.openUrl('/events')
-  await expect(app.getText(TITLE)).toBeVisible()
+  await expect(app.getText(EVENT_TITLE)).toBeVisible()
 })
 
 test('acceptance check 7: a reversed time range and a 2028 date show inline errors and send nothing', async ({

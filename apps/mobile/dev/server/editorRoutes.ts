@@ -1,6 +1,6 @@
 import { Hono } from 'hono'
 
-import type { EditorSummary } from '@/api/generated/types.gen'
+import type { EditorEvent, EditorSummary } from '@/api/generated/types.gen'
 
 import { requireEditor } from './authRoutes'
 import { database } from './database'
@@ -40,7 +40,7 @@ editorRoutes.get('/editor/summary', requireEditor, (context) =>
   } satisfies EditorSummary),
 )
 
-type SearchableRecord = ({ title: string } | { name: string }) & { status?: string }
+type SearchableRecord = ({ title: string } | { name: string }) & Partial<Pick<EditorEvent, 'status' | 'firstDate' | 'lastDate'>>
 
 function addRecordRoutes(
   collection: string,
@@ -48,9 +48,11 @@ function addRecordRoutes(
   storeBody: (id: string, body: unknown) => SearchableRecord,
 ): void {
   editorRoutes.get(`/editor/${collection}`, requireEditor, (context) => {
-    const { search = '', status } = context.req.query()
+    const { search = '', status, from, to } = context.req.query()
     const items = [...table.values()]
       .filter((record) => !status || record.status === status)
+      .filter(({ lastDate = '' }) => !from || lastDate >= from)
+      .filter(({ firstDate = '' }) => !to || firstDate <= to)
       .filter((record) =>
         ('title' in record ? record.title : record.name)
           .toLowerCase()

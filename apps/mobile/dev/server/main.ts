@@ -35,7 +35,7 @@ app.onError((error, context) => {
 })
 
 storeSampleRecords()
-serve({ fetch: app.fetch, hostname: host, port: Number(port) }, () => {
-  console.log(`API:        http://${host}:${port} (in memory)`)
+serve({ fetch: app.fetch, hostname: host, port: Number(port) }, (address) => {
+  console.log(`API:        http://${host}:${address.port} (in memory)`)
   console.log(`Test login: ${TEST_LOGIN.email} / ${TEST_LOGIN.password}`)
 })
