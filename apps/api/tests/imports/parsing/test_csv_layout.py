@@ -18,6 +18,7 @@ def test_keeps_accents_and_line_breaks_in_each_encoding(encoding):
     [
         "title;date;start time\nClams, Corn;7/14/2027;7 PM",
         "title\tdate\tstart time\rClams, Corn\t7/14/2027\t7 PM",
+        "title;date;doors\nClams, Corn;7/14/2027 7 PM;6 PM",
         "sep=|\ntitle|date|start time\nClams, Corn|7/14/2027|7 PM",
         'START_TIME,Notes,Date,Title\n7 PM,ask Jo,7/14/2027,"Clams, Corn"',
         'Subject, Start Date, Time (ET)\n "Clams, Corn", 7/14/2027, 7 PM',
@@ -68,6 +69,18 @@ def test_reads_a_placeholder_as_a_blank_cell():
     assert parse_rows("title,date,url", "Fair,7/14/2027,N/A").entries[0].values.url is None
 
 
+def test_appends_an_address_column_to_the_place():
+    calendar = parse_rows("title,date,where,address", 'Fair,7/14/2027,Barn,"5 North Rd, Chilmark"')
+
+    assert calendar.entries[0].values.location == "Barn, 5 North Rd, Chilmark"
+
+
+def test_skips_a_private_row():
+    calendar = parse_rows("Subject,Start Date,Private", "Dentist,7/14/2027,True")
+
+    assert list_skip_reasons(calendar) == ["It’s a private entry."]
+
+
 def test_skips_a_repeated_row():
     calendar = parse_rows("title,date", "Fair,7/14/2027", "Fair,2027-07-14")
 
@@ -88,6 +101,7 @@ def test_keeps_rows_that_differ_only_in_place():
         (b"title,when\nFair,7/14/2027", "with the columns “title” and “date”"),
         (b"title,date,Date\nFair,7/14/2027,7/15/2027", "more than one “date” column"),
         (b'title,date\n"Fair,7/14/2027\nTalk,7/15/2027', "Row 2 has a quotation mark"),
+        (b"title,date,Doors\nFair,7/14/2027,7 PM", "Column 3, “Doors”, has times."),
         (b"PK\x03\x04\x14\x00", "Save the sheet as CSV"),
         (b"\x89PNG\r\n\x1a\n\x00\x81", "This isn’t an iCalendar file"),
     ],

@@ -15,6 +15,8 @@ from tidings.core.island_time import combine_island_time, get_island_date
 from tidings.core.towns import Town
 from tidings.core.validation_messages import format_summary
 
+PRIVATE_MESSAGE = "It’s a private entry."
+
 
 class EntryStatus(StrEnum):
     ACTIVE = "active"

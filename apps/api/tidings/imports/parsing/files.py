@@ -22,7 +22,7 @@ def parse_file(content: bytes, window: DateWindow, resolve_town: TownResolver) -
         raise SourceError(
             "This is a workbook or a ZIP archive. Save the sheet as CSV, or unzip the calendar."
         )
-    text = _decode(content)
+    text = _decode_text(content)
     if not text.strip():
         raise SourceError("This file is empty.")
     if ICALENDAR_START_PATTERN.search(text):
@@ -36,7 +36,7 @@ def parse_file(content: bytes, window: DateWindow, resolve_town: TownResolver) -
 
 def parse_icalendar(content: bytes, window: DateWindow, feed_url: str | None) -> ParsedCalendar:
     # Lines are unfolded before decoding, because a fold can split a multi-byte character.
-    text = _decode(FOLDED_LINE_PATTERN.sub(b"", content))
+    text = _decode_text(FOLDED_LINE_PATTERN.sub(b"", content))
     start = ICALENDAR_START_PATTERN.search(text)
     if not start:
         raise SourceError(
@@ -47,5 +47,5 @@ def parse_icalendar(content: bytes, window: DateWindow, feed_url: str | None) ->
     return parse_in_child_process(ParseRequest(text=text, window=window, feed_url=feed_url))
 
 
-def _decode(content: bytes) -> str:
+def _decode_text(content: bytes) -> str:
     return UnicodeDammit(content, user_encodings=["utf-8", "windows-1252"]).unicode_markup or ""

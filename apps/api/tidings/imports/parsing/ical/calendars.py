@@ -10,6 +10,7 @@ from icalendar import Calendar, Component, vUTCOffset
 from tidings.imports.errors import SourceError
 from tidings.imports.limits import check_event_count
 from tidings.imports.parsing.entries import (
+    PRIVATE_MESSAGE,
     ParsedCalendar,
     SkippedEntry,
     SourceEntry,
@@ -40,7 +41,6 @@ TIME_ZONE_DEFINITION_PATTERN = re.compile(r"BEGIN:VTIMEZONE.*?END:VTIMEZONE", re
 CALENDAR_END_PATTERN = re.compile("END:VCALENDAR", re.IGNORECASE)
 # What icalendar raises on malformed input.
 SYNTAX_ERRORS = (ValueError, AttributeError, LookupError, TypeError, AssertionError)
-PRIVATE_MESSAGE = "It’s a private entry."
 
 # iCloud exports invalid historical offsets, such as TZOFFSETFROM:+5328.
 vUTCOffset.ignore_exceptions = True

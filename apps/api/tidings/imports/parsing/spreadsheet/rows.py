@@ -17,6 +17,7 @@ from tidings.core.validation_messages import format_field_error
 from tidings.imports.matching.names import normalize_name
 from tidings.imports.matching.towns import find_named_town
 from tidings.imports.parsing.entries import (
+    PRIVATE_MESSAGE,
     DateWindow,
     ParsedCalendar,
     SkippedEntry,
@@ -38,6 +39,7 @@ from tidings.imports.parsing.spreadsheet.timing import TimingReader
 
 URL_ADAPTER: TypeAdapter[str | None] = TypeAdapter(OptionalWebUrl)
 PHONE_ADAPTER: TypeAdapter[str | None] = TypeAdapter(OptionalPhone)
+TRUE_SPELLINGS = {"true", "yes", "y", "1", "x"}
 
 
 def parse_csv(text: str, window: DateWindow, resolve_town: TownResolver) -> ParsedCalendar:
@@ -66,6 +68,8 @@ def _build_row_key(values: SourceValues, town: Town) -> str:
 
 
 def _check_cells(row: Row) -> None:
+    if get_cell(row, Column.PRIVATE).text.lower() in TRUE_SPELLINGS:
+        raise ValueError(PRIVATE_MESSAGE)
     if row.has_extra_cells:
         raise ValueError(
             f"Row {row.number} has more cells than the header. "
@@ -78,12 +82,13 @@ def _check_cells(row: Row) -> None:
 
 def _read_source_values(row: Row, timing: Timing) -> SourceValues:
     category_name = get_cell(row, Column.CATEGORY).text
+    place, address = get_cell(row, Column.PLACE).text, get_cell(row, Column.ADDRESS).text
     return SourceValues(
         title=_read_title(row),
         starts_at=timing.starts_at,
         ends_at=timing.ends_at,
         all_day=timing.all_day,
-        location=convert_to_location(get_cell(row, Column.PLACE).text),
+        location=convert_to_location(f"{place}\n{address}"),
         town=get_cell(row, Column.TOWN).parse(_parse_town),
         category_names=[category_name] if category_name else [],
         price_text=convert_to_line(get_cell(row, Column.PRICE).text, MAX_SHORT_TEXT_LENGTH) or None,

@@ -10,6 +10,8 @@ from itertools import islice
 from tidings.imports.errors import SourceError
 from tidings.imports.limits import MAX_FILE_BYTES, check_event_count
 from tidings.imports.matching.names import normalize_name
+from tidings.imports.parsing.spreadsheet.dates import split_date_and_time
+from tidings.imports.parsing.spreadsheet.times import is_time_text
 
 
 class Column(StrEnum):
@@ -25,19 +27,26 @@ class Column(StrEnum):
     URL = "url"
     PHONE = "phone"
     DESCRIPTION = "description"
+    ADDRESS = "address"
+    # In the CSV formats of Outlook and Google Calendar.
+    PRIVATE = "private"
 
 
 # An alias applies only when no header has the column's own name.
 COLUMN_ALIASES = {
-    Column.TITLE: ["event title", "event name", "event", "subject", "name"],
-    Column.DATE: ["start date", "event date"],
-    Column.START_TIME: ["time", "start", "starts"],
-    Column.END_TIME: ["end", "ends"],
-    Column.PLACE: ["venue", "location"],
-    Column.PRICE: ["cost", "admission"],
+    Column.TITLE: ["event title", "event name", "name of event", "event", "subject", "name"],
+    Column.DATE: ["start date", "event date", "date of event", "dates"],
+    Column.START_TIME: ["time", "times", "event time", "hours", "start", "starts", "begins"],
+    Column.END_TIME: ["end", "ends", "until", "finish", "finish time"],
+    Column.END_DATE: ["last day", "last date"],
+    Column.TOWN: ["city", "village"],
+    Column.PLACE: ["venue", "venue name", "location", "location name", "where"],
+    Column.CATEGORY: ["categories", "type"],
+    Column.PRICE: ["cost", "admission", "fee"],
     Column.URL: ["website", "link"],
     Column.PHONE: ["phone number", "telephone"],
-    Column.DESCRIPTION: ["details"],
+    Column.DESCRIPTION: ["details", "event description"],
+    Column.ADDRESS: ["street address", "venue address"],
 }
 REQUIRED_COLUMNS = {Column.TITLE, Column.DATE}
 SEPARATORS = ",;\t|"
@@ -60,7 +69,7 @@ class Row:
 class Header:
     row_number: int
     separator: str
-    cell_count: int
+    labels: list[str]
     column_indexes: dict[Column, int]
 
 
@@ -76,7 +85,9 @@ def read_rows(text: str) -> list[Row]:
             if index < len(values) and (cell := values[index].strip())
         }
         if cells:
-            has_extra_cells = any(value.strip() for value in values[header.cell_count :])
+            if Column.START_TIME not in header.column_indexes:
+                _check_ignored_times(header, values, cells.get(Column.DATE, ""))
+            has_extra_cells = any(value.strip() for value in values[len(header.labels) :])
             rows.append(Row(number, cells, has_extra_cells))
             check_event_count(len(rows))
     return rows
@@ -94,7 +105,7 @@ def _find_header(text: str) -> Header:
             column_indexes = _find_column_indexes(names)
             if column_indexes.keys() >= REQUIRED_COLUMNS:
                 _check_unique_columns(names, column_indexes)
-                return Header(number, separator, len(values), column_indexes)
+                return Header(number, separator, values, column_indexes)
     raise SourceError(
         "This isn’t an iCalendar file, or a CSV file with the columns “title” and “date”. "
         "The template shows the layout."
@@ -119,6 +130,18 @@ def _check_unique_columns(names: list[str], column_indexes: dict[Column, int]) -
     for column, index in column_indexes.items():
         if names.count(names[index]) > 1:
             raise SourceError(f"This file has more than one “{column}” column. Keep only one.")
+
+
+def _check_ignored_times(header: Header, values: list[str], date_text: str) -> None:
+    """Refuse the file if a row's only time is in an unknown column: it would become all-day."""
+    _, time_text = split_date_and_time(date_text)
+    if time_text:
+        return
+    for index, (label, value) in enumerate(zip(header.labels, values, strict=False)):
+        if index not in header.column_indexes.values() and is_time_text(value):
+            raise SourceError(
+                f"Column {index + 1}, “{label:.60}”, has times. Name it “start time”, or remove it."
+            )
 
 
 def _split_records(text: str, separator: str) -> Iterator[tuple[int, list[str]]]:

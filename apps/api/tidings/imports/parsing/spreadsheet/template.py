@@ -11,6 +11,7 @@ EXAMPLE_ROW = {
     Column.DATE: "7/14/2026",
     Column.START_TIME: "7:00 PM",
     Column.END_TIME: "9:00 PM",
+    Column.END_DATE: "",
     Column.TOWN: "Oak Bluffs",
     Column.PLACE: "Ocean Park",
     Column.CATEGORY: "music",
@@ -23,7 +24,7 @@ EXAMPLE_ROW = {
 
 def render_template() -> bytes:
     output = io.StringIO()
-    writer = csv.DictWriter(output, fieldnames=list(Column))
+    writer = csv.DictWriter(output, fieldnames=list(EXAMPLE_ROW))
     writer.writeheader()
     writer.writerow(EXAMPLE_ROW)
     # The byte order mark makes Excel open and save the file as UTF-8.
