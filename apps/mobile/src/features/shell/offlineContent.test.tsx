@@ -7,6 +7,7 @@ import { mockApi } from '@tests/mockApi'
 import { renderApp, restartApp } from '@tests/renderApp'
 
 const guides = [buildGuide({ title: 'Beach days' })]
+const GUIDES_STORAGE_KEY = 'cache-["content","guides"]'
 const GUIDES_URL = /^\/guides/
 
 const restartOffline = () =>
@@ -66,11 +67,31 @@ describe('restart', () => {
   })
 
   it('downloads content again if its cache entry is corrupt', async () => {
-    await AsyncStorage.setItem('cache-["content","guides"]', '{"state":{"da')
+    await AsyncStorage.setItem(GUIDES_STORAGE_KEY, '{"state":{"da')
 
     await renderApp('/guides', { guides })
 
     expect(screen.getByText('Beach days')).toBeOnTheScreen()
+  })
+
+  it('downloads content again if its cache entry fails validation', async () => {
+    await renderApp('/guides', { guides })
+    const entry = JSON.parse(await AsyncStorage.getItem(GUIDES_STORAGE_KEY))
+    entry.state.data[0].seasons = null
+    await AsyncStorage.setItem(GUIDES_STORAGE_KEY, JSON.stringify(entry))
+
+    await restartApp('/guides', { guides })
+
+    expect(screen.getByText('Beach days')).toBeOnTheScreen()
+  })
+
+  it('retains every valid cache entry', async () => {
+    await renderApp('/guides', { guides })
+    const storageKeys = await AsyncStorage.getAllKeys()
+
+    await restartOffline()
+
+    expect(await AsyncStorage.getAllKeys()).toEqual(storageKeys)
   })
 
   it('evicts the months before the month of yesterday', async () => {
