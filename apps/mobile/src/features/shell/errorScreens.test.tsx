@@ -1,8 +1,14 @@
 import { screen } from '@testing-library/react-native'
 import { pressButton } from '@tests/actions'
-import { buildEvent } from '@tests/factories'
+import { buildEvent, buildWeekend } from '@tests/factories'
 import { createFakeServices } from '@tests/fakeServices'
 import { renderApp } from '@tests/renderApp'
+
+jest.mock('@/features/more/AboutScreen', () => ({
+  AboutScreen() {
+    throw new Error('AboutScreen failed to render')
+  },
+}))
 
 describe('crash screen', () => {
   const RENDER_ERROR = new Error('PinMap failed to render')
@@ -41,6 +47,23 @@ describe('crash screen', () => {
     await pressButton('Try again')
 
     expect(screen.getByRole('heading', { name: 'Weekends' })).toBeOnTheScreen()
+  })
+
+  it('does not reopen a launch link whose first render throws', async () => {
+    await renderApp('/about')
+
+    await pressButton('Try again')
+
+    expect(screen.getByRole('heading', { name: 'Weekends' })).toBeOnTheScreen()
+  })
+
+  it('refetches the content on "Try again"', async () => {
+    const { content } = await renderCrashingScreen()
+    content.weekends = [buildWeekend({ title: 'Harbor Festival' })]
+
+    await pressButton('Try again')
+
+    expect(screen.getByRole('button', { name: /^Featured: Harbor Festival/ })).toBeOnTheScreen()
   })
 })
 
