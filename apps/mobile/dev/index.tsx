@@ -8,6 +8,7 @@ import { Root } from '@/Root'
 import { createPreviewServices } from './preview/createPreviewServices'
 import { DevMenu } from './preview/DevMenu'
 import { LargeTextStyles } from './preview/LargeTextStyles'
+import { SwitchStyles } from './preview/SwitchStyles'
 import { SystemOverlays } from './preview/SystemOverlays'
 
 // The end-to-end tests set no address: they serve the preview and the API from one origin.
@@ -19,6 +20,7 @@ function PreviewApp(): ReactNode {
       <DevMenu />
       <SystemOverlays />
       <LargeTextStyles />
+      <SwitchStyles />
     </Root>
   )
 }

@@ -22,7 +22,7 @@ export function Cover({
         accessibilityLabel=""
         source={ILLUSTRATIONS.get(illustrationKey) ?? ILLUSTRATIONS.get(DEFAULT_ILLUSTRATION_KEY)}
         // The subject of each illustration is in its upper two thirds.
-        contentPosition={{ top: '32%', left: '50%' }}
+        contentPosition={{ top: '24%', left: '50%' }}
         style={StyleSheet.absoluteFill}
       />
       {coverUrl && coverUrl !== failedUrl ? (

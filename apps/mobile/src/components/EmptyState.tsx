@@ -1,9 +1,15 @@
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
+import { clamp } from 'react-native-reanimated'
 
 import { Button } from './Button'
 import { Cover } from './Cover'
 import { Text } from './Text'
+
+const MIN_ILLUSTRATION_SIZE = 96
+const MAX_ILLUSTRATION_SIZE = 200
+/** The part of a short window that the text, the action and the screen's bars need. */
+const RESERVED_HEIGHT = 450
 
 interface EmptyStateProps {
   illustrationKey: string
@@ -12,15 +18,21 @@ interface EmptyStateProps {
   action?: { label: string; onPress: () => void }
 }
 
+/** Centers itself in the space that its parent leaves. */
 export function EmptyState({
   illustrationKey,
   title,
   message,
   action,
 }: EmptyStateProps): ReactNode {
+  const availableHeight = useWindowDimensions().height - RESERVED_HEIGHT
+  const size = clamp(availableHeight, MIN_ILLUSTRATION_SIZE, MAX_ILLUSTRATION_SIZE)
   return (
-    <View className="w-full max-w-[380px] grow items-center justify-center gap-2 self-center px-4 py-10">
-      <View className="mb-3 size-[200px] overflow-hidden rounded-full bg-muted">
+    <View className="w-full max-w-[380px] grow items-center justify-center gap-2 self-center px-4 pb-10 pt-4">
+      <View
+        className="mb-3 overflow-hidden rounded-full bg-muted"
+        style={{ width: size, height: size }}
+      >
         <Cover source={{ illustrationKey }} />
       </View>
       <Text role="heading" aria-level={1} variant="heroTitle" className="text-center">

@@ -11,13 +11,13 @@ interface GlassProps extends ViewProps {
   borderRadius: number
 }
 
-/** A frosted surface: the system material where it exists, otherwise a nearly opaque fill. */
+/** The system's glass material. Where there is none, an opaque fill, because nothing blurs the picture. */
 export function Glass({ borderRadius, style, children, ...props }: GlassProps): ReactNode {
   const { scheme, colors } = useTheme()
   const hasMaterial = isLiquidGlassAvailable()
   return (
     <View
-      style={[{ borderRadius }, !hasMaterial && { backgroundColor: colors.glass }, style]}
+      style={[{ borderRadius }, !hasMaterial && { backgroundColor: colors.card }, style]}
       {...props}
     >
       {hasMaterial && (

@@ -17,6 +17,9 @@ import {
 import { IconButton } from './IconButton'
 import { Text } from './Text'
 
+/** The diameter of a `DayNumber`. */
+export const DAY_NUMBER_SIZE = 40
+
 const WEEKDAY_NAMES = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat']
 const COLUMN_CLASSES = 'w-[14.28%] items-center'
 
@@ -104,9 +107,10 @@ export function DayNumber({ date, isSelected, hasDot }: DayNumberProps): ReactNo
     <View className="items-center gap-0.5">
       <View
         className={clsx(
-          'size-10 items-center justify-center rounded-full',
+          'items-center justify-center rounded-full',
           isSelected ? 'bg-foreground' : 'bg-background',
         )}
+        style={{ width: DAY_NUMBER_SIZE, height: DAY_NUMBER_SIZE }}
       >
         <Text variant="columnNumber" color={isSelected ? 'background' : 'foreground'}>
           {formatDate(date, 'dayOfMonth')}

@@ -5,13 +5,12 @@ import type { ReactNode } from 'react'
 import { Pressable, View } from 'react-native'
 
 import { Icon } from './Icon'
+import { ROW_CLASSES, RowLabel, type RowLabelProps } from './Row'
 import { Text } from './Text'
 
-interface NavigationRowProps {
-  label: string
+interface NavigationRowProps extends RowLabelProps {
   onPress: () => void
   icon?: LucideIcon
-  description?: string
   /** The current value of the setting that the row opens. */
   valueText?: string
   /** A tag or an indicator. */
@@ -33,21 +32,11 @@ export function NavigationRow({
     <Pressable
       role="button"
       onPress={() => onPress()}
-      className={clsx(
-        'min-h-[54px] flex-row items-center gap-3 px-4 py-3 active:opacity-60',
-        isSelected && 'bg-primary-subtle',
-      )}
+      className={clsx(ROW_CLASSES, 'active:opacity-60', isSelected && 'bg-primary-subtle')}
     >
       {icon && <Icon icon={icon} />}
-      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
-        <View className="shrink">
-          <Text>{label}</Text>
-          {Boolean(description) && (
-            <Text variant="metadata" color="muted-foreground">
-              {description}
-            </Text>
-          )}
-        </View>
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
+        <RowLabel label={label} description={description} />
         {Boolean(valueText) && (
           <Text variant="metadata" color="muted-foreground">
             {valueText}

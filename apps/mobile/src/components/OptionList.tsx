@@ -1,3 +1,4 @@
+import { clsx } from 'clsx'
 import { selectionAsync } from 'expo-haptics'
 import Check from 'lucide-react-native/icons/check'
 import type { ReactNode } from 'react'
@@ -6,6 +7,7 @@ import { Pressable, View } from 'react-native'
 import { RowGroup } from './Card'
 import { Icon } from './Icon'
 import type { Option } from './Option'
+import { ROW_CLASSES } from './Row'
 import { Text } from './Text'
 
 interface OptionListProps<Value> {
@@ -36,7 +38,7 @@ export function OptionList<Value>({
             role="radio"
             aria-checked={option.value === value}
             onPress={() => selectValue(option.value)}
-            className="min-h-[54px] flex-row items-center gap-3 px-4 py-3 active:opacity-60"
+            className={clsx(ROW_CLASSES, 'active:opacity-60')}
           >
             {option.icon && <Icon icon={option.icon} />}
             <Text className="flex-1">{option.label}</Text>

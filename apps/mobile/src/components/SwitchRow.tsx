@@ -3,11 +3,9 @@ import { Switch, View } from 'react-native'
 
 import { useTheme } from '@/theme/ThemeProvider'
 
-import { Text } from './Text'
+import { ROW_CLASSES, RowLabel, type RowLabelProps } from './Row'
 
-interface SwitchRowProps {
-  label: string
-  description?: string
+interface SwitchRowProps extends RowLabelProps {
   value: boolean
   onChange: (value: boolean) => void
 }
@@ -16,15 +14,8 @@ interface SwitchRowProps {
 export function SwitchRow({ label, description, value, onChange }: SwitchRowProps): ReactNode {
   const { colors } = useTheme()
   return (
-    <View className="min-h-[54px] flex-row items-center gap-3 px-4 py-3">
-      <View className="flex-1">
-        <Text>{label}</Text>
-        {Boolean(description) && (
-          <Text variant="metadata" color="muted-foreground">
-            {description}
-          </Text>
-        )}
-      </View>
+    <View className={ROW_CLASSES}>
+      <RowLabel label={label} description={description} />
       {/* On iOS, Switch sets alignSelf: 'flex-start', which this view confines. */}
       <View>
         <Switch

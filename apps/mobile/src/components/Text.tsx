@@ -25,7 +25,7 @@ const VARIANTS = {
   columnNumber: { size: 'column-number', classes: 'font-serif text-column-number' },
 } as const
 
-interface TextProps extends NativeTextProps {
+export interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANTS
   color?: ColorName
 }

@@ -1,5 +1,5 @@
 import { Image } from 'expo-image'
-import type { ReactNode } from 'react'
+import type { PropsWithChildren, ReactNode } from 'react'
 import { View } from 'react-native'
 
 import type { Coordinates } from '@/services/Services'
@@ -12,8 +12,8 @@ const TILE_SIZE = {
   height: `${100 / MAP_FRAME.height}%`,
 } as const
 
-/** The island with one pin, laid out from the bundled tiles without a map SDK. */
-export function TileMap(coordinates: Coordinates): ReactNode {
+/** The island, laid out from the bundled tiles without a map SDK. `children` overlay it. */
+export function IslandMap({ children }: PropsWithChildren): ReactNode {
   const { scheme } = useTheme()
   return (
     <View className="overflow-hidden" style={{ aspectRatio: MAP_FRAME.width / MAP_FRAME.height }}>
@@ -26,10 +26,19 @@ export function TileMap(coordinates: Coordinates): ReactNode {
           style={{ position: 'absolute', ...TILE_SIZE, ...toFrameOffsets(tile) }}
         />
       ))}
+      {children}
+    </View>
+  )
+}
+
+/** The island with one pin. */
+export function TileMap(coordinates: Coordinates): ReactNode {
+  return (
+    <IslandMap>
       <View className="absolute -m-[15px]" style={toFrameOffsets(projectCoordinates(coordinates))}>
         <MapPin />
       </View>
-    </View>
+    </IslandMap>
   )
 }
 

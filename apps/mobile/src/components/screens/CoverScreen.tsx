@@ -10,15 +10,16 @@ import { Cover, type CoverSource } from '../Cover'
 import { ActionBar } from '../FloatingBar'
 import { IsOverPictureContext } from '../Glass'
 import { ContentColumn } from './ContentColumn'
-import { useFloatingBarClearance, useIsWideWindow, useTopInset } from './layout'
-import { useIsDetailPane } from './SplitView'
+import { useFloatingBarClearance, useTopInset } from './layout'
+import { useIsDetailPane, useScreenWidth } from './SplitView'
 import { type ScreenProps, TopBar } from './TopBar'
 import { useScrollThreshold } from './useScrollThreshold'
 
 const CONTENT_OVERLAP = 30
 const TOP_BAR_HEIGHT = 52
-/** Keeps the heading visible on a phone in landscape. */
-const MAX_COVER_WINDOW_FRACTION = 0.55
+const COVER_ASPECT_RATIO = 1.18
+/** Keeps the heading visible in landscape. */
+const MAX_COVER_WINDOW_FRACTION = 0.6
 
 interface CoverScreenProps extends ScreenProps, PropsWithChildren {
   cover: CoverSource
@@ -78,6 +79,6 @@ export function CoverScreen({
 }
 
 function useCoverHeight(): number {
-  const preferredHeight = useIsWideWindow() ? 450 : 330
+  const preferredHeight = useScreenWidth() / COVER_ASPECT_RATIO
   return Math.min(preferredHeight, useWindowDimensions().height * MAX_COVER_WINDOW_FRACTION)
 }

@@ -41,12 +41,13 @@ export function FormScreen({
       <KeyboardAwareScrollView
         ref={scrollViewRef}
         bottomOffset={KEYBOARD_OFFSET}
+        contentContainerStyle={{ flexGrow: 1 }}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         onScroll={handleScroll}
       >
-        <View ref={contentRef} collapsable={false}>
-          <ContentColumn className="gap-4 pt-1" style={{ paddingBottom }}>
+        <View ref={contentRef} collapsable={false} className="grow">
+          <ContentColumn className="grow gap-4 pt-1" style={{ paddingBottom }}>
             {isDetailPane && <ScreenHeading {...screenProps} />}
             <ScrollToFieldContext value={scrollToField}>{children}</ScrollToFieldContext>
           </ContentColumn>

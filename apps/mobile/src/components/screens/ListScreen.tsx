@@ -53,9 +53,9 @@ export function ListScreen<Item>({
             {controls}
           </ContentColumn>
         }
-        ListEmptyComponent={<ContentColumn>{fallback}</ContentColumn>}
+        ListEmptyComponent={<ContentColumn className="grow">{fallback}</ContentColumn>}
         ListFooterComponent={<ContentColumn>{listFooter}</ContentColumn>}
-        contentContainerStyle={{ paddingBottom }}
+        contentContainerStyle={{ flexGrow: 1, paddingBottom }}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

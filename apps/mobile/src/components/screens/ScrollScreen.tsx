@@ -18,11 +18,12 @@ export function ScrollScreen({
     <ScreenFrame {...screenProps} isScrolled={isScrolled}>
       <ScrollView
         tabIndex={0}
+        contentContainerClassName="grow"
         keyboardShouldPersistTaps="handled"
         onScroll={handleScroll}
         scrollEventThrottle={32}
       >
-        <ContentColumn className="gap-3" style={{ paddingBottom }}>
+        <ContentColumn className="grow gap-3" style={{ paddingBottom }}>
           <ScreenHeading {...screenProps} />
           {children}
         </ContentColumn>

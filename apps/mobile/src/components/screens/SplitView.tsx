@@ -8,15 +8,22 @@ import {
   useCallback,
   useState,
 } from 'react'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 
-import { Text } from '../Text'
+import { EmptyPane } from './EmptyPane'
 import { useIsWideWindow, useListPaneWidth } from './layout'
 
 const IsDetailPaneContext = createContext(false)
 
 export function useIsDetailPane(): boolean {
   return use(IsDetailPaneContext)
+}
+
+/** The width of the enclosing detail pane or, outside one, of the window. */
+export function useScreenWidth(): number {
+  const { width } = useWindowDimensions()
+  const listPaneWidth = useListPaneWidth()
+  return useIsDetailPane() ? width - listPaneWidth : width
 }
 
 interface SplitViewProps extends PropsWithChildren {
@@ -47,19 +54,6 @@ export function SplitView({
           <IsDetailPaneContext value={isWideWindow}>{detail || <EmptyPane />}</IsDetailPaneContext>
         </View>
       )}
-    </View>
-  )
-}
-
-function EmptyPane(): ReactNode {
-  return (
-    <View aria-hidden className="flex-1 items-center justify-center">
-      <Text variant="screenTitle" color="primary-text">
-        tidings
-      </Text>
-      <Text variant="metadata" color="muted-foreground">
-        Martha’s Vineyard
-      </Text>
     </View>
   )
 }

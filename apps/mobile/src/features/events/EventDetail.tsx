@@ -1,9 +1,8 @@
 import { useQuery } from '@tanstack/react-query'
 import { router, useLocalSearchParams } from 'expo-router'
-import Info from 'lucide-react-native/icons/info'
 import type { ReactNode } from 'react'
 
-import { Notice } from '@/components/Notice'
+import { ScheduleStatusNotice } from '@/components/ScheduleStatusNotice'
 import { MissingRecordScreen } from '@/components/screens/MissingRecordScreen'
 import { ScrollScreen } from '@/components/screens/ScrollScreen'
 import { clampDate } from '@/domain/dates'
@@ -73,13 +72,7 @@ export function EventDetail({
       actions={<ListingActions listing={listing} />}
       footer={hasListingFooter(listing) && <ListingFooter listing={listing} />}
     >
-      {event.scheduleStatusNote !== null && (
-        <Notice
-          icon={Info}
-          message={event.scheduleStatusNote}
-          variant={event.scheduleStatus === 'scheduled' ? 'accent' : 'destructive'}
-        />
-      )}
+      <ScheduleStatusNotice record={event} />
       <EventBody event={event} />
       <SameDaySection
         event={event}

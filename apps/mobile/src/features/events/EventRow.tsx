@@ -5,6 +5,7 @@ import { Pressable, View } from 'react-native'
 
 import type { AnalyticsScreen, PublicEvent } from '@/api/generated/types.gen'
 import { Icon } from '@/components/Icon'
+import { MetadataLine } from '@/components/MetadataLine'
 import { SCHEDULE_STATUS_LABELS, ScheduleStatusTag } from '@/components/ScheduleStatusTag'
 import { Tag } from '@/components/Tag'
 import { Text } from '@/components/Text'
@@ -17,7 +18,7 @@ import { useIsLargeText } from '@/services/accessibility'
 
 import { EVENT_CATEGORY_ICONS } from './eventCategories'
 import { EVENT_CATEGORY_NAMES } from './eventCategoryNames'
-import { formatEventDateTime, formatEventLocation, formatEventTimeOnDate } from './eventFormats'
+import { formatEventDateTime, formatEventTimeOnDate } from './eventFormats'
 import type { EventSelection } from './eventSelection'
 
 interface EventRowProps {
@@ -87,9 +88,7 @@ export const EventRow = memo(function EventRow({
         <Text variant="rowTitle" color={statusLabel ? 'muted-foreground' : 'foreground'}>
           {event.title}
         </Text>
-        <Text variant="metadata" color="muted-foreground">
-          {formatEventLocation(event)}
-        </Text>
+        <MetadataLine parts={[event.place, TOWN_NAMES[event.town]]} />
       </Pressable>
       {event.url !== null && (
         <View className={isLargeText ? 'items-start px-4 pb-3.5' : '-ml-2 justify-center pr-3.5'}>

@@ -91,14 +91,14 @@ describe('as time passes', () => {
   })
 
   it('does not re-render an unchanged row on a clock tick', async () => {
-    const formatEventLocation = jest.spyOn(eventFormats, 'formatEventLocation')
+    const formatEventTimeOnDate = jest.spyOn(eventFormats, 'formatEventTimeOnDate')
     await renderApp('/events', { events: [buildEvent()] })
-    expect(formatEventLocation).toHaveBeenCalled()
-    formatEventLocation.mockClear()
+    expect(formatEventTimeOnDate).toHaveBeenCalled()
+    formatEventTimeOnDate.mockClear()
 
     await advanceTime(60_000)
 
-    expect(formatEventLocation).not.toHaveBeenCalled()
+    expect(formatEventTimeOnDate).not.toHaveBeenCalled()
   })
 
   it('selects the new day at island midnight', async () => {

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 
 import type { PublicGuide } from '@/api/generated/types.gen'
+import { MetadataLine } from '@/components/MetadataLine'
 import { Text } from '@/components/Text'
 import { formatDate } from '@/domain/dateFormats'
 import type { IsoDate } from '@/domain/dates'
@@ -19,11 +20,13 @@ export function formatUpdatedDate(guide: PublicGuide, today: IsoDate): string {
 export function GuideMetadata({ guide }: { guide: PublicGuide }): ReactNode {
   const today = useToday()
   return (
-    <Text variant="metadata" color="muted-foreground">
-      <Text variant="metadataStrong" color="primary-text">
-        {GUIDE_CATEGORY_NAMES[guide.category]}
-      </Text>
-      {` · ${formatUpdatedDate(guide, today)}`}
-    </Text>
+    <MetadataLine
+      parts={[
+        <Text key="category" variant="metadataStrong" color="primary-text">
+          {GUIDE_CATEGORY_NAMES[guide.category]}
+        </Text>,
+        formatUpdatedDate(guide, today),
+      ]}
+    />
   )
 }

@@ -5,8 +5,8 @@ import { View } from 'react-native'
 
 import type { PublicGuidePlace } from '@/api/generated/types.gen'
 import { Button } from '@/components/Button'
+import { MetadataLine } from '@/components/MetadataLine'
 import { Text } from '@/components/Text'
-import { joinParts } from '@/domain/textFormats'
 import { TOWN_NAMES } from '@/domain/towns'
 import { buildPhoneUrl } from '@/features/links/phoneUrl'
 import { useLinks } from '@/features/links/useLinks'
@@ -19,16 +19,11 @@ export function GuidePlaceRow({
 }): ReactNode {
   const { openUrl, openDirections } = useLinks()
   const phoneUrl = phone === null ? undefined : buildPhoneUrl(phone)
-  const details = joinParts([town && TOWN_NAMES[town], phone])
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2 px-4 py-3.5">
       <View className="min-w-56 shrink">
         <Text variant="rowTitle">{name}</Text>
-        {details !== '' && (
-          <Text variant="metadata" color="muted-foreground">
-            {details}
-          </Text>
-        )}
+        <MetadataLine parts={[town && TOWN_NAMES[town], phone]} />
       </View>
       <View className="shrink flex-row flex-wrap gap-2">
         {town && (

@@ -1,20 +1,21 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list'
+import { FlashList } from '@shopify/flash-list'
 import { useQuery } from '@tanstack/react-query'
-import { type Href, router, useScrollToTop } from 'expo-router'
-import { type ReactNode, useRef, useState } from 'react'
+import { type Href, router } from 'expo-router'
+import { type ReactNode, useState } from 'react'
 import { View } from 'react-native'
 
 import type { GuideCategory, PublicGuide } from '@/api/generated/types.gen'
 import { ChipRow } from '@/components/ChipRow'
 import { EmptyState } from '@/components/EmptyState'
 import { QueryFallback } from '@/components/QueryFallback'
-import { useFloatingBarClearance } from '@/components/screens/layout'
 import { ScreenTitle } from '@/components/screens/ScreenTitle'
 import { useSplitSelection } from '@/components/screens/SplitView'
 import { TabScreen } from '@/components/screens/TabScreen'
-import { usePullToRefresh } from '@/components/usePullToRefresh'
+import { useTabListProps } from '@/components/screens/useTabListProps'
+import { formatCount } from '@/domain/textFormats'
 import { useScreenView, useTrackUsage } from '@/features/analytics/usageTracking'
 import { SponsorBanner } from '@/features/sponsors/SponsorBanner'
+import { useAnnouncement } from '@/services/accessibility'
 import { useToday } from '@/services/ClockProvider'
 
 import { GuideCard, GuideCardsSkeleton } from './GuideCard'
@@ -34,12 +35,10 @@ export function GuidesScreen(): ReactNode {
   const guides = allGuides.filter((guide) => !category || guide.category === category)
   const [selectedId, selectGuide] = useSplitSelection(guides[0]?.id, getGuideHref)
 
-  const listRef = useRef<FlashListRef<PublicGuide>>(null)
-  const refreshControl = usePullToRefresh()
-  const paddingBottom = useFloatingBarClearance()
+  const listProps = useTabListProps<PublicGuide>()
   const trackUsage = useTrackUsage('guides')
   useScreenView('guides')
-  useScrollToTop(listRef)
+  useAnnouncement(category ? formatCount(guides.length, 'guide') : undefined)
 
   function changeCategory(nextCategory: GuideCategory | null): void {
     trackUsage('filterUsed')
@@ -49,8 +48,7 @@ export function GuidesScreen(): ReactNode {
   return (
     <TabScreen detail={selectedId && <GuideDetail key={selectedId} guideId={selectedId} />}>
       <FlashList
-        tabIndex={0}
-        ref={listRef}
+        {...listProps}
         data={guides}
         keyExtractor={(guide) => guide.id}
         renderItem={({ item: guide, index }) => (
@@ -68,7 +66,7 @@ export function GuidesScreen(): ReactNode {
             <ScreenTitle title="Guides" />
             {allGuides.length > 0 && (
               <ChipRow
-                accessibilityLabel="Category"
+                accessibilityLabel="Kind of guide"
                 options={FILTER_OPTIONS}
                 value={category}
                 onChange={changeCategory}
@@ -77,7 +75,7 @@ export function GuidesScreen(): ReactNode {
           </View>
         }
         ListEmptyComponent={
-          <View className="px-4">
+          <View className="grow px-4">
             {query.data ? (
               <NoGuides isFiltered={allGuides.length > 0} onClearFilter={() => setCategory(null)} />
             ) : (
@@ -85,9 +83,6 @@ export function GuidesScreen(): ReactNode {
             )}
           </View>
         }
-        contentContainerStyle={{ paddingBottom }}
-        maintainVisibleContentPosition={{ disabled: true }}
-        refreshControl={refreshControl}
       />
     </TabScreen>
   )

@@ -12,13 +12,13 @@ import { InfoRow } from '@/components/InfoRow'
 import { ScrollScreen } from '@/components/screens/ScrollScreen'
 import { SectionHeader } from '@/components/SectionHeader'
 import { Text } from '@/components/Text'
+import { usePreference } from '@/components/usePreference'
 import { useScreenView } from '@/features/analytics/usageTracking'
 import { useIsLargeText } from '@/services/accessibility'
 import type { AppearancePreference } from '@/services/Services'
 import { APPEARANCE_PREFERENCE } from '@/theme/appearancePreference'
 
 import { ThemePreview } from './ThemePreview'
-import { usePreference } from './usePreference'
 
 const PREFERENCES: AppearancePreference[] = ['automatic', 'light', 'dark']
 

@@ -11,11 +11,11 @@ import { InfoRow } from '@/components/InfoRow'
 import { ScrollScreen } from '@/components/screens/ScrollScreen'
 import { SectionHeader } from '@/components/SectionHeader'
 import { SwitchRow } from '@/components/SwitchRow'
+import { usePreference } from '@/components/usePreference'
 import { DATA_COLLECTION_PREFERENCE } from '@/features/analytics/dataCollection'
 import { useScreenView } from '@/features/analytics/usageTracking'
 
 import { IllustratedCard } from './IllustratedCard'
-import { usePreference } from './usePreference'
 
 export function PrivacyScreen(): ReactNode {
   const [isCollectionEnabled, setIsCollectionEnabled] = usePreference(DATA_COLLECTION_PREFERENCE)

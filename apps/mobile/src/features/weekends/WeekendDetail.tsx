@@ -1,11 +1,11 @@
 import { useQuery } from '@tanstack/react-query'
 import { useLocalSearchParams } from 'expo-router'
-import Info from 'lucide-react-native/icons/info'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
 import type { PublicWeekend } from '@/api/generated/types.gen'
-import { Notice } from '@/components/Notice'
+import { MetadataLine } from '@/components/MetadataLine'
+import { ScheduleStatusNotice } from '@/components/ScheduleStatusNotice'
 import { CoverScreen } from '@/components/screens/CoverScreen'
 import { MissingRecordScreen } from '@/components/screens/MissingRecordScreen'
 import { Tag } from '@/components/Tag'
@@ -19,11 +19,11 @@ import { hasListingFooter, ListingFooter } from '@/features/bookmarks/ListingFoo
 import { LinkedText } from '@/features/links/LinkedText'
 import { useToday } from '@/services/ClockProvider'
 
-import { ConcurrentEvents } from './ConcurrentEvents'
 import { CountdownTag } from './CountdownTag'
+import { ConcurrentEvents } from './detail/ConcurrentEvents'
+import { WeekendSchedule } from './detail/WeekendSchedule'
 import { useHolidays, weekendsQuery } from './queries'
 import { findOverlappingHoliday, listUpcomingWeekends } from './weekendLists'
-import { WeekendSchedule } from './WeekendSchedule'
 
 export function WeekendScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>()
@@ -48,13 +48,7 @@ export function WeekendDetail({ weekendId }: { weekendId: string }): ReactNode {
       footer={hasListingFooter(listing) && <ListingFooter listing={listing} />}
     >
       <WeekendHeading weekend={weekend} />
-      {weekend.scheduleStatusNote !== null && (
-        <Notice
-          icon={Info}
-          message={weekend.scheduleStatusNote}
-          variant={weekend.scheduleStatus === 'scheduled' ? 'accent' : 'destructive'}
-        />
-      )}
+      <ScheduleStatusNotice record={weekend} />
       <LinkedText text={weekend.description} />
       <WeekendSchedule weekend={weekend} />
       <ConcurrentEvents weekend={weekend} />
@@ -73,10 +67,15 @@ function WeekendHeading({ weekend }: { weekend: PublicWeekend }): ReactNode {
       <Text role="heading" variant="detailTitle">
         {weekend.title}
       </Text>
-      <Text color="muted-foreground">
-        <Text variant="bodyStrong">{formatDateRange(weekend.startDate, weekend.endDate)}</Text>
-        {weekend.town && ` · ${TOWN_NAMES[weekend.town]}`}
-      </Text>
+      <MetadataLine
+        variant="body"
+        parts={[
+          <Text key="dates" variant="bodyStrong">
+            {formatDateRange(weekend.startDate, weekend.endDate)}
+          </Text>,
+          weekend.town && TOWN_NAMES[weekend.town],
+        ]}
+      />
     </View>
   )
 }

@@ -5,6 +5,7 @@ import { Pressable, View } from 'react-native'
 import type { AnalyticsScreen, PublicWeekend } from '@/api/generated/types.gen'
 import { Card } from '@/components/Card'
 import { Cover } from '@/components/Cover'
+import { MetadataLine } from '@/components/MetadataLine'
 import { SCHEDULE_STATUS_LABELS, ScheduleStatusTag } from '@/components/ScheduleStatusTag'
 import { useListPaneWidth } from '@/components/screens/layout'
 import { Tag } from '@/components/Tag'
@@ -88,9 +89,7 @@ export function WeekendRow({
           <Text variant="rowTitle" color={statusLabel ? 'muted-foreground' : 'foreground'}>
             {weekend.title}
           </Text>
-          <Text variant="metadata" color="muted-foreground">
-            {joinParts(details)}
-          </Text>
+          <MetadataLine parts={details} />
         </View>
       </Pressable>
       {weekend.url !== null && (

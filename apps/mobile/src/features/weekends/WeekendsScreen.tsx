@@ -1,24 +1,23 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list'
+import { FlashList } from '@shopify/flash-list'
 import { useQuery } from '@tanstack/react-query'
-import { type Href, router, useScrollToTop } from 'expo-router'
-import { type ReactNode, useRef, useState } from 'react'
+import { type Href, router } from 'expo-router'
+import { type ReactNode, useState } from 'react'
 import { View } from 'react-native'
 
 import { EmptyState } from '@/components/EmptyState'
 import { QueryFallback } from '@/components/QueryFallback'
-import { useFloatingBarClearance } from '@/components/screens/layout'
 import { ScreenTitle } from '@/components/screens/ScreenTitle'
 import { useSplitSelection } from '@/components/screens/SplitView'
 import { TabScreen } from '@/components/screens/TabScreen'
 import { useScrollThreshold } from '@/components/screens/useScrollThreshold'
+import { useTabListProps } from '@/components/screens/useTabListProps'
 import { SectionHeader } from '@/components/SectionHeader'
-import { usePullToRefresh } from '@/components/usePullToRefresh'
 import { formatDate } from '@/domain/dateFormats'
 import { useScreenView } from '@/features/analytics/usageTracking'
 import { SavedButton } from '@/features/bookmarks/SavedButton'
 import { useToday } from '@/services/ClockProvider'
 
-import { FeaturedCarousel } from './FeaturedCarousel'
+import { FeaturedCarousel } from './carousel/FeaturedCarousel'
 import { weekendsQuery } from './queries'
 import { WeekendDetail } from './WeekendDetail'
 import {
@@ -38,19 +37,15 @@ export function WeekendsScreen(): ReactNode {
   const weekends = listUpcomingWeekends(query.data ?? [], today)
   const [selectedId, selectWeekend] = useSplitSelection(weekends[0]?.id, getWeekendHref)
 
-  const listRef = useRef<FlashListRef<WeekendListItem>>(null)
+  const listProps = useTabListProps<WeekendListItem>()
   const [headerHeight, setHeaderHeight] = useState(Infinity)
   const [isHeaderScrolledAway, handleScroll] = useScrollThreshold(headerHeight)
-  const refreshControl = usePullToRefresh()
-  const paddingBottom = useFloatingBarClearance()
   useScreenView('weekends')
-  useScrollToTop(listRef)
 
   return (
     <TabScreen detail={selectedId && <WeekendDetail key={selectedId} weekendId={selectedId} />}>
       <FlashList
-        tabIndex={0}
-        ref={listRef}
+        {...listProps}
         data={addMonthHeaders(weekends, today)}
         keyExtractor={({ weekend }) => weekend.id}
         renderItem={({ item: { weekend, headerMonth } }) => (
@@ -87,7 +82,7 @@ export function WeekendsScreen(): ReactNode {
           </View>
         }
         ListEmptyComponent={
-          <View className="px-4 pt-1">
+          <View className="grow px-4 pt-1">
             {query.data ? (
               <NoWeekends />
             ) : (
@@ -95,9 +90,6 @@ export function WeekendsScreen(): ReactNode {
             )}
           </View>
         }
-        contentContainerStyle={{ paddingBottom }}
-        maintainVisibleContentPosition={{ disabled: true }}
-        refreshControl={refreshControl}
         onScroll={handleScroll}
       />
     </TabScreen>

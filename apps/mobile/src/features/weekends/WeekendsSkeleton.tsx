@@ -4,7 +4,7 @@ import { View } from 'react-native'
 import { Card } from '@/components/Card'
 import { Skeleton, SkeletonBlock } from '@/components/Skeleton'
 
-import { useFeaturedCardHeight } from './FeaturedCard'
+import { useFeaturedCardHeight } from './carousel/FeaturedCard'
 
 export function WeekendsSkeleton(): ReactNode {
   const height = useFeaturedCardHeight()

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react'
-import { useWindowDimensions, View } from 'react-native'
+import { View } from 'react-native'
 
 import type { PublicEvent } from '@/api/generated/types.gen'
-import { useListPaneWidth } from '@/components/screens/layout'
-import { useIsDetailPane } from '@/components/screens/SplitView'
+import { useScreenWidth } from '@/components/screens/SplitView'
 import { LinkedText } from '@/features/links/LinkedText'
 import { useIsLargeText } from '@/services/accessibility'
 
@@ -14,12 +13,10 @@ const MIN_TWO_COLUMN_WIDTH = 680
 
 /** The summary, location and description of an event, in two columns where they fit. */
 export function EventBody({ event }: { event: PublicEvent }): ReactNode {
-  const { width: windowWidth } = useWindowDimensions()
-  const listPaneWidth = useListPaneWidth()
-  const availableWidth = useIsDetailPane() ? windowWidth - listPaneWidth : windowWidth
+  const screenWidth = useScreenWidth()
   const isLargeText = useIsLargeText()
 
-  if (isLargeText || availableWidth < MIN_TWO_COLUMN_WIDTH) {
+  if (isLargeText || screenWidth < MIN_TWO_COLUMN_WIDTH) {
     return (
       <>
         <EventSummaryCard event={event} />

@@ -12,6 +12,7 @@ import type { PublicEvent } from '@/api/generated/types.gen'
 import { RowGroup } from '@/components/Card'
 import { Icon } from '@/components/Icon'
 import { NavigationRow } from '@/components/NavigationRow'
+import { ROW_CLASSES } from '@/components/Row'
 import { Text } from '@/components/Text'
 import { isDeviceInIslandTimeZone } from '@/domain/islandTime'
 import { joinParts } from '@/domain/textFormats'
@@ -63,7 +64,7 @@ interface SummaryRowProps {
 
 function SummaryRow({ icon, text, detail }: SummaryRowProps): ReactNode {
   return (
-    <View accessible className="min-h-[54px] flex-row items-center gap-3 px-4 py-3">
+    <View accessible className={ROW_CLASSES}>
       <Icon icon={icon} />
       <View className="flex-1">
         <Text variant="bodyStrong">{text}</Text>

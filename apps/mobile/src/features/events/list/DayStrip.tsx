@@ -10,10 +10,7 @@ import { formatDate, formatMonthRange } from '@/domain/dateFormats'
 import { clampDate, countDaysBetween, type IsoDate, listDates, shiftDate } from '@/domain/dates'
 import { useToday } from '@/services/ClockProvider'
 
-const DAYS_PER_PAGE = 7
-const MIN_PAGE_WIDTH = DAYS_PER_PAGE * 44
-/** Aligns the circle of the first column with the screen margin. */
-const HORIZONTAL_MARGIN = 10
+import { computeDayStripLayout } from './dayStripLayout'
 
 interface DayStripProps {
   selectedDate: IsoDate
@@ -22,23 +19,26 @@ interface DayStripProps {
   onSelect: (date: IsoDate) => void
 }
 
-/** The days from today through `lastDate`, in pages of seven. */
+/** The days from today through `lastDate`, in pages of up to a week. */
 export function DayStrip({ selectedDate, lastDate, hasDot, onSelect }: DayStripProps): ReactNode {
   const today = useToday()
-  const pageWidth = Math.max(useListPaneWidth() - 2 * HORIZONTAL_MARGIN, MIN_PAGE_WIDTH)
-  const pageIndices = Array.from({ length: getPageIndex(lastDate, today) + 1 }, (_, index) => index)
-  const [initialPageIndex] = useState(getPageIndex(selectedDate, today))
+  const { daysPerPage, columnWidth } = computeDayStripLayout(useListPaneWidth())
+  const pageWidth = daysPerPage * columnWidth
+  const getPageIndex = (date: IsoDate): number =>
+    Math.floor(countDaysBetween(today, date) / daysPerPage)
+  const selectedPageIndex = getPageIndex(selectedDate)
+  const pageIndices = Array.from({ length: getPageIndex(lastDate) + 1 }, (_, index) => index)
+  const [initialPageIndex] = useState(selectedPageIndex)
   const [visiblePageIndex, setVisiblePageIndex] = useState(initialPageIndex)
   const listRef = useRef<FlatList<number>>(null)
 
   useEffect(() => {
-    const offset = getPageIndex(selectedDate, today) * pageWidth
-    listRef.current?.scrollToOffset({ offset, animated: false })
-  }, [selectedDate, today, pageWidth])
+    listRef.current?.scrollToOffset({ offset: selectedPageIndex * pageWidth, animated: false })
+  }, [selectedDate, selectedPageIndex, pageWidth])
 
   function getPageBounds(pageIndex: number): [IsoDate, IsoDate] {
-    const firstDate = clampDate(shiftDate(today, pageIndex * DAYS_PER_PAGE), today, lastDate)
-    return [firstDate, clampDate(shiftDate(firstDate, DAYS_PER_PAGE - 1), today, lastDate)]
+    const firstDate = clampDate(shiftDate(today, pageIndex * daysPerPage), today, lastDate)
+    return [firstDate, clampDate(shiftDate(firstDate, daysPerPage - 1), today, lastDate)]
   }
 
   function selectDate(date: IsoDate): void {
@@ -56,7 +56,7 @@ export function DayStrip({ selectedDate, lastDate, hasDot, onSelect }: DayStripP
         aria-checked={date === selectedDate}
         onPress={() => selectDate(date)}
         className="items-center gap-1 active:opacity-60"
-        style={{ width: pageWidth / DAYS_PER_PAGE }}
+        style={{ width: columnWidth }}
       >
         <Text variant="columnLabel" color={date === today ? 'primary-text' : 'muted-foreground'}>
           {date === today ? 'Today' : formatDate(date, 'shortWeekday')}
@@ -106,8 +106,4 @@ export function DayStrip({ selectedDate, lastDate, hasDot, onSelect }: DayStripP
       </View>
     </View>
   )
-}
-
-function getPageIndex(date: IsoDate, today: IsoDate): number {
-  return Math.floor(countDaysBetween(today, date) / DAYS_PER_PAGE)
 }

@@ -19,18 +19,27 @@ import { findNextEventDate, listNearbyTowns } from './emptyDaySuggestions'
 import { MessageCard } from './MessageCard'
 import type { ListControls } from './useListControls'
 
+interface EmptyDayCardProps {
+  controls: ListControls
+  /** True if a big weekend is listed above the card. */
+  hasWeekend: boolean
+}
+
 /** Replaces the events of the selected day when the filter matches none. */
-export function EmptyDayCard({ controls }: { controls: ListControls }): ReactNode {
+export function EmptyDayCard({ controls, hasWeekend }: EmptyDayCardProps): ReactNode {
   const { filter, selectedDate, selectTown, selectCategory, selectDate } = controls
   const today = useToday()
   const calendar = useCalendar()
   const nearbyTowns = listNearbyTowns(calendar, selectedDate, filter)
   const hasNearbyTowns = nearbyTowns.length > 0
   const nextDate = findNextEventDate(calendar, selectedDate, filter)
+  const noEventsText = hasWeekend
+    ? 'Only the big weekend is on the calendar so far.'
+    : 'It’s a quiet day all over the island.'
   const sentences = [
     filter.category && `You’re only seeing ${EVENT_CATEGORY_NAMES[filter.category]}.`,
     hasNearbyTowns && 'There’s more going on a short drive away.',
-    !hasNearbyTowns && !filter.category && 'It’s a quiet day all over the island.',
+    !hasNearbyTowns && !filter.category && noEventsText,
   ]
 
   return (

@@ -1,10 +1,8 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list'
-import { useScrollToTop } from 'expo-router'
-import { type ReactNode, useEffect, useMemo, useRef } from 'react'
+import { FlashList } from '@shopify/flash-list'
+import { type ReactNode, useEffect, useMemo } from 'react'
 import { View } from 'react-native'
 
-import { useFloatingBarClearance } from '@/components/screens/layout'
-import { usePullToRefresh } from '@/components/usePullToRefresh'
+import { useTabListProps } from '@/components/screens/useTabListProps'
 
 import type { EventSelection } from '../eventSelection'
 import { EventListCell } from './EventListCell'
@@ -24,21 +22,17 @@ interface EventListProps {
 export function EventList({ content, ...cellProps }: EventListProps): ReactNode {
   const { items, unloadedMonth, getEventCount } = content
   const { controls } = cellProps
-  const listRef = useRef<FlashListRef<EventListItem>>(null)
+  const listProps = useTabListProps<EventListItem>()
   const headerIndices = useMemo(() => listHeaderIndices(items), [items])
-  const refreshControl = usePullToRefresh()
-  const paddingBottom = useFloatingBarClearance()
-  useScrollToTop(listRef)
 
   // A link from another screen can change the date while the list is scrolled.
   useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false })
-  }, [controls.selectedDate])
+    listProps.ref.current?.scrollToOffset({ offset: 0, animated: false })
+  }, [listProps.ref, controls.selectedDate])
 
   return (
     <FlashList
-      tabIndex={0}
-      ref={listRef}
+      {...listProps}
       data={items}
       keyExtractor={getItemKey}
       getItemType={(item) => item.type}
@@ -50,15 +44,13 @@ export function EventList({ content, ...cellProps }: EventListProps): ReactNode 
         </View>
       }
       ListFooterComponent={
-        <View className="px-4 pt-1" style={{ paddingBottom }}>
+        <View className="px-4 pt-1">
           <EventListFooter
             unloadedMonth={unloadedMonth}
             hasEvents={items.some((item) => item.type === 'event')}
           />
         </View>
       }
-      maintainVisibleContentPosition={{ disabled: true }}
-      refreshControl={refreshControl}
     />
   )
 }

@@ -71,7 +71,7 @@ export function EventListCell({
     case 'emptyDay':
       return (
         <View className="px-4 pb-3 pt-1">
-          <EmptyDayCard controls={controls} />
+          <EmptyDayCard controls={controls} hasWeekend={item.hasWeekend} />
         </View>
       )
     case 'sponsor':

@@ -44,7 +44,11 @@ describe('buildDayItems', () => {
   it('does not count a weekend as an event', () => {
     const items = buildDayItems(buildDays([]), [buildWeekend({ startDate: '2027-08-11' })])
 
-    expect(items).toMatchObject([{ eventCount: 0 }, { type: 'weekend' }, { type: 'emptyDay' }])
+    expect(items).toMatchObject([
+      { eventCount: 0 },
+      { type: 'weekend' },
+      { type: 'emptyDay', hasWeekend: true },
+    ])
   })
 })
 

@@ -10,7 +10,7 @@ export type EventListItem =
   | { type: 'overnightHeader' }
   | { type: 'weekend'; date: IsoDate; weekend: PublicWeekend }
   | { type: 'event'; date: IsoDate; event: PublicEvent; isFirst: boolean; isLast: boolean }
-  | { type: 'emptyDay' }
+  | { type: 'emptyDay'; hasWeekend: boolean }
   | { type: 'sponsor' }
 
 /** The first of `days` is the selected day. A later day is omitted if nothing is listed on it. */
@@ -29,7 +29,9 @@ export function buildDayItems(
       items.push({ type: 'dayHeader', date, eventCount: events.length })
     }
     for (const weekend of dayWeekends) items.push({ type: 'weekend', date, weekend })
-    if (day === days[0] && events.length === 0) items.push({ type: 'emptyDay' })
+    if (day === days[0] && events.length === 0) {
+      items.push({ type: 'emptyDay', hasWeekend: dayWeekends.length > 0 })
+    }
     items.push(...buildEventItems(day))
     if (day === sponsorDay) items.push({ type: 'sponsor' })
   }

@@ -3,11 +3,11 @@ import { useState } from 'react'
 import * as z from 'zod'
 
 import type { EventCategory } from '@/api/generated/types.gen'
+import { usePreference } from '@/components/usePreference'
 import { clampDate, type IsoDate } from '@/domain/dates'
 import { type Town, TOWNS } from '@/domain/towns'
 import { useTrackUsage } from '@/features/analytics/usageTracking'
 import { useMaxEventDate } from '@/features/config/queries'
-import { usePreference } from '@/features/more/usePreference'
 import { useToday } from '@/services/ClockProvider'
 import type { UserDataEntry } from '@/storage/userData'
 

@@ -5,7 +5,7 @@ import { createFakeServices } from '@tests/fakeServices'
 import { renderApp } from '@tests/renderApp'
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
 
-import * as weekendRowModule from './WeekendRow'
+import * as weekendRowModule from '../WeekendRow'
 
 const FAIR = buildWeekend({ title: 'Fair', featured: true })
 const LANTERN_NIGHT = buildWeekend({

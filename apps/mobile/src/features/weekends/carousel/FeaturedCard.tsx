@@ -11,6 +11,7 @@ import Animated, {
 import type { PublicWeekend } from '@/api/generated/types.gen'
 import { Cover } from '@/components/Cover'
 import { Glass } from '@/components/Glass'
+import { MetadataLine } from '@/components/MetadataLine'
 import { Text } from '@/components/Text'
 import { formatDateRange } from '@/domain/dateFormats'
 import { joinParts } from '@/domain/textFormats'
@@ -18,7 +19,7 @@ import { TOWN_NAMES } from '@/domain/towns'
 import { SponsorBanner } from '@/features/sponsors/SponsorBanner'
 import { useAccessibilityState } from '@/services/accessibility'
 
-import { CountdownTag, useCountdownText } from './CountdownTag'
+import { CountdownTag, useCountdownText } from '../CountdownTag'
 
 const PREFERRED_HEIGHT = 410
 const MAX_WINDOW_HEIGHT_RATIO = 0.58
@@ -83,9 +84,7 @@ export function FeaturedCard({
             <Text variant="heroTitle" numberOfLines={3}>
               {weekend.title}
             </Text>
-            <Text variant="note" color="body-foreground">
-              {joinParts([dateText, townName])}
-            </Text>
+            <MetadataLine parts={[dateText, townName]} variant="note" color="body-foreground" />
           </Pressable>
           <SponsorBanner
             slot="weekends"

@@ -4,7 +4,7 @@ import { sortByNearestTown } from '@/domain/towns'
 import { type EventDay, listEventsOnDate } from '@/features/events/calendarLookup'
 import type { Calendar } from '@/features/events/CalendarProvider'
 
-import { getFirstRemainingDate } from './weekendLists'
+import { getFirstRemainingDate } from '../weekendLists'
 
 const MAX_EVENTS_PER_DAY = 4
 

@@ -6,6 +6,7 @@ import { Pressable, View } from 'react-native'
 
 import type { PublicScheduleItem } from '@/api/generated/types.gen'
 import { Icon } from '@/components/Icon'
+import { ROW_CLASSES } from '@/components/Row'
 import { ScheduleStatusTag } from '@/components/ScheduleStatusTag'
 import { Text } from '@/components/Text'
 import { formatTime } from '@/domain/dateFormats'
@@ -13,8 +14,6 @@ import { findEvent } from '@/features/events/calendarLookup'
 import { useCalendar } from '@/features/events/CalendarProvider'
 import { getEventHref } from '@/features/events/eventSelection'
 import { useIsLargeText } from '@/services/accessibility'
-
-const ROW_CLASSES = 'min-h-[54px] flex-row items-center gap-3 px-4 py-3'
 
 /** The API sets `item.eventId` only while the linked event is public. */
 export function ScheduleItemRow({ item }: { item: PublicScheduleItem }): ReactNode {

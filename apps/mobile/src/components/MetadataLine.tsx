@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+
+import { Text, type TextProps } from './Text'
+
+interface MetadataLineProps extends Pick<TextProps, 'variant' | 'color'> {
+  /** Strings or keyed `Text` elements. Empty parts are omitted. */
+  parts: ReactNode[]
+}
+
+/** Shows `parts` with a dot between them, except where the line wraps. */
+export function MetadataLine({
+  parts,
+  variant = 'metadata',
+  color = 'muted-foreground',
+}: MetadataLineProps): ReactNode {
+  return (
+    // Every part starts with a dot. The negative margin clips the first dot of each line.
+    <View className="overflow-hidden">
+      <View className="-ml-3.5 flex-row flex-wrap">
+        {parts.filter(Boolean).map((part, index) => (
+          <View key={index} className="max-w-full flex-row">
+            <Text
+              aria-hidden
+              variant={variant}
+              color={color}
+              className="w-3.5 shrink-0 text-center"
+            >
+              ·
+            </Text>
+            <Text variant={variant} color={color} className="shrink">
+              {part}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </View>
+  )
+}
