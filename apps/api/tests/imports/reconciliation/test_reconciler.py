@@ -17,6 +17,7 @@ from tidings.imports.models import SourceUpdate
 
 CALENDAR = build_calendar(build_vevent())
 MOVED_CALENDAR = build_calendar(build_vevent(start=":20270714T180000"))
+CANCELED_CALENDAR = build_calendar(build_vevent("STATUS:CANCELLED"))
 CSV_FILE = b"title,date,start time,place\nShellfish Talk,7/13/2027,6 PM,Grange Hall"
 
 
@@ -86,6 +87,35 @@ def test_recognizes_a_series_whose_time_of_day_has_changed(editor_client):
     assert [event.starts_at.hour for event in list_stored_events()] == [21, 21]
 
 
+def test_recognizes_the_dates_of_a_series_that_was_split_under_a_new_uid(editor_client):
+    upload_file(editor_client, build_calendar(build_vevent("RRULE:FREQ=WEEKLY;COUNT=3")))
+    first_part = build_vevent("RRULE:FREQ=WEEKLY;COUNT=1")
+    second_part = build_vevent(
+        "RRULE:FREQ=WEEKLY;COUNT=2", uid="1_R20270720@venue.example", start=":20270720T190000"
+    )
+
+    upload_file(editor_client, build_calendar(first_part, second_part))
+
+    assert [event.starts_at.hour for event in list_stored_events()] == [18, 19, 19]
+
+
+def test_recognizes_a_row_whose_time_has_changed_in_the_same_sheet(editor_client):
+    sheet = CSV_FILE + b"\nGala,7/14/2027,8 PM"
+    upload_file(editor_client, sheet)
+
+    upload_file(editor_client, sheet.replace(b"6 PM", b"7 PM"))
+
+    assert [event.starts_at.hour for event in list_stored_events()] == [19, 20]
+
+
+def test_keeps_apart_two_showings_in_different_sheets(editor_client):
+    upload_file(editor_client, CSV_FILE)
+
+    upload_file(editor_client, CSV_FILE.replace(b"6 PM", b"8 PM"))
+
+    assert [event.starts_at.hour for event in list_stored_events()] == [18, 20]
+
+
 def test_keeps_apart_two_calendars_that_use_the_same_short_uid(editor_client):
     upload_file(editor_client, build_calendar("X-WR-CALNAME:A", build_vevent(uid="1")))
 
@@ -131,9 +161,25 @@ def test_does_not_restore_a_deleted_event(editor_client):
 
 
 def test_does_not_import_an_event_that_is_already_canceled(editor_client):
-    response = upload_file(editor_client, build_calendar(build_vevent("STATUS:CANCELLED")))
+    response = upload_file(editor_client, CANCELED_CALENDAR)
 
     assert (response.json["skipped"][0]["reason"], list_stored_events()) == ("It’s canceled.", [])
+
+
+def test_imports_a_withdrawn_event_again_when_its_cancellation_is_reverted(editor_client):
+    upload_file(editor_client, CALENDAR)
+    upload_file(editor_client, CANCELED_CALENDAR)
+
+    assert upload_file(editor_client, CALENDAR).json["counts"]["new"] == 1
+
+
+def test_keeps_an_unpublished_event_that_its_source_cancels(editor_client):
+    event = import_event(editor_client, CALENDAR, status="approved")
+    editor_client.post(f"/review/{event.id}/reopen")
+
+    upload_file(editor_client, CANCELED_CALENDAR)
+
+    assert [event.schedule_status for event in list_stored_events()] == ["canceled"]
 
 
 def test_does_not_change_a_listed_event(editor_client):

@@ -87,3 +87,19 @@ def test_ignores_a_row_that_is_missing_from_a_csv_file(editor_client):
     upload_file(editor_client, b"title,date\nFair,7/14/2027\nTalk,7/16/2027")
 
     assert list_removed_titles() == []
+
+
+def test_ignores_an_entry_that_has_become_invalid(editor_client):
+    invalid_tour = build_vevent(uid="12@venue.example", title="Tour 12", start=":soon")
+
+    upload_file(editor_client, build_calendar(invalid_tour, *build_tours(11, 13, 14)))
+
+    assert list_removed_titles() == []
+
+
+def test_withdraws_a_missing_event_that_was_never_reviewed(editor_client):
+    upload_file(editor_client, build_calendar(*build_tours(11, 12, 13, 14, 15, 16)))
+
+    upload_file(editor_client, build_calendar(*build_tours(11, 12, 13, 14, 16)))
+
+    assert [item["event"]["title"] for item in editor_client.get("/review").json] == ["Tour 16"]

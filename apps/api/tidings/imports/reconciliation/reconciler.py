@@ -4,6 +4,7 @@ from collections.abc import Iterable
 from uuid import uuid4
 
 from tidings.core.concurrency import acquire_editor_write_lock, apply_changes
+from tidings.core.database import db
 from tidings.core.statuses import ReviewStatus
 from tidings.events.models import Event
 from tidings.imports.models import ImportRecord
@@ -17,14 +18,14 @@ from tidings.imports.parsing.entries import (
 )
 from tidings.imports.reconciliation.mapping import MappedValues, find_changed_details, sort_details
 from tidings.imports.reconciliation.proposals import load_pending_updates, propose_change
+from tidings.imports.reconciliation.record_matching import match_records
 from tidings.imports.reconciliation.records import (
     ImportContext,
     MappedEntry,
     build_record_values,
     insert_pending_events,
-    match_records,
 )
-from tidings.imports.reconciliation.removals import find_feed_removals, find_file_removals
+from tidings.imports.reconciliation.removals import find_removed_records
 from tidings.imports.schemas import (
     EventDetail,
     ImportCounts,
@@ -40,18 +41,15 @@ def reconcile_calendar(context: ImportContext, calendar: ParsedCalendar) -> Impo
     acquire_editor_write_lock()
     entries = sorted(calendar.entries, key=lambda entry: entry.values.starts_at)
     mapped_entries = [(entry, context.mapper.map_values(entry.values)) for entry in entries]
-    records = match_records(mapped_entries)
+    records = match_records(mapped_entries, context.source_id)
     reconciler = Reconciler(context)
     for entry, values in mapped_entries:
         if record := records.get(entry.source_key):
             reconciler.add_known_entry(entry, values, record)
         else:
             reconciler.add_new_entry(entry, values)
-    # A CSV row that is missing may only have a new title or time, so it is not a removal.
-    if context.source_id:
-        reconciler.add_removals(find_feed_removals(context.source_id, entries))
-    elif calendar.is_icalendar:
-        reconciler.add_removals(find_file_removals(records.values(), entries))
+    reconciler.add_removals(find_removed_records(calendar, context.source_id, records.values()))
+
     calendar_id = next((record.calendar_id for record in records.values()), uuid4())
     insert_pending_events(context, calendar_id, reconciler.new_entries)
     return reconciler.build_result(calendar)
@@ -117,6 +115,13 @@ class Reconciler:
         if is_same_source and values.source_values == last_source_values:
             self._unchanged.append(_build_item(values))
             return
+        if values.source_values.status is not EntryStatus.ACTIVE and _is_unreviewed(event):
+            # Visitors never saw it. Without its record, it is imported again if it returns.
+            db.session.delete(record)
+            db.session.delete(event)
+            self._changed.append(_build_item(values, [EventDetail.SCHEDULE_STATUS]))
+            return
+
         # Both are mapped with today's venues and defaults, so only the source's changes differ.
         last_event_values = self._context.mapper.map_values(last_source_values).event_values
         details = find_changed_details(last_event_values, values.event_values)
@@ -134,6 +139,11 @@ class Reconciler:
             # A venue that was added since does not correct the event, so its flag must stay.
             del record_values["assumed_town"]
         apply_changes(record, record_values)
+
+
+def _is_unreviewed(event: Event) -> bool:
+    """Return whether `event` is as it was imported: never approved and never edited."""
+    return event.status is ReviewStatus.PENDING and event.updated_at == event.created_at
 
 
 def _build_item(values: MappedValues, changed_details: Iterable[EventDetail] = ()) -> ImportedItem:

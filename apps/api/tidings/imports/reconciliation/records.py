@@ -1,6 +1,6 @@
-"""Finds the import record of each entry, and creates the events and records of new entries."""
+"""Loads import records, and creates the events and records of new entries."""
 
-from collections import defaultdict
+from collections.abc import Iterable
 from dataclasses import dataclass
 from uuid import UUID, uuid4
 
@@ -8,6 +8,7 @@ from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm import joinedload
 
 from tidings.core.database import db
+from tidings.core.island_time import get_current_time
 from tidings.core.statuses import ReviewStatus
 from tidings.events.models import Event, EventSource
 from tidings.imports.models import ImportRecord
@@ -36,27 +37,12 @@ def build_record_values(context: ImportContext, values: MappedValues) -> dict[st
     }
 
 
-def match_records(entries: list[MappedEntry]) -> dict[UUID, ImportRecord]:
-    """Map the entries' source keys to records. The content key finds one whose UID has changed."""
-    has_source_key = ImportRecord.source_key.in_([entry.source_key for entry, _ in entries])
-    records = {record.source_key: record for record in load_records(has_source_key)}
-
-    unmatched_entries: dict[UUID, list[SourceEntry]] = defaultdict(list)
-    for entry, values in entries:
-        if entry.source_key not in records:
-            unmatched_entries[values.content_key].append(entry)
-    for record in load_records(ImportRecord.content_key.in_(unmatched_entries)):
-        candidates = unmatched_entries[record.content_key]
-        if candidates and record.source_key not in records:
-            records[candidates.pop().source_key] = record
-    return records
-
-
 def insert_pending_events(
     context: ImportContext, calendar_id: UUID, entries: list[MappedEntry]
 ) -> None:
     if not entries:
         return
+    current_time = get_current_time().isoformat()
     event_rows = [
         {
             **vars(values.event_values),
@@ -64,6 +50,8 @@ def insert_pending_events(
             "series_id": hash_key(entry.series_key) if entry.series_key else None,
             "status": ReviewStatus.PENDING,
             "source": EventSource.IMPORT,
+            "created_at": current_time,
+            "updated_at": current_time,
         }
         for entry, values in entries
     ]
@@ -79,6 +67,16 @@ def insert_pending_events(
     ]
     insert_rows(Event, event_rows)
     insert_rows(ImportRecord, record_rows)
+
+
+def build_calendar_condition(
+    source_id: UUID | None, matched_records: Iterable[ImportRecord]
+) -> ColumnElement[bool]:
+    """Select the records of a feed, or of the earlier uploads that `matched_records` are from."""
+    if source_id:
+        return ImportRecord.source_id == source_id
+    calendar_ids = {record.calendar_id for record in matched_records}
+    return ImportRecord.calendar_id.in_(calendar_ids) & ImportRecord.source_id.is_(None)
 
 
 def load_records(*conditions: ColumnElement[bool]) -> list[ImportRecord]:
