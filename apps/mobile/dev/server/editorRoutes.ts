@@ -40,7 +40,8 @@ editorRoutes.get('/editor/summary', requireEditor, (context) =>
   } satisfies EditorSummary),
 )
 
-type SearchableRecord = ({ title: string } | { name: string }) & Partial<Pick<EditorEvent, 'status' | 'firstDate' | 'lastDate'>>
+type SearchableRecord = ({ title: string } | { name: string }) &
+  Partial<Pick<EditorEvent, 'status' | 'firstDate' | 'lastDate'>>
 
 function addRecordRoutes(
   collection: string,

@@ -41,7 +41,7 @@ export function QueryFallback({
     <EmptyState
       illustrationKey="harbor"
       title="That didn’t load"
-      message="The problem is on our side. Try again in a moment."
+      message="The problem is on our side. Try again soon."
       action={action}
     />
   )

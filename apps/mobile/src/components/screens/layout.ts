@@ -6,6 +6,7 @@ import { useAccessibilityState } from '@/services/accessibility'
 
 const MIN_WIDE_WINDOW_WIDTH = 768
 const MIN_LARGE_TABLET_WIDTH = 1000
+const MIN_REGULAR_LIST_WIDTH = 350
 /** The height of a floating bar plus the gap above it, at the default text size. */
 const FLOATING_BAR_EXTENT = 84
 
@@ -21,6 +22,11 @@ export function useListPaneWidth(): number {
   const insets = useSafeAreaInsets()
   if (width < MIN_WIDE_WINDOW_WIDTH) return width - insets.left - insets.right
   return width < MIN_LARGE_TABLET_WIDTH ? 320 : 400
+}
+
+/** True on a small phone and in the list pane of a narrow tablet. */
+export function useIsCompactList(): boolean {
+  return useListPaneWidth() < MIN_REGULAR_LIST_WIDTH
 }
 
 export function useTopInset(): number {

@@ -7,7 +7,7 @@ import { Card } from '@/components/Card'
 import { Cover } from '@/components/Cover'
 import { MetadataLine } from '@/components/MetadataLine'
 import { SCHEDULE_STATUS_LABELS, ScheduleStatusTag } from '@/components/ScheduleStatusTag'
-import { useListPaneWidth } from '@/components/screens/layout'
+import { useIsCompactList } from '@/components/screens/layout'
 import { Tag } from '@/components/Tag'
 import { Text } from '@/components/Text'
 import { formatCompactDateRange } from '@/domain/dateFormats'
@@ -20,9 +20,6 @@ import { useToday } from '@/services/ClockProvider'
 import { formatRelativeStart } from './countdown'
 import { useHolidays } from './queries'
 import { findOverlappingHoliday } from './weekendLists'
-
-/** In a narrower list, Site moves below the text. */
-const MIN_INLINE_LIST_WIDTH = 350
 
 interface WeekendRowProps {
   weekend: PublicWeekend
@@ -41,7 +38,7 @@ export function WeekendRow({
 }: WeekendRowProps): ReactNode {
   const today = useToday()
   const isLargeText = useIsLargeText()
-  const isInline = useListPaneWidth() >= MIN_INLINE_LIST_WIDTH && !isLargeText
+  const isInline = !useIsCompactList() && !isLargeText
   const isLongWeekend = findOverlappingHoliday(weekend, useHolidays()) !== undefined
 
   const statusLabel = SCHEDULE_STATUS_LABELS[weekend.scheduleStatus]

@@ -1,15 +1,18 @@
 import { router } from 'expo-router'
 import CalendarRange from 'lucide-react-native/icons/calendar-range'
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
+import Funnel from 'lucide-react-native/icons/funnel'
 import LayoutGrid from 'lucide-react-native/icons/layout-grid'
 import Search from 'lucide-react-native/icons/search'
 import { type ReactNode, useState } from 'react'
 
+import type { EventCategory } from '@/api/generated/types.gen'
 import { Button } from '@/components/Button'
 import { ChipRow } from '@/components/ChipRow'
 import { IconButton } from '@/components/IconButton'
 import { MonthGrid } from '@/components/MonthGrid'
 import { OptionSheet } from '@/components/OptionSheet'
+import { useIsCompactList } from '@/components/screens/layout'
 import { ScreenTitle } from '@/components/screens/ScreenTitle'
 import { Sheet } from '@/components/Sheet'
 import type { IsoDate } from '@/domain/dates'
@@ -33,9 +36,6 @@ export function EventListHeader({ controls, hasEvents }: EventListHeaderProps): 
   const { filter, selectedDate, dateBounds, selectTown, selectCategory, selectDate } = controls
   const [openSheet, setOpenSheet] = useState<'category' | 'date' | null>(null)
   const closeSheet = (): void => setOpenSheet(null)
-  const categoryLabel = filter.category
-    ? EVENT_CATEGORY_NAMES[filter.category]
-    : ALL_CATEGORIES_OPTION.label
 
   function selectDateFromSheet(date: IsoDate): void {
     selectDate(date)
@@ -48,15 +48,7 @@ export function EventListHeader({ controls, hasEvents }: EventListHeaderProps): 
         title="Events"
         actions={
           <>
-            <Button
-              label={categoryLabel}
-              accessibilityLabel={`Kind of event, ${categoryLabel}`}
-              variant={filter.category ? 'primary' : 'raised'}
-              size="medium"
-              trailingIcon={ChevronDown}
-              onPress={() => setOpenSheet('category')}
-              className="shrink"
-            />
+            <CategoryButton category={filter.category} onPress={() => setOpenSheet('category')} />
             <IconButton
               icon={CalendarRange}
               accessibilityLabel="Jump to a date"
@@ -102,5 +94,28 @@ export function EventListHeader({ controls, hasEvents }: EventListHeaderProps): 
         </Sheet>
       )}
     </>
+  )
+}
+
+interface CategoryButtonProps {
+  category: EventCategory | null
+  onPress: () => void
+}
+
+function CategoryButton({ category, onPress }: CategoryButtonProps): ReactNode {
+  const isCompactList = useIsCompactList()
+  const label = category ? EVENT_CATEGORY_NAMES[category] : ALL_CATEGORIES_OPTION.label
+  const buttonProps = { accessibilityLabel: `Kind of event, ${label}`, onPress }
+  if (isCompactList)
+    return <IconButton {...buttonProps} icon={Funnel} isActive={category !== null} />
+  return (
+    <Button
+      {...buttonProps}
+      label={label}
+      variant={category ? 'primary' : 'raised'}
+      size="medium"
+      trailingIcon={ChevronDown}
+      className="shrink"
+    />
   )
 }

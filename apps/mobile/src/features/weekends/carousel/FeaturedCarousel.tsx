@@ -74,6 +74,7 @@ export function FeaturedCarousel({
           <Animated.ScrollView
             ref={scrollViewRef}
             horizontal
+            // Only for a platform without snapToInterval, which overrides it on iOS and Android.
             pagingEnabled
             snapToInterval={pageWidth}
             disableIntervalMomentum
