@@ -63,7 +63,7 @@ export function MonthGrid({ selectedDate, onSelect, bounds, hasDot }: MonthGridP
         ))}
       </View>
       {/* The height fits six weeks, so that the month buttons stay in place. */}
-      <View className="min-h-[300px] flex-row flex-wrap">
+      <View className="min-h-[336px] flex-row flex-wrap">
         {WEEKDAY_NAMES.slice(0, getWeekdayIndex(from)).map((name) => (
           <View key={name} className={COLUMN_CLASSES} />
         ))}
@@ -79,7 +79,7 @@ export function MonthGrid({ selectedDate, onSelect, bounds, hasDot }: MonthGridP
               onPress={() => onSelect(date)}
               className={clsx(
                 COLUMN_CLASSES,
-                'min-h-[50px] active:opacity-60',
+                'min-h-14 active:opacity-60',
                 isDisabled && 'opacity-30',
               )}
             >

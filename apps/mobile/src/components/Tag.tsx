@@ -10,7 +10,7 @@ const VARIANTS = {
   accent: { classes: 'bg-primary-subtle px-2.5 py-1', color: 'primary-text' },
   neutral: { classes: 'bg-muted px-2.5 py-1', color: 'body-foreground' },
   destructive: { classes: 'border border-destructive px-2.5 py-[3px]', color: 'destructive' },
-  overPicture: { classes: 'bg-card px-3 py-2', color: 'foreground' },
+  overPicture: { classes: 'border border-border bg-card px-3 py-[7px]', color: 'foreground' },
 } as const
 
 export interface TagProps {

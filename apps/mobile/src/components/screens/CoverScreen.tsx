@@ -4,7 +4,7 @@ import { StatusBar } from 'expo-status-bar'
 import type { PropsWithChildren, ReactNode } from 'react'
 import { ScrollView, useWindowDimensions, View } from 'react-native'
 
-import { useTheme } from '@/theme/ThemeProvider'
+import { COLORS } from '@/theme/colors'
 
 import { Cover, type CoverSource } from '../Cover'
 import { ActionBar } from '../FloatingBar'
@@ -32,7 +32,6 @@ export function CoverScreen({
   children,
   ...topBarProps
 }: CoverScreenProps): ReactNode {
-  const { colors } = useTheme()
   const coverHeight = useCoverHeight()
   const topInset = useTopInset()
   const paddingBottom = useFloatingBarClearance()
@@ -58,10 +57,10 @@ export function CoverScreen({
       >
         <View className="bg-muted" style={{ height: coverHeight }}>
           <Cover source={cover} />
-          {/* Keeps the light status bar legible over a pale picture. */}
+          {/* Keeps the light status bar legible over a pale picture, in both schemes. */}
           {!isDetailPane && (
             <LinearGradient
-              colors={[colors.scrim, 'transparent']}
+              colors={[COLORS.light.scrim, 'transparent']}
               style={{ height: topInset + TOP_BAR_HEIGHT }}
             />
           )}

@@ -2,11 +2,10 @@ import * as z from 'zod'
 
 import { zEventCategory } from '@/api/generated/zod.gen'
 import { SCHEDULE_STATUS_LABELS } from '@/components/ScheduleStatusTag'
-import { type IsoDate, shiftDate } from '@/domain/dates'
+import { shiftDate } from '@/domain/dates'
 import { toInstant } from '@/domain/islandTime'
 import { joinParts } from '@/domain/textFormats'
 import { TOWN_NAMES, TOWNS } from '@/domain/towns'
-import { hasEventEnded } from '@/features/events/eventProgress'
 
 import type { Listing } from './Listing'
 
@@ -62,11 +61,6 @@ export function getRoutePath({ kind, id }: Snapshot): string {
 export function getInterval({ startsAt, endsAt }: Snapshot): { start: number; end: number } {
   const start = Date.parse(startsAt)
   return { start, end: endsAt === null ? start + DEFAULT_DURATION_MS : Date.parse(endsAt) }
-}
-
-/** An event without `endsAt` ends with its date. */
-export function hasEnded(snapshot: Snapshot, now: number, today: IsoDate): boolean {
-  return snapshot.endsAt === null ? snapshot.lastDate < today : hasEventEnded(snapshot, now)
 }
 
 /** "Grange Hall, 1067 State Road, West Tisbury". Empty for a weekend without a town. */

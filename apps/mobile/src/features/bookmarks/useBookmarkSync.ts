@@ -4,6 +4,7 @@ import { useEffect, useMemo } from 'react'
 import type { PublicWeekend } from '@/api/generated/types.gen'
 import { getMonth } from '@/domain/dates'
 import { type Calendar, useCalendar } from '@/features/events/CalendarProvider'
+import { isEventPast } from '@/features/events/eventProgress'
 import { weekendsQuery } from '@/features/weekends/queries'
 import { useNow, useToday } from '@/services/ClockProvider'
 import { useServices } from '@/services/ServicesProvider'
@@ -11,7 +12,7 @@ import { useUserData } from '@/storage/UserDataProvider'
 
 import { applyNewestSnapshot, type Bookmark, BOOKMARKS } from './bookmarks'
 import { buildLatestSnapshotQuery } from './queries'
-import { createSnapshot, hasEnded, type Snapshot } from './snapshot'
+import { createSnapshot, type Snapshot } from './snapshot'
 
 /** Keeps the `current` snapshot of each bookmark up to date. */
 export function useBookmarkSync(): void {
@@ -49,7 +50,7 @@ function useCandidateSnapshots(bookmarks: Bookmark[]): Snapshot[] {
     queries: bookmarks
       .map(({ current }) => current)
       .filter(
-        (snapshot) => snapshot.scheduleStatus !== 'removed' && !hasEnded(snapshot, now, today),
+        (snapshot) => snapshot.scheduleStatus !== 'removed' && !isEventPast(snapshot, now, today),
       )
       .filter(isCacheLoaded)
       .filter((snapshot) => !cachedSnapshots.some(({ id }) => id === snapshot.id))

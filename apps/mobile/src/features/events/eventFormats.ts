@@ -5,10 +5,7 @@ import { splitTimestamp } from '@/domain/islandTime'
 import { joinParts } from '@/domain/textFormats'
 import { TOWN_NAMES } from '@/domain/towns'
 
-export type EventTiming = Pick<
-  PublicEvent,
-  'startsAt' | 'endsAt' | 'allDay' | 'firstDate' | 'lastDate'
->
+type EventTiming = Pick<PublicEvent, 'startsAt' | 'endsAt' | 'allDay' | 'firstDate' | 'lastDate'>
 
 /** "Today" or "Sun, Jul 11" */
 export function formatDayHeading(date: IsoDate, today: IsoDate): string {

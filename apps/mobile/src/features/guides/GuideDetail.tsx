@@ -5,6 +5,7 @@ import { View } from 'react-native'
 
 import { RowGroup } from '@/components/Card'
 import { CoverScreen } from '@/components/screens/CoverScreen'
+import { DetailTitle } from '@/components/screens/DetailTitle'
 import { MissingRecordScreen } from '@/components/screens/MissingRecordScreen'
 import { SectionHeader } from '@/components/SectionHeader'
 import { Text } from '@/components/Text'
@@ -41,9 +42,7 @@ export function GuideDetail({ guideId }: { guideId: string }): ReactNode {
     >
       <View className="gap-0.5">
         <GuideMetadata guide={guide} />
-        <Text role="heading" variant="detailTitle">
-          {guide.title}
-        </Text>
+        <DetailTitle title={guide.title} />
         {guide.authorName !== null && (
           <Text variant="note" color="muted-foreground">
             By {guide.authorName}

@@ -39,6 +39,14 @@ it('hides guides of other categories when a chip is selected', async () => {
   expect(screen.getByRole('button', { name: /days/ })).toHaveTextContent(/Beach days/)
 })
 
+it('announces the number of guides in the selected category', async () => {
+  const { services } = await renderApp('/guides', { guides })
+
+  await pressControl('radio', 'Kids')
+
+  expect(services.accessibility.announceMessage).toHaveBeenLastCalledWith('1 guide')
+})
+
 it('clears a category that has no guides', async () => {
   await renderApp('/guides', { guides })
   await pressControl('radio', 'Weddings')

@@ -7,6 +7,7 @@ import type { PublicWeekend } from '@/api/generated/types.gen'
 import { MetadataLine } from '@/components/MetadataLine'
 import { ScheduleStatusNotice } from '@/components/ScheduleStatusNotice'
 import { CoverScreen } from '@/components/screens/CoverScreen'
+import { DetailTitle } from '@/components/screens/DetailTitle'
 import { MissingRecordScreen } from '@/components/screens/MissingRecordScreen'
 import { Tag } from '@/components/Tag'
 import { Text } from '@/components/Text'
@@ -64,9 +65,7 @@ function WeekendHeading({ weekend }: { weekend: PublicWeekend }): ReactNode {
         <CountdownTag weekend={weekend} />
         {holiday && <Tag variant="neutral" label={`Long weekend · ${holiday.name}`} />}
       </View>
-      <Text role="heading" variant="detailTitle">
-        {weekend.title}
-      </Text>
+      <DetailTitle title={weekend.title} />
       <MetadataLine
         variant="body"
         parts={[

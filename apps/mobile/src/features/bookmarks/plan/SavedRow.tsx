@@ -13,13 +13,14 @@ import { joinParts } from '@/domain/textFormats'
 import { TOWN_NAMES } from '@/domain/towns'
 import { EVENT_CATEGORY_ICONS } from '@/features/events/eventCategories'
 import { formatEventDateTime, formatEventTimeOnDate } from '@/features/events/eventFormats'
+import { isEventPast } from '@/features/events/eventProgress'
 import { listAvailableLeadTimes } from '@/features/reminders/leadTimes'
 import { ReminderButton } from '@/features/reminders/ReminderButton'
 import { useIsLargeText } from '@/services/accessibility'
 import { useNow, useToday } from '@/services/ClockProvider'
 
 import type { Bookmark } from '../bookmarks'
-import { getRoutePath, hasEnded, type Snapshot, SNAPSHOT_STATUS_LABELS } from '../snapshot'
+import { getRoutePath, type Snapshot, SNAPSHOT_STATUS_LABELS } from '../snapshot'
 import { useBookmarkActions } from '../useBookmarkActions'
 
 interface SavedRowProps {
@@ -63,7 +64,7 @@ interface ListingSummaryProps {
 function ListingSummary({ snapshot, date, overlaps }: ListingSummaryProps): ReactNode {
   const { title, category, illustrationKey, coverUrl, place, town, scheduleStatus } = snapshot
   const isLargeText = useIsLargeText()
-  const isEnded = hasEnded(snapshot, useNow(), useToday())
+  const isEnded = isEventPast(snapshot, useNow(), useToday())
   const statusLabel =
     SNAPSHOT_STATUS_LABELS[scheduleStatus] ?? (isEnded && date ? 'Ended' : undefined)
   const isInactive = isEnded || scheduleStatus !== 'scheduled'

@@ -2,9 +2,10 @@
 import { areIntervalsOverlapping } from 'date-fns/areIntervalsOverlapping'
 
 import type { IsoDate } from '@/domain/dates'
+import { isEventPast } from '@/features/events/eventProgress'
 
 import { type Bookmark, excludeBookmarks } from '../bookmarks'
-import { getInterval, hasEnded, type Snapshot } from '../snapshot'
+import { getInterval, type Snapshot } from '../snapshot'
 
 export interface PlanDay {
   date: IsoDate
@@ -26,7 +27,7 @@ export function buildPlan(bookmarks: Bookmark[], now: number, today: IsoDate): P
     (a, b) => getInterval(a.current).start - getInterval(b.current).start,
   )
   const upcoming = sorted.filter(
-    ({ current }) => current.lastDate >= today || !hasEnded(current, now, today),
+    ({ current }) => current.lastDate >= today || !isEventPast(current, now, today),
   )
   const clampToToday = (date: IsoDate): IsoDate => (date < today ? today : date)
   const dates = new Set(upcoming.map(({ current }) => clampToToday(current.firstDate)))

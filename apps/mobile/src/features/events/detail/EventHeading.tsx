@@ -3,18 +3,16 @@ import { View } from 'react-native'
 
 import type { PublicEvent } from '@/api/generated/types.gen'
 import { ScheduleStatusTag } from '@/components/ScheduleStatusTag'
+import { DetailTitle } from '@/components/screens/DetailTitle'
 import { Tag } from '@/components/Tag'
-import { Text } from '@/components/Text'
 import { useNow, useToday } from '@/services/ClockProvider'
 
 import { EVENT_CATEGORY_ICONS } from '../eventCategories'
 import { EVENT_CATEGORY_NAMES } from '../eventCategoryNames'
-import { hasEventEnded } from '../eventProgress'
+import { isEventPast } from '../eventProgress'
 
 export function EventHeading({ event }: { event: PublicEvent }): ReactNode {
-  const now = useNow()
-  const today = useToday()
-  const hasEnded = event.endsAt === null ? event.lastDate < today : hasEventEnded(event, now)
+  const hasEnded = isEventPast(event, useNow(), useToday())
   return (
     <View className="gap-1">
       <View className="flex-row flex-wrap gap-2">
@@ -27,9 +25,7 @@ export function EventHeading({ event }: { event: PublicEvent }): ReactNode {
           <Tag variant="neutral" label="Ended" />
         )}
       </View>
-      <Text role="heading" variant="detailTitle">
-        {event.title}
-      </Text>
+      <DetailTitle title={event.title} />
     </View>
   )
 }

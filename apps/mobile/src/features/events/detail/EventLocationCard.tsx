@@ -7,8 +7,8 @@ import type { PublicEvent } from '@/api/generated/types.gen'
 import { Button } from '@/components/Button'
 import { Card } from '@/components/Card'
 import { isOnMap } from '@/components/map/mapTiles'
+import { MetadataLine } from '@/components/MetadataLine'
 import { Text } from '@/components/Text'
-import { joinParts } from '@/domain/textFormats'
 import { TOWN_NAMES } from '@/domain/towns'
 import { useLinks } from '@/features/links/useLinks'
 import { useIsLargeText } from '@/services/accessibility'
@@ -36,11 +36,7 @@ export function EventLocationCard({ event }: { event: PublicEvent }): ReactNode 
       <View className={clsx('gap-3 p-2.5', isLargeText ? 'items-start' : 'flex-row items-center')}>
         <View accessible className={clsx(!isLargeText && 'flex-1')}>
           <Text variant="bodyStrong">{name}</Text>
-          {details.length > 0 && (
-            <Text variant="metadata" color="muted-foreground">
-              {joinParts(details, ', ')}
-            </Text>
-          )}
+          <MetadataLine parts={details} />
         </View>
         <Button
           label="Directions"

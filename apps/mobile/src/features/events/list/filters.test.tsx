@@ -89,6 +89,14 @@ describe('category', () => {
     expect(screen.getByHintText('Has events')).toHaveAccessibleName('Tuesday, July 13, 2027')
   })
 
+  it('can be selected in a compact list', async () => {
+    await renderApp('/events', { events, window: { width: 320, height: 568 } })
+
+    await selectCategory('Kids')
+
+    expect(screen.getByRole('button', { name: 'Kind of event, Kids' })).toBeOnTheScreen()
+  })
+
   it('is named on a day without a match', async () => {
     await renderApp('/events', { events })
 
