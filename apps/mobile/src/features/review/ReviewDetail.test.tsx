@@ -1,5 +1,13 @@
 import { screen } from '@testing-library/react-native'
-import { pressButton, pressControl, returnFromBackground, TABLET_WINDOW } from '@tests/actions'
+import {
+  enterText,
+  PHONE_WINDOW,
+  pressButton,
+  pressControl,
+  resizeWindow,
+  returnFromBackground,
+  TABLET_WINDOW,
+} from '@tests/actions'
 import { buildEvent, buildScheduleItem } from '@tests/factories'
 import { getRequestBodies } from '@tests/mockApi'
 import { renderReview } from '@tests/renderReview'
@@ -120,5 +128,31 @@ describe('in a split view', () => {
     await pressButton('Approve Agricultural Fair')
 
     expect(screen.getByRole('heading', { name: 'Porch Poetry' })).toBeOnTheScreen()
+  })
+})
+
+describe('a reject note typed in a split view', () => {
+  async function typeNote() {
+    const { queue } = await renderReview([SUBMISSION], { window: TABLET_WINDOW })
+    await pressButton('Reject Porch Poetry')
+    await enterText('Note (optional)', 'Check the date.')
+    return queue
+  }
+
+  it('is kept when a refetch changes the item in the pane', async () => {
+    const queue = await typeNote()
+
+    queue.items = [buildWeekendItem(), SUBMISSION]
+    await returnFromBackground()
+
+    expect(screen.getByDisplayValue('Check the date.')).toBeOnTheScreen()
+  })
+
+  it('is kept when the window becomes narrow', async () => {
+    await typeNote()
+
+    resizeWindow(PHONE_WINDOW)
+
+    expect(screen.getByDisplayValue('Check the date.')).toBeOnTheScreen()
   })
 })

@@ -1,6 +1,6 @@
 import { router } from 'expo-router'
 import RefreshCw from 'lucide-react-native/icons/refresh-cw'
-import { type ReactNode, useState } from 'react'
+import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
 import { Button } from '@/components/Button'
@@ -15,7 +15,6 @@ import { useToday } from '@/services/ClockProvider'
 
 import { OrganizerButton } from './OrganizerButton'
 import { RecordFields } from './RecordFields'
-import { RejectSheet } from './RejectSheet'
 import { ReviewActions } from './ReviewActions'
 import { formatAge, formatOrigin } from './reviewFormats'
 import { getRecord, type ReviewItem } from './reviewItem'
@@ -28,16 +27,18 @@ const STALE_LABEL = 'This just changed. See the latest'
 interface ReviewDetailProps {
   item: ReviewItem
   hasActions?: boolean
+  /** The parent renders `RejectSheet`, so that a typed note outlives this component. */
+  onRequestNote: (item: ReviewItem) => void
   onDecided?: () => void
 }
 
 export function ReviewDetail({
   item: latestItem,
   hasActions = true,
+  onRequestNote,
   onDecided,
 }: ReviewDetailProps): ReactNode {
   const { item, isStale, showLatestVersion } = useSeenItem(latestItem)
-  const [isRejectSheetOpen, setIsRejectSheetOpen] = useState(false)
   useAnnouncement(isStale ? STALE_LABEL : undefined)
 
   const footer = isStale ? (
@@ -48,44 +49,30 @@ export function ReviewDetail({
       className="shrink grow"
     />
   ) : (
-    <ReviewActions
-      item={item}
-
-      onRequestNote={() => setIsRejectSheetOpen(true)}
-      onDecided={onDecided}
-    />
+    <ReviewActions item={item} onRequestNote={() => onRequestNote(item)} onDecided={onDecided} />
   )
 
   return (
-    <>
-      <ScrollScreen
-        key={item.updatedAt}
-        title={getRecord(item).title}
-        heading={<ReviewHeading item={item} />}
-        parentHref="/editor/review"
-        footer={(hasActions || isStale) && footer}
-      >
-        {listWarnings(item).map((warning) => (
-          <Notice key={warning.message} {...warning} />
-        ))}
-        <OrganizerButton item={item} />
-        <DuplicateButton item={item} />
-        {item.kind === 'sourceUpdate' && (
-          <>
-            <SourceChanges item={item} />
-            <SectionHeader title="As it’s listed now" />
-          </>
-        )}
-        <RecordFields item={item} />
-      </ScrollScreen>
-      {isRejectSheetOpen && (
-        <RejectSheet
-          item={item}
-          onClose={() => setIsRejectSheetOpen(false)}
-          onRejected={onDecided}
-        />
+    <ScrollScreen
+      key={item.updatedAt}
+      title={getRecord(item).title}
+      heading={<ReviewHeading item={item} />}
+      parentHref="/editor/review"
+      footer={(hasActions || isStale) && footer}
+    >
+      {listWarnings(item).map((warning) => (
+        <Notice key={warning.message} {...warning} />
+      ))}
+      <OrganizerButton item={item} />
+      <DuplicateButton item={item} />
+      {item.kind === 'sourceUpdate' && (
+        <>
+          <SourceChanges item={item} />
+          <SectionHeader title="As it’s listed now" />
+        </>
       )}
-    </>
+      <RecordFields item={item} />
+    </ScrollScreen>
   )
 }
 

@@ -74,7 +74,12 @@ export function ReviewScreen(): ReactNode {
     <SplitView
       detail={
         detailItem && (
-          <ReviewDetail key={detailItem.id} item={detailItem} hasActions={!isSelecting} />
+          <ReviewDetail
+            key={detailItem.id}
+            item={detailItem}
+            hasActions={!isSelecting}
+            onRequestNote={setItemToReject}
+          />
         )
       }
     >
