@@ -27,6 +27,8 @@ interface RecordFormProps<Values extends FieldValues> extends PropsWithChildren 
   toFieldName?: (serverPath: string) => string
   /** Omit it for a type of record that has no unpublished state. */
   isPublished?: boolean
+  /** Runs after validation. Unpublish is abandoned unless it resolves to true. */
+  confirmUnpublish?: () => Promise<boolean>
   /** Buttons below the fields, such as a `DeleteButton`. */
   actions?: ReactNode
 }
@@ -39,6 +41,7 @@ export function RecordForm<Values extends FieldValues>({
   saveRecord,
   toFieldName,
   isPublished,
+  confirmUnpublish,
   actions,
   children,
 }: RecordFormProps<Values>): ReactNode {
@@ -61,8 +64,9 @@ export function RecordForm<Values extends FieldValues>({
     return {
       isPending: pendingIntent === intent,
       isDisabled: isUploading || (pendingIntent !== undefined && pendingIntent !== intent),
-      onPress: form.handleSubmit((values) => {
+      onPress: form.handleSubmit(async (values) => {
         Keyboard.dismiss()
+        if (intent === 'unpublish' && confirmUnpublish && !(await confirmUnpublish())) return
         sendRequest({ id, updatedAt: record?.updatedAt, values, intent })
       }),
     }

@@ -15,6 +15,13 @@ async function uploadBanner(file = buildPickedFile()) {
   await pressButton('Upload banner')
 }
 
+async function openSponsor(overrides) {
+  const sponsor = buildEditorSponsor(overrides)
+  mockEditorRecords('sponsors', [sponsor])
+  const { services } = await renderAsEditor(`/editor/sponsors/${sponsor.id}`)
+  return services
+}
+
 it('creates a sponsor with an uploaded banner', async () => {
   const bannerUrl = 'https://example.com/banner.webp'
   mockApi.onPost('/uploads').reply(201, { url: bannerUrl, width: 1200, height: 200 })
@@ -69,13 +76,20 @@ it.each([
   ['2027-01-01', '2027-01-01'],
   ['2027-07-10', '2027-07-09'],
 ])('unpublishes a sponsor active from %s by ending it yesterday', async (activeFrom, expected) => {
-  const sponsor = buildEditorSponsor({ activeFrom })
-  mockEditorRecords('sponsors', [sponsor])
-  await renderAsEditor(`/editor/sponsors/${sponsor.id}`)
+  await openSponsor({ activeFrom })
 
   await pressButton('Unpublish')
 
   expect(getRequestBodies('put', '/sponsors/')).toMatchObject([
     { activeFrom: expected, activeTo: '2027-07-09' },
   ])
+})
+
+it('keeps the dates when the confirmation of Unpublish is declined', async () => {
+  const services = await openSponsor()
+  services.dialogs.requestConfirmation.mockResolvedValue(false)
+
+  await pressButton('Unpublish')
+
+  expect(mockApi.history.put).toHaveLength(0)
 })

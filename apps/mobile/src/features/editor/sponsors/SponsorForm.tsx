@@ -8,7 +8,9 @@ import { SingleChipField } from '@/components/form/ChipFields'
 import { DateTimeField } from '@/components/form/DateTimeField'
 import { FieldRow } from '@/components/form/FieldFrame'
 import { TextField, URL_INPUT_PROPS } from '@/components/form/TextField'
+import { formatDate } from '@/domain/dateFormats'
 import { useToday } from '@/services/ClockProvider'
+import { useServices } from '@/services/ServicesProvider'
 
 import { DeleteButton } from '../records/DeleteButton'
 import { RecordForm } from '../records/RecordForm'
@@ -19,6 +21,7 @@ import { SPONSOR_TYPE } from './sponsorType'
 import { endActiveDates, sponsorSchema, type SponsorValues, toSponsorValues } from './sponsorValues'
 
 export function SponsorForm({ record }: { record: EditorSponsor | undefined }): ReactNode {
+  const { dialogs } = useServices()
   const today = useToday()
   const form = useForm({
     resolver: zodResolver(sponsorSchema),
@@ -27,6 +30,17 @@ export function SponsorForm({ record }: { record: EditorSponsor | undefined }): 
   const { control } = form
   const activeFrom = useWatch({ control, name: 'activeFrom' })
   const isActive = record !== undefined && record.activeFrom <= today && today <= record.activeTo
+
+  function confirmUnpublish(): Promise<boolean> {
+    const lastDayText = formatDate(form.getValues('activeTo'), 'monthDayYear')
+    return dialogs.requestConfirmation({
+      title: 'Unpublish this sponsor?',
+      message: `Its last day changes from ${lastDayText} to yesterday. To show it again, give it new dates.`,
+      confirmLabel: 'Unpublish',
+      cancelLabel: 'Keep showing',
+      isDestructive: true,
+    })
+  }
 
   async function saveRecord(request: SaveRequest<SponsorValues>): Promise<EditorSponsor> {
     const { id, updatedAt, intent } = request
@@ -42,6 +56,7 @@ export function SponsorForm({ record }: { record: EditorSponsor | undefined }): 
       saveRecord={saveRecord}
       // An inactive sponsor has no Publish button: saving new dates publishes it.
       isPublished={isActive ? true : undefined}
+      confirmUnpublish={confirmUnpublish}
       actions={
         record && (
           <DeleteButton
@@ -75,7 +90,7 @@ export function SponsorForm({ record }: { record: EditorSponsor | undefined }): 
         control={control}
         name="slot"
         label="Tab"
-        hint="The banner shows there from its first day through its last. Unpublishing moves the last day to yesterday."
+        hint="The banner shows there from its first day through its last."
         options={SPONSOR_SLOT_OPTIONS}
       />
     </RecordForm>
