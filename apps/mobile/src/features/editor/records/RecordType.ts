@@ -1,3 +1,5 @@
+import { getErrorStatus } from '@/api/errors'
+
 /** The route parameter that opens an empty form. */
 export const NEW_RECORD_ID = 'new'
 
@@ -15,4 +17,17 @@ export interface RecordType<Item extends VersionedRecord = VersionedRecord> {
   listPath: `/editor/${string}`
   /** Rejects with a 404 if the record does not exist. */
   loadRecord: (id: string) => Promise<Item>
+}
+
+/** Resolves to undefined if the record does not exist. */
+export async function findRecord<Item extends VersionedRecord>(
+  recordType: RecordType<Item>,
+  id: string,
+): Promise<Item | undefined> {
+  try {
+    return await recordType.loadRecord(id)
+  } catch (error) {
+    if (getErrorStatus(error) === 404) return undefined
+    throw error
+  }
 }

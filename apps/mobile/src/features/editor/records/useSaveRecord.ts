@@ -4,7 +4,7 @@ import { getErrorStatus } from '@/api/errors'
 import { useShowToast } from '@/components/ToastProvider'
 
 import { useFormHost } from './FormHost'
-import type { RecordType, VersionedRecord } from './RecordType'
+import { findRecord, type RecordType, type VersionedRecord } from './RecordType'
 
 /** 'save' keeps the record's visibility; a new record starts unpublished. */
 export type SaveIntent = 'save' | 'publish' | 'unpublish'
@@ -100,17 +100,5 @@ export function useSaveRecord<Values>(
     sendRequest,
     pendingIntent: mutation.isPending ? mutation.variables.intent : undefined,
     conflict: getConflict(),
-  }
-}
-
-async function findRecord(
-  recordType: RecordType,
-  id: string,
-): Promise<VersionedRecord | undefined> {
-  try {
-    return await recordType.loadRecord(id)
-  } catch (error) {
-    if (getErrorStatus(error) === 404) return undefined
-    throw error
   }
 }
