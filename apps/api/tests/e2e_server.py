@@ -18,6 +18,7 @@ from werkzeug.serving import make_server
 
 from dev.app import create_dev_app
 from dev.databases import create_temporary_database
+from dev.mail_outbox import MailOutbox
 from dev.sample_data.loader import load_sample_data
 from dev.settings import DevSettings
 from tests.factories import EditorFactory
@@ -26,11 +27,13 @@ from tidings.auth.tokens import issue_access_token
 from tidings.core.database import alembic
 
 control_blueprint = Blueprint("control", __name__, url_prefix="/test")
+mail_outbox = MailOutbox()
 
 
 @control_blueprint.post("/reset")
-def reset_database():
+def reset_server():
     reset_state()
+    mail_outbox.messages.clear()
     return {}
 
 
@@ -45,6 +48,11 @@ def create_editor():
     password = secrets.token_urlsafe()
     editor = EditorFactory(password=password)
     return {"email": editor.email, "password": password, "accessToken": issue_access_token(editor)}
+
+
+@control_blueprint.get("/mail")
+def list_mail():
+    return [{"body": message.body} for message in mail_outbox.messages]
 
 
 def serve_preview(app, preview_directory):
@@ -75,6 +83,7 @@ def run_server(port, preview_directory, start_time):
             max_event_date="2027-12-31",
         )
         app = create_dev_app(settings)
+        app.extensions["mail_transport"] = mail_outbox.deliver
         app.register_blueprint(control_blueprint)
         serve_preview(app, preview_directory)
         with app.app_context():
