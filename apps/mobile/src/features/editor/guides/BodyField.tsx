@@ -3,6 +3,7 @@ import PenLine from 'lucide-react-native/icons/pen-line'
 import { type ReactNode, useState } from 'react'
 import { View } from 'react-native'
 
+import { Button } from '@/components/Button'
 import { ChipRow } from '@/components/ChipRow'
 import { FieldFrame } from '@/components/form/FieldFrame'
 import { Input } from '@/components/form/Input'
@@ -10,32 +11,39 @@ import { useField } from '@/components/form/useField'
 import { Text } from '@/components/Text'
 import { GuideBody } from '@/features/guides/GuideBody'
 
+import { FormattingSheet } from './FormattingSheet'
 import type { GuideValues } from './guideValues'
 
 const PREVIEW_OPTIONS = [
   { value: false, label: 'Write', icon: PenLine },
   { value: true, label: 'Preview', icon: Eye },
 ]
-const SYNTAX_HINT =
-  'Start a line with ## for a heading, - for a list or > for a tip. In a sentence, use **bold** and [words](https://example.com).'
 const MIN_INPUT_HEIGHT = 320
 
 export function BodyField(): ReactNode {
   const [isPreviewing, setIsPreviewing] = useState(false)
+  const [isSheetOpen, setIsSheetOpen] = useState(false)
   const { value, onChange, isInvalid, frameProps } = useField<GuideValues, 'bodyMarkdown'>({
     name: 'bodyMarkdown',
     label: 'Text',
-    hint: isPreviewing ? undefined : SYNTAX_HINT,
   })
   return (
     <FieldFrame {...frameProps}>
       <View className="gap-3">
-        <ChipRow
-          accessibilityLabel="Write or preview"
-          options={PREVIEW_OPTIONS}
-          value={isPreviewing}
-          onChange={setIsPreviewing}
-        />
+        <View className="flex-row flex-wrap items-center justify-between gap-y-3">
+          <ChipRow
+            accessibilityLabel="Write or preview"
+            options={PREVIEW_OPTIONS}
+            value={isPreviewing}
+            onChange={setIsPreviewing}
+          />
+          <Button
+            label="Formatting"
+            variant="subtle"
+            size="small"
+            onPress={() => setIsSheetOpen(true)}
+          />
+        </View>
         {isPreviewing ? (
           <BodyPreview markdown={value} />
         ) : (
@@ -51,6 +59,7 @@ export function BodyField(): ReactNode {
           />
         )}
       </View>
+      {isSheetOpen && <FormattingSheet onClose={() => setIsSheetOpen(false)} />}
     </FieldFrame>
   )
 }
