@@ -2,6 +2,7 @@ import { chooseFile } from '../support/chooseFile'
 import { defineScreen, failRequests, LONGEST_TITLE, stallRequests } from '../support/defineScreen'
 import { expect } from '../support/fixtures'
 
+const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000'
 const TEXT_FILE = { name: 'notes.png', mimeType: 'image/png', buffer: Buffer.from('Not an image') }
 
 const openEditorUrl = (app, path) => app.openUrl(`/editor/${path}`, { isSignedIn: true })
@@ -73,8 +74,14 @@ defineScreen('editor-event-conflict', async ({ app, api }) => {
   await expect(app.getSheet('This event has changed')).toBeVisible()
 })
 
+defineScreen('editor-event-loading', async ({ app, page }) => {
+  await stallRequests(page, `/editor/events/${UNKNOWN_ID}`)
+  await openEditorUrl(app, `events/${UNKNOWN_ID}`)
+  await expect(app.getControl('progressbar', 'Loading')).toBeVisible()
+})
+
 defineScreen('editor-event-not-found', async ({ app }) => {
-  await openEditorUrl(app, 'events/00000000-0000-4000-8000-000000000000')
+  await openEditorUrl(app, `events/${UNKNOWN_ID}`)
   await expect(app.getText('This event is gone')).toBeVisible()
 })
 
@@ -121,6 +128,12 @@ defineScreen('editor-guide-form', (fixtures) =>
 defineScreen('editor-guide-preview', async ({ app, api }) => {
   await openSampleRecord({ app, api }, 'guides', (guide) => guide.published)
   await app.getControl('radio', 'Preview').click()
+})
+
+defineScreen('editor-guide-formatting', async ({ app }) => {
+  await openEditorUrl(app, 'guides/new')
+  await app.pressButton('Formatting')
+  await expect(app.getSheet('Formatting')).toBeVisible()
 })
 
 defineScreen('editor-guide-place-error', async ({ app, api }) => {

@@ -70,7 +70,7 @@ defineScreen('review-item-series', async ({ app, api }) => {
     occurrenceDates: ['2027-07-13', '2027-07-20', '2027-07-27', '2027-08-03', '2027-08-10'],
   })
   await app.openUrl('/editor/review', { isSignedIn: true })
-  await app.pressButton(/^Submitted series/)
+  await app.pressButton(/^Submitted repeating event/)
   await expect(app.getControl('heading', '5 dates')).toBeVisible()
 })
 

@@ -9,11 +9,6 @@ const CONTENT_OFFLINE_TEXT = {
   message: 'After one visit online, the whole calendar stays on your phone.',
 }
 
-export const EDITOR_OFFLINE_TEXT = {
-  title: 'Connect to continue',
-  message: 'The editor’s tools need a connection, so that you always see the latest.',
-}
-
 export interface RetryableQuery {
   error: Error | null
   refetch: () => Promise<unknown>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
-import { Text } from '@/components/Text'
+import { Text } from './Text'
 
 /** Renders nothing while `progress` is undefined. */
 export function UploadProgress({ progress }: { progress: number | undefined }): ReactNode {

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
 import { RowGroup } from '@/components/Card'
+import { Skeleton, SkeletonBlock } from '@/components/Skeleton'
 import { Text } from '@/components/Text'
 import { LinkedText } from '@/features/links/LinkedText'
 
@@ -25,5 +26,21 @@ export function FieldList({ fields }: { fields: Field[] }): ReactNode {
         ) : null,
       )}
     </RowGroup>
+  )
+}
+
+export function FieldListSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      <SkeletonBlock className="my-2 h-9 w-3/4 rounded-full" />
+      <RowGroup>
+        {[0, 1, 2, 3].map((index) => (
+          <View key={index} className="gap-2.5 p-4">
+            <SkeletonBlock className="h-3 w-14 rounded-full" />
+            <SkeletonBlock className="h-4 w-3/5 rounded-full" />
+          </View>
+        ))}
+      </RowGroup>
+    </Skeleton>
   )
 }

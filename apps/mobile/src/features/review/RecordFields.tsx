@@ -81,7 +81,7 @@ function listRecordFields(item: ReviewItem, today: IsoDate): Field[] {
   ]
 }
 
-/** The time of `exception`, and each detail in which it differs from `firstEvent`. */
+/** Each detail in which `exception` differs from `firstEvent`, which always includes the time. */
 function listExceptionFields(exception: EditorEvent, firstEvent: EditorEvent): Field[] {
   return zEventDetail.options
     .filter(

@@ -6,7 +6,6 @@ import { Pressable, View } from 'react-native'
 import { Card } from '@/components/Card'
 import { Icon } from '@/components/Icon'
 import { useIsWideWindow } from '@/components/screens/layout'
-import { Skeleton, SkeletonBlock } from '@/components/Skeleton'
 
 import { OrganizerButton } from './OrganizerButton'
 import { ReviewActions } from './ReviewActions'
@@ -69,16 +68,5 @@ export function ReviewCheckboxCard({ item, isSelected, onPress }: ReviewCardProp
         </View>
       </Pressable>
     </Card>
-  )
-}
-
-export function ReviewCardsSkeleton(): ReactNode {
-  return (
-    <Skeleton>
-      <SkeletonBlock className="h-9 w-2/3 rounded-full" />
-      <SkeletonBlock className="h-44 rounded-card" />
-      <SkeletonBlock className="h-44 rounded-card" />
-      <SkeletonBlock className="h-44 rounded-card" />
-    </Skeleton>
   )
 }

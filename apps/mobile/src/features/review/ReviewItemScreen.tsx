@@ -2,13 +2,12 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query'
 import { router, useLocalSearchParams } from 'expo-router'
 import { type ReactNode, useState } from 'react'
 
-import { EmptyState } from '@/components/EmptyState'
-import { EDITOR_OFFLINE_TEXT, QueryFallback } from '@/components/QueryFallback'
 import { ScrollScreen } from '@/components/screens/ScrollScreen'
+import { EditorFallback } from '@/features/editor/EditorFallback'
 
+import { FieldListSkeleton } from './FieldList'
 import { reviewQueueQuery } from './queries'
 import { RejectSheet } from './RejectSheet'
-import { ReviewCardsSkeleton } from './ReviewCard'
 import { ReviewDetail } from './ReviewDetail'
 import type { ReviewItem } from './reviewItem'
 
@@ -40,20 +39,16 @@ export function ReviewItemScreen(): ReactNode {
 function MissingItemScreen({ query }: { query: UseQueryResult }): ReactNode {
   return (
     <ScrollScreen title="" heading={false} parentHref="/editor/review">
-      {query.data ? (
-        <EmptyState
-          illustrationKey="fishing"
-          title="No longer waiting"
-          message="This has already been approved, rejected or deleted."
-          action={{ label: 'Back to Review', onPress: returnToQueue }}
-        />
-      ) : (
-        <QueryFallback
-          query={query}
-          offlineText={EDITOR_OFFLINE_TEXT}
-          skeleton={<ReviewCardsSkeleton />}
-        />
-      )}
+      <EditorFallback
+        query={query}
+        emptyState={{
+          illustrationKey: 'fishing',
+          title: 'No longer waiting',
+          message: 'This has already been approved, rejected or deleted.',
+          action: { label: 'Back to Review', onPress: returnToQueue },
+        }}
+        skeleton={<FieldListSkeleton />}
+      />
     </ScrollScreen>
   )
 }

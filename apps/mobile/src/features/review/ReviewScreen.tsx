@@ -1,15 +1,15 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query'
+import { useQuery } from '@tanstack/react-query'
 import { type Href, router, useLocalSearchParams } from 'expo-router'
 import RefreshCw from 'lucide-react-native/icons/refresh-cw'
 import { type ReactNode, useState } from 'react'
 
 import { Button } from '@/components/Button'
-import { EmptyState } from '@/components/EmptyState'
 import { Notice } from '@/components/Notice'
-import { EDITOR_OFFLINE_TEXT, QueryFallback } from '@/components/QueryFallback'
 import { ListScreen } from '@/components/screens/ListScreen'
 import { SplitView, useSplitSelection } from '@/components/screens/SplitView'
 import { formatCount } from '@/domain/textFormats'
+import { ActionCardsSkeleton } from '@/features/editor/ActionCardsSkeleton'
+import { EditorFallback } from '@/features/editor/EditorFallback'
 import { useAnnouncement } from '@/services/accessibility'
 import { useToday } from '@/services/ClockProvider'
 
@@ -17,12 +17,19 @@ import { BatchActions } from './BatchActions'
 import { reviewQueueQuery } from './queries'
 import { QueueControls } from './QueueControls'
 import { RejectSheet } from './RejectSheet'
-import { ReviewCard, ReviewCardsSkeleton, ReviewCheckboxCard } from './ReviewCard'
+import { ReviewCard, ReviewCheckboxCard } from './ReviewCard'
 import { ReviewDetail } from './ReviewDetail'
 import { formatQueueSummary, formatSelectionSummary } from './reviewFormats'
 import type { ReviewItem } from './reviewItem'
 import { useBatchSelection } from './useBatchSelection'
 import { useFilteredQueue } from './useFilteredQueue'
+
+const EMPTY_STATE = {
+  illustrationKey: 'beach',
+  title: 'All caught up',
+  message: 'New submissions and imported events wait here for you.',
+  action: { label: 'Import a file', onPress: () => router.navigate('/editor/import') },
+}
 
 const getItemHref = (itemId: string): Href => `/editor/review/${itemId}`
 
@@ -114,7 +121,13 @@ export function ReviewScreen(): ReactNode {
         keyExtractor={(item) => item.id}
         getItemType={(item) => item.kind}
         renderItem={renderItem}
-        fallback={<QueueFallback query={query} />}
+        fallback={
+          <EditorFallback
+            query={query}
+            emptyState={EMPTY_STATE}
+            skeleton={<ActionCardsSkeleton />}
+          />
+        }
         footer={
           hasItems &&
           isSelecting && (
@@ -124,25 +137,5 @@ export function ReviewScreen(): ReactNode {
       />
       {itemToReject && <RejectSheet item={itemToReject} onClose={() => setItemToReject(null)} />}
     </SplitView>
-  )
-}
-
-function QueueFallback({ query }: { query: UseQueryResult }): ReactNode {
-  if (!query.isSuccess) {
-    return (
-      <QueryFallback
-        query={query}
-        offlineText={EDITOR_OFFLINE_TEXT}
-        skeleton={<ReviewCardsSkeleton />}
-      />
-    )
-  }
-  return (
-    <EmptyState
-      illustrationKey="beach"
-      title="All caught up"
-      message="New submissions and imported events wait here for you."
-      action={{ label: 'Import a file', onPress: () => router.navigate('/editor/import') }}
-    />
   )
 }

@@ -36,8 +36,9 @@ export function formatSelectionSummary(items: ReviewItem[]): string {
 export function formatOrigin({ kind, source, sourceName }: ReviewItem): string {
   if (kind === 'sourceUpdate') return `Update from ${sourceName ?? 'its source'}`
   if (kind === 'weekend') return source === 'submission' ? 'Submitted big weekend' : 'Big weekend'
-  if (source === 'import') return sourceName ? `Imported from ${sourceName}` : `Imported ${kind}`
-  return `${source === 'submission' ? 'Submitted' : 'Draft'} ${kind}`
+  const noun = kind === 'series' ? 'repeating event' : 'event'
+  if (source === 'import') return sourceName ? `Imported from ${sourceName}` : `Imported ${noun}`
+  return `${source === 'submission' ? 'Submitted' : 'Draft'} ${noun}`
 }
 
 /** "Today", "Yesterday" or "2 days ago" */

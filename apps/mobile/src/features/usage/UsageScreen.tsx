@@ -6,14 +6,13 @@ import type { AnalyticsEventName, UsageReport } from '@/api/generated/types.gen'
 import { Button } from '@/components/Button'
 import { Card } from '@/components/Card'
 import { ChipRow } from '@/components/ChipRow'
-import { EmptyState } from '@/components/EmptyState'
 import type { Option } from '@/components/Option'
-import { EDITOR_OFFLINE_TEXT, QueryFallback } from '@/components/QueryFallback'
 import { ScrollScreen } from '@/components/screens/ScrollScreen'
 import { SectionHeader } from '@/components/SectionHeader'
 import { Sheet } from '@/components/Sheet'
 import { Skeleton, SkeletonBlock } from '@/components/Skeleton'
 import { Text } from '@/components/Text'
+import { EditorFallback } from '@/features/editor/EditorFallback'
 
 import { CountRows } from './CountRows'
 import { DailyChart } from './DailyChart'
@@ -30,12 +29,17 @@ export function UsageScreen(): ReactNode {
   const query = useQuery(usageReportQuery)
   return (
     <ScrollScreen title="Usage" subtitle="Counts of taps, never of people" parentHref="/editor">
-      {query.data ? (
-        <UsageCharts report={query.data} onRefresh={query.refetch} />
+      {query.data && query.data.screens.length > 0 ? (
+        <UsageCharts report={query.data} />
       ) : (
-        <QueryFallback
+        <EditorFallback
           query={query}
-          offlineText={EDITOR_OFFLINE_TEXT}
+          emptyState={{
+            illustrationKey: 'beach',
+            title: 'Nothing to count yet',
+            message: 'The chart fills in as people use the app.',
+            action: { label: 'Check again', onPress: query.refetch },
+          }}
           skeleton={<UsageSkeleton />}
         />
       )}
@@ -43,28 +47,11 @@ export function UsageScreen(): ReactNode {
   )
 }
 
-function UsageCharts({
-  report,
-  onRefresh,
-}: {
-  report: UsageReport
-  onRefresh: () => void
-}): ReactNode {
+function UsageCharts({ report }: { report: UsageReport }): ReactNode {
   const [eventName, setEventName] = useState<AnalyticsEventName>('screenView')
   const [isDailySheetOpen, setIsDailySheetOpen] = useState(false)
   const dailyCounts = listDailyCounts(report, eventName)
   const screenCounts = listScreenCounts(report, eventName)
-
-  if (report.screens.length === 0) {
-    return (
-      <EmptyState
-        illustrationKey="beach"
-        title="Nothing to count yet"
-        message="The chart fills in as people use the app."
-        action={{ label: 'Check again', onPress: onRefresh }}
-      />
-    )
-  }
 
   return (
     <>
@@ -108,9 +95,21 @@ function UsageSkeleton(): ReactNode {
   return (
     <Skeleton>
       <SkeletonBlock className="h-9 w-4/5 rounded-full" />
-      <SkeletonBlock className="h-80 rounded-card" />
+      <Card className="gap-4 p-4">
+        <SkeletonBlock className="h-9 w-1/2 rounded-full" />
+        <SkeletonBlock className="h-3 w-2/3 rounded-full" />
+        <SkeletonBlock className="h-40 rounded-xl" />
+        <SkeletonBlock className="h-11 rounded-full" />
+      </Card>
       <SkeletonBlock className="mt-2 h-6 w-28 rounded-full" />
-      <SkeletonBlock className="h-56 rounded-card" />
+      <Card className="gap-5 p-4">
+        {['w-full', 'w-3/4', 'w-1/2', 'w-1/3'].map((widthClass) => (
+          <View key={widthClass} className="gap-2">
+            <SkeletonBlock className="h-3.5 w-24 rounded-full" />
+            <SkeletonBlock className={`h-1.5 rounded-full ${widthClass}`} />
+          </View>
+        ))}
+      </Card>
     </Skeleton>
   )
 }

@@ -7,10 +7,10 @@ import { View } from 'react-native'
 import { Button } from '@/components/Button'
 import { Cover } from '@/components/Cover'
 import { FieldFrame } from '@/components/form/FieldFrame'
+import { UploadProgress } from '@/components/UploadProgress'
 
 import type { CoverValues } from './coverValues'
 import { IllustrationSheet } from './IllustrationSheet'
-import { UploadProgress } from './UploadProgress'
 import { useImageUpload } from './useImageUpload'
 
 /** Edits the form's `cover` value. */

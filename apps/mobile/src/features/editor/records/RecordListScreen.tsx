@@ -2,16 +2,15 @@ import Plus from 'lucide-react-native/icons/plus'
 import type { ReactNode } from 'react'
 
 import { Button } from '@/components/Button'
-import { EmptyState } from '@/components/EmptyState'
 import { SearchInput } from '@/components/form/SearchInput'
-import { EDITOR_OFFLINE_TEXT, QueryFallback } from '@/components/QueryFallback'
 import { ListScreen } from '@/components/screens/ListScreen'
 import { formatCount } from '@/domain/textFormats'
 import { useAnnouncement } from '@/services/accessibility'
 
 import { NextPageButton } from './NextPageButton'
+import { RecordListFallback } from './RecordListFallback'
 import type { RecordEditorProps } from './RecordLoader'
-import { RecordRow, RecordRowsSkeleton, type RecordSummary } from './RecordRow'
+import { RecordRow, type RecordSummary } from './RecordRow'
 import { RecordSplitView } from './RecordSplitView'
 import { NEW_RECORD_ID, type VersionedRecord } from './RecordType'
 import type { RecordList } from './useRecordList'
@@ -38,25 +37,14 @@ export function RecordListScreen<Item extends VersionedRecord>({
 }: RecordListScreenProps<Item>): ReactNode {
   const selection = useRecordSelection(recordType, list.items[0]?.id)
   const { selectedId, selectRecord } = selection
-  const isSearching = list.searchText.trim() !== ''
   const countText =
     list.totalCount === undefined ? undefined : formatCount(list.totalCount, recordType.name)
-  useAnnouncement(isSearching ? countText : undefined)
+  useAnnouncement(list.searchText.trim() ? countText : undefined)
 
   const createAction = {
     label: `New ${recordType.name}`,
     onPress: () => selectRecord(NEW_RECORD_ID),
   }
-  const emptyList = isSearching ? (
-    <EmptyState
-      illustrationKey="fishing"
-      title="No matches"
-      message="Check the spelling, or try fewer words."
-      action={{ label: 'Show all', onPress: () => list.setSearchText('') }}
-    />
-  ) : (
-    <EmptyState {...emptyState} action={createAction} />
-  )
 
   return (
     <RecordSplitView selection={selection} recordType={recordType} Form={Form}>
@@ -95,15 +83,7 @@ export function RecordListScreen<Item extends VersionedRecord>({
         onEndReached={list.loadNextPage}
         listFooter={<NextPageButton list={list} />}
         fallback={
-          list.query.data ? (
-            emptyList
-          ) : (
-            <QueryFallback
-              query={list.query}
-              skeleton={<RecordRowsSkeleton />}
-              offlineText={EDITOR_OFFLINE_TEXT}
-            />
-          )
+          <RecordListFallback list={list} emptyState={{ ...emptyState, action: createAction }} />
         }
       />
     </RecordSplitView>

@@ -1,13 +1,13 @@
 import { useQuery } from '@tanstack/react-query'
 import { type ComponentType, type ReactNode, useState } from 'react'
+import { View } from 'react-native'
 
 import { getErrorStatus } from '@/api/errors'
 import { EDITOR_KEY } from '@/api/queryClient'
-import { EmptyState } from '@/components/EmptyState'
-import { EDITOR_OFFLINE_TEXT, QueryFallback } from '@/components/QueryFallback'
 import { FormScreen } from '@/components/screens/FormScreen'
 import { Skeleton, SkeletonBlock } from '@/components/Skeleton'
 
+import { EditorFallback } from '../EditorFallback'
 import { useFormHost } from './FormHost'
 import { NEW_RECORD_ID, type RecordType, type VersionedRecord } from './RecordType'
 
@@ -38,20 +38,17 @@ export function RecordLoader<Item extends VersionedRecord>({
 
   return (
     <FormScreen title={`Edit ${recordType.name}`} parentHref={recordType.listPath}>
-      {getErrorStatus(query.error) === 404 ? (
-        <EmptyState
-          illustrationKey="fishing"
-          title={`This ${recordType.name} is gone`}
-          message="Another editor may have deleted it."
-          action={{ label: 'Back to the list', onPress: closeForm }}
-        />
-      ) : (
-        <QueryFallback
-          query={query}
-          skeleton={<FormSkeleton />}
-          offlineText={EDITOR_OFFLINE_TEXT}
-        />
-      )}
+      <EditorFallback
+        query={query}
+        isEmpty={getErrorStatus(query.error) === 404}
+        emptyState={{
+          illustrationKey: 'fishing',
+          title: `This ${recordType.name} is gone`,
+          message: 'Another editor may have deleted it.',
+          action: { label: 'Back to the list', onPress: closeForm },
+        }}
+        skeleton={<FormSkeleton />}
+      />
     </FormScreen>
   )
 }
@@ -59,12 +56,14 @@ export function RecordLoader<Item extends VersionedRecord>({
 function FormSkeleton(): ReactNode {
   return (
     <Skeleton>
-      <SkeletonBlock className="h-4 w-16 rounded-full" />
-      <SkeletonBlock className="h-[52px] rounded-field" />
-      <SkeletonBlock className="mt-2 h-4 w-24 rounded-full" />
-      <SkeletonBlock className="h-[52px] rounded-field" />
-      <SkeletonBlock className="mt-2 h-4 w-20 rounded-full" />
-      <SkeletonBlock className="h-32 rounded-field" />
+      {[0, 1, 2, 3, 4].map((index) => (
+        <View key={index} className="gap-2 pb-1">
+          <SkeletonBlock className="ml-1 h-3.5 w-20 rounded-full" />
+          <View className="h-[52px] justify-center rounded-field bg-card px-4">
+            <SkeletonBlock className="h-4 w-1/2 rounded-full" />
+          </View>
+        </View>
+      ))}
     </Skeleton>
   )
 }

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react'
 
 import { SearchInput } from '@/components/form/SearchInput'
-import { EDITOR_OFFLINE_TEXT, QueryFallback } from '@/components/QueryFallback'
 import { Sheet } from '@/components/Sheet'
-import { Text } from '@/components/Text'
 
 import { NextPageButton } from './NextPageButton'
-import { RecordRow, RecordRowsSkeleton, type RecordSummary } from './RecordRow'
+import { RecordListFallback } from './RecordListFallback'
+import { RecordRow, type RecordSummary } from './RecordRow'
 import type { RecordType, VersionedRecord } from './RecordType'
 import { type LoadPage, useRecordList } from './useRecordList'
 
@@ -41,17 +40,15 @@ export function RecordPickerSheet<Item extends VersionedRecord>({
         value={list.searchText}
         onChangeText={list.setSearchText}
       />
-      {list.totalCount === undefined && (
-        <QueryFallback
-          query={list.query}
-          skeleton={<RecordRowsSkeleton />}
-          offlineText={EDITOR_OFFLINE_TEXT}
+      {list.items.length === 0 && (
+        <RecordListFallback
+          list={list}
+          emptyState={{
+            illustrationKey: 'fishing',
+            title: 'Nothing to choose',
+            message: emptyMessage,
+          }}
         />
-      )}
-      {list.totalCount === 0 && (
-        <Text color="body-foreground" className="px-4 py-8 text-center">
-          {list.searchText ? 'No matches. Try fewer words.' : emptyMessage}
-        </Text>
       )}
       {list.items.map((record) => (
         <RecordRow key={record.id} {...summarizeRecord(record)} onPress={() => onPick(record)} />

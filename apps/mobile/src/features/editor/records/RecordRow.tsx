@@ -12,8 +12,6 @@ import { Text } from '@/components/Text'
 import { joinParts } from '@/domain/textFormats'
 import { useIsLargeText } from '@/services/accessibility'
 
-const SKELETON_ROW_COUNT = 5
-
 export const UNPUBLISHED_TAG: TagProps = { label: 'Unpublished', icon: EyeOff, variant: 'neutral' }
 
 export interface RecordSummary {
@@ -23,6 +21,8 @@ export interface RecordSummary {
   tags?: TagProps[]
   /** Decorative content of the square at the leading edge. */
   thumbnail?: ReactNode
+  /** Decorative content across the top. */
+  banner?: ReactNode
 }
 
 interface RecordRowProps extends RecordSummary {
@@ -35,6 +35,7 @@ export function RecordRow({
   details,
   tags = [],
   thumbnail,
+  banner,
   isSelected = false,
   onPress,
 }: RecordRowProps): ReactNode {
@@ -47,31 +48,34 @@ export function RecordRow({
         aria-label={joinParts([title, ...details, ...tags.map((tag) => tag.label)], ', ')}
         accessibilityState={{ selected: isSelected }}
         onPress={() => onPress()}
-        className="min-h-11 flex-row items-center gap-3 p-3 active:opacity-60"
+        className="min-h-11 gap-2.5 p-3 active:opacity-60"
       >
-        {Boolean(thumbnail) && !isLargeText && (
-          <View className="size-14 items-center justify-center self-start overflow-hidden rounded-2xl bg-muted">
-            {thumbnail}
-          </View>
-        )}
-        <View className="flex-1 gap-1.5 px-0.5">
-          <View>
-            <Text variant="rowTitle">{title}</Text>
-            {details.map((detail) => (
-              <Text key={detail} variant="metadata" color="muted-foreground">
-                {detail}
-              </Text>
-            ))}
-          </View>
-          {tags.length > 0 && (
-            <View className="flex-row flex-wrap gap-1.5">
-              {tags.map((tag) => (
-                <Tag key={tag.label} {...tag} />
-              ))}
+        {banner}
+        <View className="flex-row items-center gap-3">
+          {Boolean(thumbnail) && !isLargeText && (
+            <View className="size-14 items-center justify-center self-start overflow-hidden rounded-2xl bg-muted">
+              {thumbnail}
             </View>
           )}
+          <View className="flex-1 gap-1.5 px-0.5">
+            <View>
+              <Text variant="rowTitle">{title}</Text>
+              {details.map((detail) => (
+                <Text key={detail} variant="metadata" color="muted-foreground">
+                  {detail}
+                </Text>
+              ))}
+            </View>
+            {tags.length > 0 && (
+              <View className="flex-row flex-wrap gap-1.5">
+                {tags.map((tag) => (
+                  <Tag key={tag.label} {...tag} />
+                ))}
+              </View>
+            )}
+          </View>
+          {!isWideWindow && <Icon icon={ChevronRight} size={18} color="muted-foreground" />}
         </View>
-        {!isWideWindow && <Icon icon={ChevronRight} size={18} color="muted-foreground" />}
       </Pressable>
     </Card>
   )
@@ -80,8 +84,14 @@ export function RecordRow({
 export function RecordRowsSkeleton(): ReactNode {
   return (
     <Skeleton>
-      {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
-        <SkeletonBlock key={index} className="h-20 rounded-card" />
+      {[0, 1, 2, 3, 4].map((index) => (
+        <Card key={index} className="flex-row items-center gap-3 p-3">
+          <SkeletonBlock className="size-14 rounded-2xl" />
+          <View className="flex-1 gap-2">
+            <SkeletonBlock className="h-5 w-2/3 rounded-full" />
+            <SkeletonBlock className="h-3 w-1/2 rounded-full" />
+          </View>
+        </Card>
       ))}
     </Skeleton>
   )

@@ -1,18 +1,14 @@
-import { Image } from 'expo-image'
-import ImageIcon from 'lucide-react-native/icons/image'
 import ImageUp from 'lucide-react-native/icons/image-up'
 import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
 
 import { Button } from '@/components/Button'
 import { Card } from '@/components/Card'
 import { FieldFrame } from '@/components/form/FieldFrame'
 import { useField } from '@/components/form/useField'
-import { Icon } from '@/components/Icon'
-import { BANNER_ASPECT_RATIO } from '@/features/sponsors/SponsorBanner'
+import { UploadProgress } from '@/components/UploadProgress'
 
-import { UploadProgress } from '../images/UploadProgress'
 import { useImageUpload } from '../images/useImageUpload'
+import { BannerPreview } from './BannerPreview'
 import type { SponsorValues } from './sponsorValues'
 
 export function BannerField(): ReactNode {
@@ -29,21 +25,7 @@ export function BannerField(): ReactNode {
   return (
     <FieldFrame {...frameProps} errorMessage={upload.errorMessage ?? frameProps.errorMessage}>
       <Card className="gap-3 p-3">
-        <View
-          className="items-center justify-center overflow-hidden rounded-xl bg-muted"
-          style={{ aspectRatio: BANNER_ASPECT_RATIO }}
-        >
-          {bannerUrl ? (
-            <Image
-              accessible
-              accessibilityLabel="Banner preview"
-              source={bannerUrl}
-              style={StyleSheet.absoluteFill}
-            />
-          ) : (
-            <Icon icon={ImageIcon} color="muted-foreground" />
-          )}
-        </View>
+        <BannerPreview url={bannerUrl} />
         <UploadProgress progress={upload.progress} />
         <Button
           label={bannerUrl ? 'Replace banner' : 'Upload banner'}

@@ -1,15 +1,14 @@
 import type { EditorSponsor } from '@/api/generated/types.gen'
 import type { TagProps } from '@/components/Tag'
-import { Text } from '@/components/Text'
 import { formatDate } from '@/domain/dateFormats'
 import type { IsoDate } from '@/domain/dates'
 
 import type { RecordSummary } from '../records/RecordRow'
+import { BannerPreview } from './BannerPreview'
 import { SPONSOR_SLOT_NAMES } from './sponsorSlots'
 
 export function summarizeSponsor(sponsor: EditorSponsor, today: IsoDate): RecordSummary {
   const { name, activeFrom, activeTo, slot } = sponsor
-  const [initial] = name
   return {
     title: name,
     details: [
@@ -19,11 +18,7 @@ export function summarizeSponsor(sponsor: EditorSponsor, today: IsoDate): Record
       getActivityTag(sponsor, today),
       { label: `${SPONSOR_SLOT_NAMES[slot]} tab`, variant: 'neutral' },
     ],
-    thumbnail: (
-      <Text variant="heroTitle" color="primary-text">
-        {initial}
-      </Text>
-    ),
+    banner: <BannerPreview url={sponsor.bannerUrl} />,
   }
 }
 

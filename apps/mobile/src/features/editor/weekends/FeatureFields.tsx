@@ -29,7 +29,7 @@ export function FeatureFields(): ReactNode {
           control={control}
           name="featureOrder"
           label="Order in the carousel"
-          hint="Lower numbers come first."
+          hint="Lower numbers come first. Equal numbers go by date."
           inputMode="numeric"
           selectTextOnFocus
         />

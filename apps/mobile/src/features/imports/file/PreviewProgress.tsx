@@ -3,7 +3,7 @@ import { ActivityIndicator, View } from 'react-native'
 
 import { Card } from '@/components/Card'
 import { Text } from '@/components/Text'
-import { UploadProgress } from '@/features/editor/images/UploadProgress'
+import { UploadProgress } from '@/components/UploadProgress'
 import { RecordRowsSkeleton } from '@/features/editor/records/RecordRow'
 import { useAnnouncement } from '@/services/accessibility'
 import { useTheme } from '@/theme/ThemeProvider'

@@ -3,10 +3,9 @@ import Plus from 'lucide-react-native/icons/plus'
 import type { ReactNode } from 'react'
 
 import { Button } from '@/components/Button'
-import { EmptyState } from '@/components/EmptyState'
-import { EDITOR_OFFLINE_TEXT, QueryFallback } from '@/components/QueryFallback'
 import { ListScreen } from '@/components/screens/ListScreen'
-import { RecordRowsSkeleton } from '@/features/editor/records/RecordRow'
+import { ActionCardsSkeleton } from '@/features/editor/ActionCardsSkeleton'
+import { EditorFallback } from '@/features/editor/EditorFallback'
 import { RecordSplitView } from '@/features/editor/records/RecordSplitView'
 import { NEW_RECORD_ID } from '@/features/editor/records/RecordType'
 import { useRecordSelection } from '@/features/editor/records/useRecordSelection'
@@ -52,20 +51,16 @@ export function SourceListScreen(): ReactNode {
           />
         )}
         fallback={
-          query.data ? (
-            <EmptyState
-              illustrationKey="books"
-              title="No sources yet"
-              message="Subscribe to a venue’s calendar, and its events will come to you."
-              action={{ label: 'New source', onPress: createSource }}
-            />
-          ) : (
-            <QueryFallback
-              query={query}
-              skeleton={<RecordRowsSkeleton />}
-              offlineText={EDITOR_OFFLINE_TEXT}
-            />
-          )
+          <EditorFallback
+            query={query}
+            emptyState={{
+              illustrationKey: 'books',
+              title: 'No sources yet',
+              message: 'Subscribe to a venue’s calendar, and its events will come to you.',
+              action: { label: 'New source', onPress: createSource },
+            }}
+            skeleton={<ActionCardsSkeleton />}
+          />
         }
       />
     </RecordSplitView>

@@ -1,0 +1,29 @@
+import type { ComponentProps, ReactNode } from 'react'
+
+import type { EmptyState } from '@/components/EmptyState'
+
+import { EditorFallback } from '../EditorFallback'
+import { RecordRowsSkeleton } from './RecordRow'
+import type { RecordList } from './useRecordList'
+
+interface RecordListFallbackProps {
+  list: RecordList<unknown>
+  /** Applies while the search text is blank. */
+  emptyState: ComponentProps<typeof EmptyState>
+}
+
+export function RecordListFallback({ list, emptyState }: RecordListFallbackProps): ReactNode {
+  const noMatchesState = {
+    illustrationKey: 'fishing',
+    title: 'No matches',
+    message: 'Check the spelling, or try fewer words.',
+    action: { label: 'Show all', onPress: () => list.setSearchText('') },
+  }
+  return (
+    <EditorFallback
+      query={list.query}
+      emptyState={list.searchText.trim() ? noMatchesState : emptyState}
+      skeleton={<RecordRowsSkeleton />}
+    />
+  )
+}
