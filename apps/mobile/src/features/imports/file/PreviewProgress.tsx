@@ -2,9 +2,9 @@ import type { ReactNode } from 'react'
 import { ActivityIndicator, View } from 'react-native'
 
 import { Card } from '@/components/Card'
+import { Skeleton, SkeletonBlock } from '@/components/Skeleton'
 import { Text } from '@/components/Text'
 import { UploadProgress } from '@/components/UploadProgress'
-import { RecordRowsSkeleton } from '@/features/editor/records/RecordRow'
 import { useAnnouncement } from '@/services/accessibility'
 import { useTheme } from '@/theme/ThemeProvider'
 
@@ -29,7 +29,15 @@ export function PreviewProgress({ progress }: { progress: number }): ReactNode {
           </View>
         )}
       </Card>
-      <RecordRowsSkeleton />
+      <Skeleton>
+        {[0, 1, 2, 3].map((index) => (
+          <Card key={index} className="gap-2 p-4">
+            <SkeletonBlock className="h-3 w-1/3 rounded-full" />
+            <SkeletonBlock className="h-5 w-3/4 rounded-full" />
+            <SkeletonBlock className="h-3 w-1/2 rounded-full" />
+          </Card>
+        ))}
+      </Skeleton>
     </View>
   )
 }
