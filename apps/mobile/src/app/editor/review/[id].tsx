@@ -1,1 +1,1 @@
-export { ReviewItemScreen as default } from '@/features/review/ReviewItemScreen'
+export { ReviewItemScreen as default } from '@/features/review/detail/ReviewItemScreen'

@@ -15,5 +15,5 @@ export interface FormHost {
 export const FormHostContext = createContext<FormHost | null>(null)
 
 export function useFormHost(): FormHost {
-  return useRequiredContext(FormHostContext, 'RecordScreen or RecordListScreen')
+  return useRequiredContext(FormHostContext, 'RecordScreen or RecordSplitView')
 }

@@ -3,7 +3,7 @@ import { useEffect } from 'react'
 
 import type { EditorImportSource } from '@/api/generated/types.gen'
 import { reviewQueueQuery } from '@/features/review/queries'
-import { countItemsBySource } from '@/features/review/queueFilters'
+import { countItemsBySource } from '@/features/review/queue/queueFilters'
 
 /** The number of review items by source name. It is reloaded whenever a refresh finishes. */
 export function useReviewCounts(sources: EditorImportSource[]): Map<string, number> {

@@ -7,9 +7,9 @@ import { Button } from '@/components/Button'
 import { useShowToast } from '@/components/ToastProvider'
 import { formatCount } from '@/domain/textFormats'
 
-import { hasProjectedDates, type ReviewItem, toReference } from './reviewItem'
+import { useDecisionHandlers } from '../decisions/useDecisionHandlers'
+import { hasProjectedDates, type ReviewItem, toReference } from '../reviewItem'
 import type { BatchSelection } from './useBatchSelection'
-import { useDecisionHandlers } from './useDecisionHandlers'
 
 interface BatchActionsProps {
   items: ReviewItem[]

@@ -7,9 +7,9 @@ import { Card } from '@/components/Card'
 import { Icon } from '@/components/Icon'
 import { useIsWideWindow } from '@/components/screens/layout'
 
-import { OrganizerButton } from './OrganizerButton'
-import { ReviewActions } from './ReviewActions'
-import type { ReviewItem } from './reviewItem'
+import { ReviewActions } from '../decisions/ReviewActions'
+import { OrganizerButton } from '../OrganizerButton'
+import type { ReviewItem } from '../reviewItem'
 import { ReviewSummary } from './ReviewSummary'
 
 interface ReviewCardProps {

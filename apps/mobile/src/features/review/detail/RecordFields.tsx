@@ -16,10 +16,10 @@ import { formatCount, joinParts } from '@/domain/textFormats'
 import { LinkedText } from '@/features/links/LinkedText'
 import { useToday } from '@/services/ClockProvider'
 
-import { EVENT_DETAIL_LABELS, formatEventDetail } from './eventDetails'
+import { EVENT_DETAIL_LABELS, formatEventDetail } from '../eventDetails'
+import { formatLocation, formatSchedule } from '../reviewFormats'
+import { getRecord, type ReviewItem } from '../reviewItem'
 import { type Field, FieldList } from './FieldList'
-import { formatLocation, formatSchedule } from './reviewFormats'
-import { getRecord, type ReviewItem } from './reviewItem'
 
 const LISTED_DETAILS: EventDetail[] = ['location', 'category', 'price', 'url', 'phone']
 

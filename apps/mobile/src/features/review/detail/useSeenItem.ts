@@ -2,8 +2,8 @@ import { useIsFetching } from '@tanstack/react-query'
 import { useIsFocused } from 'expo-router'
 import { useState } from 'react'
 
-import { reviewQueueQuery } from './queries'
-import type { ReviewItem } from './reviewItem'
+import { reviewQueueQuery } from '../queries'
+import type { ReviewItem } from '../reviewItem'
 
 interface SeenItem {
   item: ReviewItem

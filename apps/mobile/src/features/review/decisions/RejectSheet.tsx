@@ -15,8 +15,8 @@ import { Sheet } from '@/components/Sheet'
 import { Text } from '@/components/Text'
 import { useConfirmDiscard } from '@/features/editor/records/useConfirmDiscard'
 
-import { reviewQueueQuery } from './queries'
-import { getRecord, type ReviewItem } from './reviewItem'
+import { reviewQueueQuery } from '../queries'
+import { getRecord, type ReviewItem } from '../reviewItem'
 import { useDecisionHandlers } from './useDecisionHandlers'
 
 const rejectionSchema = z.object({ note: createTextSchema(zRejectionInput.shape.note) })

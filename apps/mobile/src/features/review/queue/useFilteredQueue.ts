@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react'
 
+import type { ReviewItem } from '../reviewItem'
 import { countItemsBySource, getSourceName, sortItems, type SortOrder } from './queueFilters'
-import type { ReviewItem } from './reviewItem'
 
 export interface FilteredQueue {
   items: ReviewItem[]

@@ -1,7 +1,7 @@
 import { selectionAsync } from 'expo-haptics'
 import { useState } from 'react'
 
-import { hasProjectedDates, type ReviewItem } from './reviewItem'
+import { hasProjectedDates, type ReviewItem } from '../reviewItem'
 
 /** The API's limit on `items` in one batch decision. */
 const MAX_BATCH_SIZE = 10_000

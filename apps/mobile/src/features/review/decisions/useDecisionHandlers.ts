@@ -5,8 +5,8 @@ import { reopenReviewItems } from '@/api/generated/sdk.gen'
 import type { Decision } from '@/api/generated/types.gen'
 import { useShowToast } from '@/components/ToastProvider'
 
-import { reviewQueueQuery } from './queries'
-import { toReference } from './reviewItem'
+import { reviewQueueQuery } from '../queries'
+import { toReference } from '../reviewItem'
 
 interface DecisionHandlers {
   /** Removes the decided items from the queue and shows `message` with Undo. */

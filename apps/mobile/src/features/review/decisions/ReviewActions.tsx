@@ -7,7 +7,7 @@ import { View } from 'react-native'
 import { approveReviewItem, rejectReviewItem } from '@/api/generated/sdk.gen'
 import { Button } from '@/components/Button'
 
-import { getEditHref, getRecord, type ReviewItem } from './reviewItem'
+import { getEditHref, getRecord, type ReviewItem } from '../reviewItem'
 import { useDecisionHandlers } from './useDecisionHandlers'
 
 interface ReviewActionsProps {

@@ -5,11 +5,11 @@ import { type ReactNode, useState } from 'react'
 import { ScrollScreen } from '@/components/screens/ScrollScreen'
 import { EditorFallback } from '@/features/editor/EditorFallback'
 
+import { RejectSheet } from '../decisions/RejectSheet'
+import { reviewQueueQuery } from '../queries'
+import type { ReviewItem } from '../reviewItem'
 import { FieldListSkeleton } from './FieldList'
-import { reviewQueueQuery } from './queries'
-import { RejectSheet } from './RejectSheet'
 import { ReviewDetail } from './ReviewDetail'
-import type { ReviewItem } from './reviewItem'
 
 function returnToQueue(): void {
   router.dismissTo('/editor/review')

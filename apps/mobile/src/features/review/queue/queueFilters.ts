@@ -1,6 +1,6 @@
 import type { EventSource } from '@/api/generated/types.gen'
 
-import { getStart, type ReviewItem } from './reviewItem'
+import { getStart, type ReviewItem } from '../reviewItem'
 
 export type SortOrder = 'oldest' | 'soonest'
 

@@ -8,10 +8,10 @@ import { Text } from '@/components/Text'
 import { useIsLargeText } from '@/services/accessibility'
 import { useToday } from '@/services/ClockProvider'
 
-import { formatAge, formatLocation, formatOrigin, formatSchedule } from './reviewFormats'
-import { getRecord, type ReviewItem } from './reviewItem'
-import { listWarnings } from './reviewWarnings'
-import { SourceChanges } from './SourceChanges'
+import { formatAge, formatLocation, formatOrigin, formatSchedule } from '../reviewFormats'
+import { getRecord, type ReviewItem } from '../reviewItem'
+import { listWarnings } from '../reviewWarnings'
+import { SourceChanges } from '../SourceChanges'
 
 /** The content of a queue card. It has no controls, so it can be inside a pressable. */
 export function ReviewSummary({ item }: { item: ReviewItem }): ReactNode {
