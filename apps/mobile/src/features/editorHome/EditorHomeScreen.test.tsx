@@ -1,22 +1,17 @@
 import { screen } from '@testing-library/react-native'
 import { pressButton } from '@tests/actions'
-import { createFakeServices } from '@tests/fakeServices'
+import { renderAsEditor } from '@tests/editorRecords'
 import { mockApi } from '@tests/mockApi'
-import { renderApp } from '@tests/renderApp'
 import { buildEditorSummary } from '@tests/reviewFactories'
 
 function mockSummary(overrides) {
   mockApi.onGet('/editor/summary').reply(200, buildEditorSummary(overrides))
 }
 
-function renderHome() {
-  return renderApp('/editor', { services: createFakeServices({ token: 'token' }) })
-}
-
 it('shows the counts', async () => {
   mockSummary()
 
-  await renderHome()
+  await renderAsEditor('/editor')
 
   expect(screen.getByText('12 waiting')).toBeOnTheScreen()
   expect(screen.getByText('9 upcoming · 3 featured')).toBeOnTheScreen()
@@ -26,13 +21,13 @@ it('shows the counts', async () => {
 it('warns when maxEventDate is near', async () => {
   mockSummary({ maxEventDate: '2027-08-31', isMaxEventDateNear: true })
 
-  await renderHome()
+  await renderAsEditor('/editor')
 
   expect(screen.getByText(/no dates after Aug 31, 2027/)).toBeOnTheScreen()
 })
 
 it('loads the counts on Retry', async () => {
-  await renderHome()
+  await renderAsEditor('/editor')
   mockSummary()
 
   await pressButton('Retry')
@@ -42,7 +37,7 @@ it('loads the counts on Retry', async () => {
 
 it('refetches the counts when it regains focus', async () => {
   mockSummary()
-  await renderHome()
+  await renderAsEditor('/editor')
   await pressButton('Usage')
   mockSummary({ reviewItemCount: 0 })
 
@@ -62,7 +57,7 @@ it.each([
   ['Import sources', '/editor/import-sources'],
   ['Change password', '/editor/password'],
 ])('opens %s at %s', async (name, pathname) => {
-  await renderHome()
+  await renderAsEditor('/editor')
 
   await pressButton(name)
 

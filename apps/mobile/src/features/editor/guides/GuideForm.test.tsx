@@ -26,6 +26,15 @@ it('previews the typed Markdown', async () => {
   expect(screen.getByRole('heading', { name: 'Morning' })).toBeVisible()
 })
 
+it('shows a Markdown example with its result', async () => {
+  await openGuide()
+
+  await pressButton('Formatting')
+
+  expect(screen.getByText('## A heading')).toBeOnTheScreen()
+  expect(screen.getByRole('heading', { name: 'A heading' })).toBeOnTheScreen()
+})
+
 it.each([
   ['Save', false, false],
   ['Publish', false, true],

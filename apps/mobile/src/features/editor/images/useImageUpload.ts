@@ -13,7 +13,7 @@ export const UPLOAD_MUTATION_KEY = [EDITOR_KEY, 'upload']
 /** The server's limit, checked here too so that a refusal does not wait for a slow upload. */
 const MAX_UPLOAD_MEGABYTES = 20
 
-export interface ImageUpload {
+interface ImageUpload {
   chooseImage: () => void
   /** From 0 to 1 during an upload, otherwise undefined. */
   progress: number | undefined
