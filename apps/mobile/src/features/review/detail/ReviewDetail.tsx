@@ -33,12 +33,12 @@ interface ReviewDetailProps {
 }
 
 export function ReviewDetail({
-  item: latestItem,
+  item: queueItem,
   hasActions = true,
   onRequestNote,
   onDecided,
 }: ReviewDetailProps): ReactNode {
-  const { item, isStale, showLatestVersion } = useSeenItem(latestItem)
+  const { item, isStale, showLatestVersion } = useSeenItem(queueItem)
   useAnnouncement(isStale ? STALE_LABEL : undefined)
 
   const footer = isStale ? (

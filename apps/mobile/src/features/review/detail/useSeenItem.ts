@@ -1,4 +1,4 @@
-import { useIsFetching } from '@tanstack/react-query'
+import { useQuery } from '@tanstack/react-query'
 import { useIsFocused } from 'expo-router'
 import { useState } from 'react'
 
@@ -13,9 +13,11 @@ interface SeenItem {
 }
 
 /** Holds the version that the editor is reading, so that no field changes unseen before a decision. */
-export function useSeenItem(latestItem: ReviewItem): SeenItem {
+export function useSeenItem(item: ReviewItem): SeenItem {
   const isFocused = useIsFocused()
-  const isFetching = useIsFetching({ queryKey: reviewQueueQuery.queryKey }) > 0
+  // `item` can be one render behind isFetching, so latestItem comes from the same query result.
+  const { data: items, isFetching } = useQuery({ ...reviewQueueQuery, enabled: false })
+  const latestItem = items?.find(({ id }) => id === item.id) ?? item
   const [pinnedItem, setPinnedItem] = useState<ReviewItem | null>(null)
 
   // Unpinned from blur until the next refetch has ended, so the editor's own edit appears at once.
