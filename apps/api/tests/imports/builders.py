@@ -9,6 +9,7 @@ from tidings.core.content_revision import commit_public_changes
 from tidings.core.database import db
 from tidings.core.towns import Town
 from tidings.events.models import Event
+from tidings.imports.models import SourceUpdate
 from tidings.imports.parsing.entries import DateWindow
 from tidings.imports.parsing.files import parse_file
 
@@ -60,6 +61,10 @@ def upload_file(client, content, **fields):
 
 def list_stored_events():
     return db.session.scalars(select(Event).order_by(Event.starts_at, Event.title)).all()
+
+
+def list_update_details():
+    return [update.details for update in db.session.scalars(select(SourceUpdate))]
 
 
 def import_event(client, content, status="pending", **edits):

@@ -7,11 +7,7 @@ from tidings.core.content_revision import commit_public_changes
 from tidings.core.paging import PageQuery
 from tidings.core.records import delete_record, get_record
 from tidings.guides.editor_operations import search_guides, upsert_guide
-from tidings.guides.editor_schemas import (
-    EditorGuide,
-    EditorGuidePage,
-    GuideInput,
-)
+from tidings.guides.editor_schemas import EditorGuide, EditorGuidePage, GuideInput
 from tidings.guides.models import Guide
 
 blueprint = APIBlueprint("editor-guides", __name__)

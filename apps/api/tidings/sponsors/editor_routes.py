@@ -6,14 +6,8 @@ from tidings.auth.tokens import editor_auth
 from tidings.core.content_revision import commit_public_changes
 from tidings.core.paging import PageQuery
 from tidings.core.records import delete_record, get_record, upsert_record
-from tidings.sponsors.editor_operations import (
-    search_sponsors,
-)
-from tidings.sponsors.editor_schemas import (
-    EditorSponsor,
-    EditorSponsorPage,
-    SponsorInput,
-)
+from tidings.sponsors.editor_operations import search_sponsors
+from tidings.sponsors.editor_schemas import EditorSponsor, EditorSponsorPage, SponsorInput
 from tidings.sponsors.models import Sponsor
 
 blueprint = APIBlueprint("editor-sponsors", __name__)

@@ -9,8 +9,8 @@ from sqlalchemy import and_, or_, select, update
 from tidings.core.database import db
 from tidings.core.island_time import get_current_time
 from tidings.core.mail import PermanentMailError, TemporaryMailError, send_mail
-from tidings.core.settings import get_settings
 from tidings.core.statuses import ReviewStatus
+from tidings.sharing.urls import build_share_url
 from tidings.submissions.models import Submission, SubmissionStatus
 from tidings.submissions.receipts import build_receipt
 
@@ -83,9 +83,11 @@ def _compose_decision_mail(submission: Submission) -> tuple[str, str]:
     """Return the subject and the body."""
     receipt = build_receipt(submission)
     paragraphs = [f"Thank you for sending “{submission.title}” to Tidings."]
-    if receipt.status is SubmissionStatus.APPROVED:
+    if receipt.status is SubmissionStatus.APPROVED and receipt.record_id:
         subject = f"“{submission.title}” is now on Tidings"
-        share_url = f"{get_settings().public_url}/share/{receipt.kind}s/{receipt.record_id}"
+        share_url = build_share_url(
+            "weekends" if submission.weekend else "events", receipt.record_id
+        )
         paragraphs.append(f"An editor approved it. Here is a link to share:\n{share_url}")
     else:
         subject = f"We couldn’t list “{submission.title}”"

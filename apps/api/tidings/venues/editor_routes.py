@@ -7,10 +7,7 @@ from tidings.core.content_revision import commit_public_changes
 from tidings.core.paging import PageQuery
 from tidings.core.records import delete_record, get_record, upsert_record
 from tidings.venues.editor_operations import search_venues
-from tidings.venues.editor_schemas import (
-    EditorVenuePage,
-    VenueInput,
-)
+from tidings.venues.editor_schemas import EditorVenuePage, VenueInput
 from tidings.venues.models import Venue
 from tidings.venues.schemas import PublicVenue
 

@@ -11,11 +11,7 @@ from tidings.weekends.editor_operations import (
     unlink_and_delete_weekend,
     upsert_weekend,
 )
-from tidings.weekends.editor_schemas import (
-    EditorWeekend,
-    EditorWeekendPage,
-    WeekendInput,
-)
+from tidings.weekends.editor_schemas import EditorWeekend, EditorWeekendPage, WeekendInput
 from tidings.weekends.models import Weekend
 
 blueprint = APIBlueprint("editor-weekends", __name__)
