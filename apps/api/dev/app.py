@@ -9,6 +9,7 @@ from dev.sample_data.feeds import fetch_dev_feed
 from dev.sample_data.sponsors import banners_blueprint
 from dev.settings import DevSettings
 from tidings.app import create_app
+from tidings.core.migrations import init_migrations
 from tidings.services import Services
 
 
@@ -17,6 +18,7 @@ def create_dev_app(settings: DevSettings | None = None) -> APIFlask:
     socketio = SocketIO(async_mode="threading", cors_allowed_origins="*")
     services = Services(celery_config, MailOutbox().deliver, socketio, fetch_dev_feed)
     app = create_app(settings or DevSettings(), services)
+    init_migrations(app)
     socketio.init_app(app)
     app.register_blueprint(banners_blueprint)
     # The browser preview is served from another port; a phone sends no Origin header.

@@ -15,7 +15,7 @@ from dev.sample_data.loader import has_content, load_sample_data
 from dev.sample_data.sponsors import update_banner_urls
 from dev.scheduler import start_periodic_tasks
 from dev.settings import DevSettings
-from tidings.core.database import alembic
+from tidings.core.migrations import alembic
 
 
 @click.command()

@@ -14,7 +14,8 @@ from dev.settings import DevSettings
 from tests.factories import EditorFactory
 from tests.state import reset_state
 from tidings.auth.tokens import issue_access_token
-from tidings.core.database import alembic, db
+from tidings.core.database import db
+from tidings.core.migrations import alembic
 from tidings.imports.parsing.ical.calendars import parse_calendars
 
 # A Saturday.

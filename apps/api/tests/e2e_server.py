@@ -24,7 +24,7 @@ from dev.settings import DevSettings
 from tests.factories import EditorFactory
 from tests.state import reset_state
 from tidings.auth.tokens import issue_access_token
-from tidings.core.database import alembic
+from tidings.core.migrations import alembic
 
 control_blueprint = Blueprint("control", __name__, url_prefix="/test")
 mail_outbox = MailOutbox()

@@ -1,4 +1,4 @@
-from tidings.core.database import alembic
+from tidings.core.migrations import alembic
 
 
 def test_models_match_the_migrated_schema():

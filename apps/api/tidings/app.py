@@ -30,9 +30,7 @@ def create_app(settings: Settings, services: Services) -> APIFlask:
     app.request_class = ApiRequest
     app.extensions["settings"] = settings
     app.extensions["feed_transport"] = services.feed_transport
-    app.config.update(
-        SECRET_KEY=settings.secret_key.get_secret_value(), MAX_CONTENT_LENGTH=MAX_REQUEST_BYTES
-    )
+    app.config["MAX_CONTENT_LENGTH"] = MAX_REQUEST_BYTES
     if proxy_count := settings.trusted_proxy_count:
         app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
 
@@ -42,7 +40,7 @@ def create_app(settings: Settings, services: Services) -> APIFlask:
     init_mail(app, settings, services.mail_transport)
     init_live_updates(app, services.socketio)
     init_rate_limits(app, settings.redis_url)
-    init_tokens(app)
+    init_tokens(app, settings.secret_key.get_secret_value())
     init_uploads(app, settings)
     configure_openapi(app)
     register_error_handlers(app)

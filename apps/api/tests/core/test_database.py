@@ -20,7 +20,7 @@ def test_teardown_releases_a_connection_that_dropped_during_the_request(app):
 
 
 def test_health_check_replaces_a_stale_pooled_connection(client):
-    engine = db.get_engine("autocommit")
+    engine = db.engines["autocommit"]
     engine.dispose()
     with engine.connect() as connection:
         backend_pid = connection.scalar(BACKEND_PID_QUERY)

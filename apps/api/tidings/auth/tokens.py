@@ -17,9 +17,9 @@ TOKEN_LIFETIME = timedelta(days=30)
 editor_auth = HTTPTokenAuth()
 
 
-def init_tokens(app: Flask) -> None:
+def init_tokens(app: Flask, secret_key: str) -> None:
     app.config["JWT_ACCESS_TOKEN_EXPIRES"] = TOKEN_LIFETIME
-    app.config["JWT_SECRET_KEY"] = Key.from_secret(app.config["SECRET_KEY"], "HS256")
+    app.config["JWT_SECRET_KEY"] = Key.from_secret(secret_key, "HS256")
     JWTManager(app)
     editor_auth.verify_token(_authenticate_token)
 

@@ -27,7 +27,7 @@ def read_content_revision() -> int:
 
 
 def _select_revision() -> int:
-    with db.get_engine("autocommit").connect() as connection:
+    with db.engines["autocommit"].connect() as connection:
         result = connection.exec_driver_sql("SELECT revision FROM content_revision")
         revision: int = result.scalar_one()
     return revision

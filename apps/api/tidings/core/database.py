@@ -1,47 +1,66 @@
-"""Database engines, the request-scoped session and migrations."""
+"""Database engines and the session of the current application context.
 
-from flask import Flask, current_app
-from flask_alembic import Alembic
-from flask_sqlalchemy_lite import SQLAlchemy
-from sqlalchemy import make_url
+Flask-SQLAlchemy-Lite is not used: its async teardown starts a thread on every request.
+"""
+
+from flask import Flask, current_app, g
+from sqlalchemy import Engine, create_engine, make_url
 from sqlalchemy.exc import OperationalError
+from sqlalchemy.orm import Session
 
 from tidings.core.island_time import ISLAND_TIME_ZONE
-from tidings.core.models import Model
 
 CONNECT_TIMEOUT_SECONDS = 5
+ENGINE_OPTIONS = {
+    # Bound parameters can hold a submitter's contact, which must not reach a log.
+    "hide_parameters": True,
+    "connect_args": {
+        "options": f"-c timezone={ISLAND_TIME_ZONE.key}",
+        "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+    },
+}
 
-db = SQLAlchemy(
-    engine_options={
-        # Bound parameters can hold a submitter's contact, which must not reach a log.
-        "hide_parameters": True,
-        "connect_args": {
-            "options": f"-c timezone={ISLAND_TIME_ZONE.key}",
-            "connect_timeout": CONNECT_TIMEOUT_SECONDS,
-        },
-    }
-)
-alembic = Alembic(metadatas=Model.metadata, run_mkdir=False)
+
+class Database:
+    @property
+    def engines(self) -> dict[str, Engine]:
+        engines: dict[str, Engine] = current_app.extensions["database_engines"]
+        return engines
+
+    @property
+    def engine(self) -> Engine:
+        return self.engines["default"]
+
+    @property
+    def session(self) -> Session:
+        if "database_session" not in g:
+            g.database_session = Session(self.engine)
+        session: Session = g.database_session
+        return session
+
+
+db = Database()
 
 
 def init_database(app: Flask, database_url: str) -> None:
     url = make_url(database_url).set(drivername="postgresql+psycopg")
-    app.config["SQLALCHEMY_ENGINES"] = {
-        "default": {"url": url, "pool_pre_ping": True},
+    app.extensions["database_engines"] = {
+        "default": create_engine(url, pool_pre_ping=True, **ENGINE_OPTIONS),
         # For single-statement reads, which then take one round trip: no BEGIN and no ROLLBACK.
-        "autocommit": {"url": url, "isolation_level": "AUTOCOMMIT", "pool_reset_on_return": None},
+        "autocommit": create_engine(
+            url, isolation_level="AUTOCOMMIT", pool_reset_on_return=None, **ENGINE_OPTIONS
+        ),
     }
-    # PostgreSQL rewrites the expression of a generated column, so it never compares equal.
-    app.config["ALEMBIC_CONTEXT"] = {"compare_server_default": False}
-    db.init_app(app)
-    alembic.init_app(app)
-    # Teardown functions run in reverse order, so this one precedes the extension's own.
+    # Flask-Alembic reads `engines` from this entry.
+    app.extensions["sqlalchemy"] = db
     app.teardown_appcontext(_close_session)
 
 
 def _close_session(_error: BaseException | None) -> None:
-    """Keep a ROLLBACK on a dropped connection from replacing a finished response with a 500."""
+    if "database_session" not in g:
+        return
     try:
         db.session.close()
     except OperationalError as error:
+        # A ROLLBACK on a dropped connection must not replace a finished response with a 500.
         current_app.logger.warning("Database connection dropped before rollback: %s", error)

@@ -1,12 +1,13 @@
 """Rate limits, counted per client address unless a route passes its own `key_func`.
 
 A route opts in with `@limiter.limit(rate, error_message=...)`; the app shows that message.
+GET requests are never limited.
 """
 
 import hmac
 from http import HTTPStatus
 
-from flask import Flask
+from flask import Flask, request
 from flask_limiter import Limiter, RateLimitExceeded
 from flask_limiter.util import get_remote_address
 
@@ -21,6 +22,12 @@ def hash_rate_limit_key(value: str) -> str:
 
 
 limiter = Limiter(lambda: hash_rate_limit_key(get_remote_address()))
+
+
+@limiter.request_filter
+def _is_read_request() -> bool:
+    """Exempt reads before the limiter resolves their limits or checks whether Redis is back."""
+    return request.method == "GET"
 
 
 def init_rate_limits(app: Flask, redis_url: str) -> None:
