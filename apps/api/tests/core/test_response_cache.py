@@ -1,9 +1,13 @@
 import gzip
 
+import pytest
+
 from tests.factories import EventFactory, GuideFactory, WeekendFactory
 from tidings.core.response_cache import ResponseCache, serve_cached_chunks
 
 EVENTS_URL = "/events?from=2027-07-01&to=2027-07-31"
+# Three chunks of these lengths are stored uncompressed and compressed, respectively.
+CHUNK_LENGTHS = [100, 600_000]
 
 
 def test_cache_hit_runs_no_content_query(client, capture_queries):
@@ -59,13 +63,24 @@ def test_does_not_compress_when_gzip_has_zero_quality(client):
     assert client.get(EVENTS_URL, headers={"Accept-Encoding": "gzip;q=0"}).data == b"[]"
 
 
-def test_uncompressed_response_joins_all_chunks(app):
-    chunks = [b"a" * 100_000, b"b" * 100_000]
+@pytest.mark.parametrize("chunk_length", CHUNK_LENGTHS)
+def test_compressed_response_joins_all_chunks(app, chunk_length):
+    chunks = [b"a" * chunk_length, b"b" * chunk_length, b"c" * chunk_length]
+
+    with app.test_request_context("/chunks", headers={"Accept-Encoding": "gzip"}):
+        response = serve_cached_chunks(lambda: chunks, "text/plain")
+
+    assert gzip.decompress(response.get_data()) == b"".join(chunks)
+
+
+@pytest.mark.parametrize("chunk_length", CHUNK_LENGTHS)
+def test_uncompressed_response_joins_all_chunks(app, chunk_length):
+    chunks = [b"a" * chunk_length, b"b" * chunk_length, b"c" * chunk_length]
 
     with app.test_request_context("/chunks"):
         response = serve_cached_chunks(lambda: chunks, "text/plain")
 
-    assert (response.content_length, response.get_data()) == (200_000, b"".join(chunks))
+    assert (response.content_length, response.get_data()) == (3 * chunk_length, b"".join(chunks))
 
 
 def test_newer_revision_evicts_entries():

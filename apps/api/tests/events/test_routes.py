@@ -120,3 +120,13 @@ def test_returns_404_for_pending_event(client):
 
     assert response.status_code == 404
     assert response.json == {"message": "This event is no longer listed."}
+
+
+def test_lists_events_from_several_batches(client, monkeypatch):
+    monkeypatch.setattr("tidings.events.operations.BATCH_SIZE", 2)
+    for title in ["Art Walk", "Band Concert", "Craft Fair"]:
+        EventFactory(title=title)
+
+    events = client.get("/events?from=2027-07-01&to=2027-07-31").json
+
+    assert [event["title"] for event in events] == ["Art Walk", "Band Concert", "Craft Fair"]

@@ -5,7 +5,7 @@ import gzip
 from flask import Response, request
 from pydantic import BaseModel
 
-from tidings.core.response_cache import GZIP_LEVEL
+GZIP_LEVEL = 4
 
 
 def serve_compressed_json(body: BaseModel) -> Response:

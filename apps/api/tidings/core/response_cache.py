@@ -1,47 +1,20 @@
-"""A per-process cache of compressed public responses, keyed by the content revision."""
+"""A per-process cache of public responses, keyed by the content revision."""
 
-import gzip
-import hashlib
 from collections.abc import Callable, Hashable, Iterable
-from dataclasses import dataclass
 from http import HTTPStatus
-from io import BytesIO
 from threading import Lock
 
 from cachetools import LRUCache
 from flask import Flask, Response, current_app, request
 from pydantic import BaseModel
 
+from tidings.core.cache_entries import CacheEntry, build_cache_entry
 from tidings.core.content_revision import read_content_revision
 from tidings.core.island_time import get_current_date
 
 MAX_CACHE_BYTES = 16 * 1024 * 1024
 # Approximate size of a key and its bookkeeping; it bounds the number of tiny entries.
 ENTRY_OVERHEAD_BYTES = 2048
-GZIP_LEVEL = 4
-DECOMPRESSION_CHUNK_BYTES = 64 * 1024
-
-
-@dataclass(frozen=True)
-class CacheEntry:
-    gzip_body: bytes
-    uncompressed_length: int
-    etag: str
-
-    @property
-    def byte_count(self) -> int:
-        return len(self.gzip_body) + ENTRY_OVERHEAD_BYTES
-
-
-def build_cache_entry(chunks: Iterable[bytes]) -> CacheEntry:
-    buffer = BytesIO()
-    digest = hashlib.sha1(usedforsecurity=False)
-    with gzip.GzipFile(fileobj=buffer, mode="wb", compresslevel=GZIP_LEVEL, mtime=0) as gzip_file:
-        for chunk in chunks:
-            gzip_file.write(chunk)
-            digest.update(chunk)
-        uncompressed_length = gzip_file.tell()
-    return CacheEntry(buffer.getvalue(), uncompressed_length, digest.hexdigest())
 
 
 class ResponseCache:
@@ -49,7 +22,7 @@ class ResponseCache:
         self._lock = Lock()
         self._latest_revision = 0
         self._entries: LRUCache[Hashable, CacheEntry] = LRUCache(
-            MAX_CACHE_BYTES, getsizeof=lambda entry: entry.byte_count
+            MAX_CACHE_BYTES, getsizeof=_get_entry_size
         )
 
     def evict_older_revisions(self, revision: int) -> None:
@@ -66,7 +39,7 @@ class ResponseCache:
             entry = self._entries.get(key)
         if entry is None:
             entry = build_cache_entry(render_chunks())
-            if entry.byte_count <= MAX_CACHE_BYTES:
+            if _get_entry_size(entry) <= MAX_CACHE_BYTES:
                 with self._lock:
                     self._entries[key] = entry
         return entry
@@ -113,9 +86,11 @@ def serve_cached_chunks(
         headers["Content-Encoding"] = "gzip"
         return Response(entry.gzip_body, mimetype=mimetype, headers=headers)
     headers["Content-Length"] = str(entry.uncompressed_length)
-    gzip_file = gzip.GzipFile(fileobj=BytesIO(entry.gzip_body))
-    chunks = iter(lambda: gzip_file.read(DECOMPRESSION_CHUNK_BYTES), b"")
-    return Response(chunks, mimetype=mimetype, headers=headers)
+    return Response(entry.read_chunks(), mimetype=mimetype, headers=headers)
+
+
+def _get_entry_size(entry: CacheEntry) -> int:
+    return entry.byte_count + ENTRY_OVERHEAD_BYTES
 
 
 def _set_default_cache_control(response: Response) -> Response:

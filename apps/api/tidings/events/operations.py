@@ -1,16 +1,22 @@
 """Reads approved events."""
 
+from collections.abc import Iterator
+from datetime import date
 from http import HTTPStatus
 from uuid import UUID
 
 from apiflask import HTTPError
-from sqlalchemy import ColumnElement, and_, select
+from pydantic_core import to_json
+from sqlalchemy import Executable, and_, select
 
 from tidings.core.database import db
 from tidings.core.statuses import ReviewStatus
-from tidings.events.models import Event
+from tidings.core.towns import Town
+from tidings.events.models import Event, EventCategory
 from tidings.events.schemas import EventQuery, PublicEvent, PublicEventList
 from tidings.weekends.models import Weekend
+
+BATCH_SIZE = 250
 
 # weekend_id comes from the join, so that it is null while the weekend is not public.
 PUBLIC_EVENTS_STATEMENT = (
@@ -27,26 +33,43 @@ PUBLIC_EVENTS_STATEMENT = (
 )
 
 
-def list_public_events(query: EventQuery) -> PublicEventList:
-    conditions = [Event.first_date <= query.to_date, Event.last_date >= query.from_date]
-    if query.town:
-        conditions.append(Event.town == query.town)
-    if query.category:
-        conditions.append(Event.category == query.category)
-    return find_public_events(*conditions)
+def render_public_events(query: EventQuery) -> Iterator[bytes]:
+    """Yield the JSON array of the events that match `query`, in chunks."""
+    statement = build_events_statement(query.from_date, query.to_date, query.town, query.category)
+    yield b"["
+    for index, batch in enumerate(stream_event_batches(statement)):
+        if index > 0:
+            yield b","
+        yield to_json(batch).removeprefix(b"[").removesuffix(b"]")
+    yield b"]"
 
 
 def get_public_event(event_id: UUID) -> PublicEvent:
-    events = find_public_events(Event.id == event_id).root
-    if not events:
+    row = db.session.execute(PUBLIC_EVENTS_STATEMENT.where(Event.id == event_id)).one_or_none()
+    if row is None:
         raise HTTPError(HTTPStatus.NOT_FOUND, "This event is no longer listed.")
-    return events[0]
+    return PublicEvent.model_validate(row)
 
 
-def find_public_events(*conditions: ColumnElement[bool]) -> PublicEventList:
-    """Return the approved events that satisfy `conditions`, ordered by start time."""
-    # Plain rows validate faster than ORM instances.
-    result = db.session.execute(PUBLIC_EVENTS_STATEMENT.where(*conditions))
+def build_events_statement(
+    from_date: date, to_date: date, town: Town | None, category: EventCategory | None
+) -> Executable:
+    """Select the approved events that overlap the inclusive dates, ordered by start time."""
+    statement = PUBLIC_EVENTS_STATEMENT.where(
+        Event.first_date <= to_date, Event.last_date >= from_date
+    )
+    if town:
+        statement = statement.where(Event.town == town)
+    if category:
+        statement = statement.where(Event.category == category)
+    return statement
+
+
+def stream_event_batches(statement: Executable) -> Iterator[PublicEventList]:
+    """Yield the result of `statement`, holding the models of one batch in memory at a time."""
+    result = db.session.connection().execute(statement)
     names = tuple(result.keys())
-    rows = [dict(zip(names, row, strict=True)) for row in result]
-    return PublicEventList.model_validate(rows, by_name=True, by_alias=False)
+    for rows in result.partitions(BATCH_SIZE):
+        # Dictionaries validate faster than ORM instances or rows.
+        values = [dict(zip(names, row, strict=True)) for row in rows]
+        yield PublicEventList.model_validate(values, by_name=True, by_alias=False)

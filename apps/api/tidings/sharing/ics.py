@@ -2,9 +2,10 @@
 
 import re
 from collections.abc import Iterable, Iterator
-from datetime import timedelta
+from datetime import date, datetime, timedelta
 
-from icalendar import Calendar, Event, vDuration, vText
+from icalendar import Calendar, vDuration, vText
+from icalendar.parser import Contentline, Contentlines
 
 from tidings.core.statuses import ScheduleStatus
 from tidings.sharing.calendar_entries import CalendarEntry
@@ -21,14 +22,6 @@ ICALENDAR_STATUSES = {
     ScheduleStatus.CANCELED: "CANCELLED",
     ScheduleStatus.POSTPONED: "TENTATIVE",
 }
-
-
-class UserText(vText):
-    r"""A TEXT value that keeps a literal "\N", which vText converts to a line break."""
-
-    def to_ical(self) -> bytes:
-        text = CONTROL_CHARACTER_PATTERN.sub(" ", self)
-        return rb"\\".join(vText(part).to_ical() for part in text.split("\\"))
 
 
 def serialize_calendar(
@@ -54,24 +47,40 @@ def serialize_calendar(
 
 
 def _serialize_entry(entry: CalendarEntry) -> bytes:
-    component = Event()
-    component.add("uid", entry.uid)
-    # Not the current time: unchanged content must serialize to identical bytes.
-    component.add("dtstamp", entry.updated_at)
-    # A client replaces its copy only for a greater SEQUENCE. Epoch minutes fit its 32 bits.
-    component.add("sequence", int(entry.updated_at.timestamp()) // 60)
-    component.add("dtstart", entry.start)
-    if entry.end:
-        component.add("dtend", entry.end)
-    component.add("summary", UserText(_format_summary(entry)))
-    component.add("location", UserText(entry.location))
-    component.add("description", UserText(entry.notes))
-    component.add("url", entry.share_url)
-    component.add("status", ICALENDAR_STATUSES[entry.schedule_status])
-    # A listing must not mark the subscriber as busy.
-    component.add("transp", "TRANSPARENT")
-    content: bytes = component.to_ical()
+    # Content lines take half the time of an icalendar.Event.
+    lines = [
+        "BEGIN:VEVENT",
+        f"UID:{entry.uid}",
+        # Not the current time: unchanged content must serialize to identical bytes.
+        _format_date_line("DTSTAMP", entry.updated_at),
+        # A client replaces its copy only for a greater SEQUENCE. Epoch minutes fit its 32 bits.
+        f"SEQUENCE:{int(entry.updated_at.timestamp()) // 60}",
+        _format_date_line("DTSTART", entry.start),
+        _format_date_line("DTEND", entry.end) if entry.end else None,
+        f"SUMMARY:{_escape_text(_format_summary(entry))}",
+        f"LOCATION:{_escape_text(entry.location)}",
+        f"DESCRIPTION:{_escape_text(entry.notes)}",
+        f"URL:{entry.share_url}",
+        f"STATUS:{ICALENDAR_STATUSES[entry.schedule_status]}",
+        # A listing must not mark the subscriber as busy.
+        "TRANSP:TRANSPARENT",
+        "END:VEVENT",
+    ]
+    content: bytes = Contentlines(Contentline(line) for line in lines if line).to_ical()
     return content
+
+
+def _format_date_line(name: str, value: date | datetime) -> str:
+    """A datetime `value` must be in UTC."""
+    if isinstance(value, datetime):
+        return f"{name}:{value:%Y%m%dT%H%M%SZ}"
+    return f"{name};VALUE=DATE:{value:%Y%m%d}"
+
+
+def _escape_text(text: str) -> str:
+    r"""Escape a TEXT value, keeping a literal "\N", which vText converts to a line break."""
+    parts = CONTROL_CHARACTER_PATTERN.sub(" ", text).split("\\")
+    return rb"\\".join(vText(part).to_ical() for part in parts).decode()
 
 
 def _format_summary(entry: CalendarEntry) -> str:

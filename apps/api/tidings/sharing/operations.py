@@ -12,8 +12,7 @@ from tidings.core.database import db
 from tidings.core.island_time import get_current_date
 from tidings.core.settings import get_settings
 from tidings.core.statuses import ReviewStatus
-from tidings.events.models import Event
-from tidings.events.operations import PUBLIC_EVENTS_STATEMENT
+from tidings.events.operations import build_events_statement, stream_event_batches
 from tidings.events.schemas import PublicEvent
 from tidings.guides.models import Guide
 from tidings.guides.schemas import PublicGuide
@@ -23,21 +22,14 @@ from tidings.weekends.schemas import PublicWeekend
 
 # A calendar client deletes an entry as soon as the feed omits it, so feeds include recent ones.
 FEED_HISTORY = timedelta(days=30)
-FEED_BATCH_SIZE = 200
 
 
 def stream_feed_events(query: FeedQuery) -> Iterator[PublicEvent]:
-    """Yield events from a server-side cursor, holding at most FEED_BATCH_SIZE rows in memory."""
-    statement = PUBLIC_EVENTS_STATEMENT.where(
-        Event.last_date >= get_current_date() - FEED_HISTORY,
-        Event.first_date <= get_settings().max_event_date,
-    )
-    if query.town:
-        statement = statement.where(Event.town == query.town)
-    if query.category:
-        statement = statement.where(Event.category == query.category)
-    for row in db.session.execute(statement.execution_options(yield_per=FEED_BATCH_SIZE)):
-        yield PublicEvent.model_validate(row._asdict(), by_name=True, by_alias=False)
+    from_date, to_date = get_current_date() - FEED_HISTORY, get_settings().max_event_date
+    statement = build_events_statement(from_date, to_date, query.town, query.category)
+    # A server-side cursor keeps the driver from buffering a whole year of rows.
+    for batch in stream_event_batches(statement.execution_options(stream_results=True)):
+        yield from batch.root
 
 
 def list_feed_weekends() -> list[PublicWeekend]:
