@@ -5,8 +5,6 @@ from collections.abc import Sequence
 from datetime import date
 from uuid import UUID
 
-from rapidfuzz import fuzz, process
-from rapidfuzz.utils import default_process
 from sqlalchemy import ARRAY, ColumnElement, Date, Text, and_, func, literal, select, union_all
 from sqlalchemy.orm import Mapped, aliased
 
@@ -15,10 +13,8 @@ from tidings.core.statuses import ReviewStatus
 from tidings.events.editor_schemas import EditorEvent
 from tidings.events.models import Event
 from tidings.review.schemas import PossibleDuplicate
+from tidings.review.title_index import TitleIndex
 from tidings.weekends.models import Weekend
-
-# Out of 100. Word order is ignored, and a title whose words all occur in the other scores 100.
-MIN_TITLE_SIMILARITY = 85
 
 
 def find_event_duplicates(pending_events: Sequence[EditorEvent]) -> dict[UUID, PossibleDuplicate]:
@@ -35,8 +31,8 @@ def find_weekend_duplicate(
         for listed in listed_weekends
         if listed.start_date <= weekend.end_date and listed.end_date >= weekend.start_date
     ]
-    normalized_titles = [default_process(candidate.title) for candidate in candidates]
-    index = _find_similar_title_index(weekend.title, normalized_titles)
+    title_index = TitleIndex(candidate.title for candidate in candidates)
+    index = title_index.find_similar_title(weekend.title)
     if index is None:
         return None
     match = candidates[index]
@@ -73,9 +69,9 @@ def _match_by_day_and_title(events: Sequence[EditorEvent]) -> dict[UUID, Possibl
 
     duplicates = {}
     for day, ids, titles in _load_listed_titles(list(events_by_day)):
-        normalized_titles = [default_process(title) for title in titles]
+        title_index = TitleIndex(titles)
         for event in events_by_day[day]:
-            index = _find_similar_title_index(event.title, normalized_titles)
+            index = title_index.find_similar_title(event.title)
             if index is not None:
                 match = PossibleDuplicate(id=UUID(ids[index]), title=titles[index], day=day)
                 duplicates[event.id] = match
@@ -102,19 +98,6 @@ def _load_listed_titles(days: list[date]) -> Sequence[tuple[date, Sequence[str],
         rows.c.day, func.array_agg(rows.c.id.cast(Text)), func.array_agg(rows.c.title)
     ).group_by(rows.c.day)
     return db.session.execute(statement).all()
-
-
-def _find_similar_title_index(title: str, normalized_titles: list[str]) -> int | None:
-    match = process.extractOne(
-        default_process(title),
-        normalized_titles,
-        scorer=fuzz.token_set_ratio,
-        score_cutoff=MIN_TITLE_SIMILARITY,
-    )
-    if match is None:
-        return None
-    _title, _score, index = match
-    return index
 
 
 def _normalize_place(place: Mapped[str]) -> ColumnElement[str]:
