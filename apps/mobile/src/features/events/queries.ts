@@ -11,15 +11,30 @@ import { evictContentCache } from '@/storage/contentCache'
 export interface EventMonth {
   month: IsoMonth
   events: PublicEvent[]
+  etag?: string
 }
 
 export function buildEventMonthQuery(month: IsoMonth): UseQueryOptions<EventMonth> {
   return {
     queryKey: [CONTENT_KEY, 'events', month],
-    queryFn: async () => ({
-      month,
-      events: (await listEvents({ query: getMonthBounds(month) })).data,
-    }),
+    queryFn: ({ client, queryKey }) => fetchEventMonth(month, client.getQueryData(queryKey)),
+  }
+}
+
+/**
+ * Resolves to `cachedMonth` if it is current. Left to the platform's HTTP cache, a 304 would reach
+ * the app as a 200 whose body is parsed and validated again on every return to the foreground.
+ */
+async function fetchEventMonth(month: IsoMonth, cachedMonth?: EventMonth): Promise<EventMonth> {
+  try {
+    const { data, headers } = await listEvents({
+      query: getMonthBounds(month),
+      headers: { 'If-None-Match': cachedMonth?.etag },
+    })
+    return { month, events: data, etag: headers.etag }
+  } catch (error) {
+    if (cachedMonth && getErrorStatus(error) === 304) return cachedMonth
+    throw error
   }
 }
 
