@@ -4,6 +4,7 @@ import os
 import secrets
 import subprocess
 import sys
+from pathlib import Path
 
 from dev.settings import API_DIRECTORY
 from production_tests.processes import Process
@@ -13,7 +14,7 @@ CELERY_COMMAND = [sys.executable, "-m", "celery", "--quiet", "--app", "tidings.w
 
 
 class Deployment:
-    def __init__(self, directory, database_url, smtp_port):
+    def __init__(self, directory: Path, database_url: str, smtp_port: int) -> None:
         self.directory = directory
         self.database_url = database_url
         redis_port = find_free_port()
@@ -32,26 +33,27 @@ class Deployment:
             "MAIL_DEFAULT_SENDER": "Tidings <hello@tidings.example>",
             "MAX_EVENT_DATE": "2099-12-31",
             "TRUSTED_PROXY_COUNT": "1",
+            "MALLOC_ARENA_MAX": "1",
         }
 
         redis_command = ["redis-server", "--bind", "127.0.0.1", "--port", str(redis_port)]
         self.redis = self._build_process("redis", [*redis_command, "--save", ""], redis_port)
-        self.api = self._build_gunicorn("api", "api")
-        self.second_api = self._build_gunicorn("second-api", "api")
-        self.realtime = self._build_gunicorn("realtime", "realtime")
+        self.api = self.build_gunicorn("api", "api")
+        self.second_api = self.build_gunicorn("second-api", "api")
+        self.realtime = self.build_gunicorn("realtime", "realtime")
         self.worker = self._build_process("worker", [*CELERY_COMMAND, "worker", "--concurrency=2"])
         self.beat = self._build_process("beat", [*CELERY_COMMAND, "beat"])
         self.tidings_processes = [self.beat, self.worker, self.api, self.second_api, self.realtime]
 
-    def run_flask_command(self, *arguments):
+    def run_flask_command(self, *arguments: str) -> None:
         command = [sys.executable, "-m", "flask", "--app", "tidings.wsgi", *arguments]
         subprocess.run(command, env=self.environment, cwd=self.directory, check=True)
 
-    def _build_gunicorn(self, name, config_name):
+    def build_gunicorn(self, name: str, config_name: str, *arguments: str) -> Process:
         port = find_free_port()
         config_option = f"--config=python:tidings.gunicorn_config.{config_name}"
-        options = [config_option, f"--bind=127.0.0.1:{port}", "--workers=1"]
+        options = [config_option, f"--bind=127.0.0.1:{port}", "--workers=1", *arguments]
         return self._build_process(name, [sys.executable, "-m", "gunicorn", *options], port)
 
-    def _build_process(self, name, command, port=None):
+    def _build_process(self, name: str, command: list[str], port: int | None = None) -> Process:
         return Process(command, self.environment, self.directory / f"{name}.log", port)

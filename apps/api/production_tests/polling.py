@@ -1,11 +1,15 @@
 import time
+from collections.abc import Callable
+from typing import TypeVar
 
 # Generous, because it only bounds a failing test; it also covers the one-minute beat interval.
 TIMEOUT_SECONDS = 150
 POLL_INTERVAL_SECONDS = 0.1
 
+ResultT = TypeVar("ResultT")
 
-def wait_until(get_result, description):
+
+def wait_until(get_result: Callable[[], ResultT], description: str) -> ResultT:
     """Call `get_result` until it returns a truthy value, and return that value."""
     deadline = time.monotonic() + TIMEOUT_SECONDS
     while not (result := get_result()):
