@@ -7,7 +7,7 @@ import type { UserDataStore } from '@/storage/userDataStore'
 import { type Receipt, RECEIPTS } from './receipts'
 import { EMPTY_SUBMISSION_VALUES, submissionValuesSchema } from './submissionValues'
 
-export const DRAFT_ERROR_MESSAGE = 'Your phone couldn’t save this draft. It may be out of space.'
+export const DRAFT_ERROR_MESSAGE = 'Your phone couldn’t save this draft. Free up some space.'
 
 const draftSchema = z.object({
   /** Becomes the id of the submission. */

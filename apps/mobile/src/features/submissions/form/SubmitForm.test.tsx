@@ -154,6 +154,16 @@ test('does not restore a draft that was sent', async () => {
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('')
 })
 
+test('restores a draft that the server refused', async () => {
+  server.handlePost = () => [422, { message: 'This can’t be saved.' }]
+  await openDraft()
+  await pressButton('Send for review')
+
+  await restartApp('/submit')
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Toddler Story Time')
+})
+
 test('discarding the draft empties the form', async () => {
   await openDraft()
 

@@ -18,7 +18,7 @@ import { useToday } from '@/services/ClockProvider'
 import { useUserData, useUserDataStore } from '@/storage/UserDataProvider'
 
 import { createDraft, findUnsentDraft } from '../draft'
-import { isDailyLimitReached, RECEIPTS } from '../receipts'
+import { isDailyLimitReached, type Receipt, RECEIPTS } from '../receipts'
 import { DiscardDraftButton } from './DiscardDraftButton'
 import { DraftNotices } from './DraftNotices'
 import { createSubmissionFormSchema } from './submissionFormSchema'
@@ -48,12 +48,16 @@ export function SubmitForm({ onSubmitted, onDiscarded }: SubmitFormProps): React
   const { errors, isSubmitting } = form.formState
   const kind = useWatch({ control: form.control, name: 'kind' })
   const autosave = useDraftAutosave(form, draft)
-  const submitDraft = useSubmitDraft(form, {
-    onSubmitted,
-    onRefused: (receipt) => setDraft(createDraft(receipt)),
-  })
+  const submitDraft = useSubmitDraft(form, { onSubmitted, onRefused: renewDraft })
   // While submitting, the receipts already include this submission.
   const isLimitReached = !isSubmitting && isDailyLimitReached(receipts, today)
+
+  /** The refused receipt keeps the draft's id, so the next attempt needs a new one. */
+  function renewDraft(refusedReceipt: Receipt): void {
+    const nextDraft = createDraft(refusedReceipt)
+    setDraft(nextDraft)
+    autosave.storeDraft(nextDraft)
+  }
 
   function handleSendPress(): void {
     Keyboard.dismiss()

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react'
+import { useCallback, useEffect, useState } from 'react'
 import type { UseFormReturn } from 'react-hook-form'
 
 import { useUserDataStore } from '@/storage/UserDataProvider'
@@ -10,19 +10,28 @@ import type { SubmissionValues } from '../submissionValues'
 export function useDraftAutosave(
   { subscribe }: UseFormReturn<SubmissionValues>,
   draft: Draft,
-): { hasFailed: boolean } {
+): { hasFailed: boolean; storeDraft: (draft: Draft) => void } {
   const store = useUserDataStore()
   const [hasFailed, setHasFailed] = useState(false)
 
-  useEffect(() => {
-    function saveValues({ values }: { values: SubmissionValues }): void {
+  const storeDraft = useCallback(
+    (nextDraft: Draft) => {
       store
-        .updateValue(DRAFT, () => ({ ...draft, values }))
+        .updateValue(DRAFT, () => nextDraft)
         .then(() => setHasFailed(false))
         .catch(() => setHasFailed(true))
-    }
-    return subscribe({ formState: { values: true }, callback: saveValues })
-  }, [subscribe, store, draft])
+    },
+    [store],
+  )
 
-  return { hasFailed }
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values }) => storeDraft({ ...draft, values }),
+      }),
+    [subscribe, storeDraft, draft],
+  )
+
+  return { hasFailed, storeDraft }
 }
