@@ -63,6 +63,16 @@ it('does not repeat a dismissed notice after a restart', async () => {
 })
 
 describe('a listing that is missing from the cache', () => {
+  it('is removed even if it ends after the last month of the calendar', async () => {
+    const event = buildEvent({ endsAt: '2028-01-02T17:00:00-05:00', lastDate: '2028-01-02' })
+    const { content } = await renderSaved({ events: [event] })
+
+    content.events = []
+    await returnFromBackground()
+
+    expect(queryNoticeHeading()).toBeOnTheScreen()
+  })
+
   it.each([
     ['events', buildEvent()],
     ['weekends', buildWeekend()],

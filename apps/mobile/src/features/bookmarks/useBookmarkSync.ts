@@ -2,7 +2,7 @@ import { useQueries, useQuery, type UseQueryResult } from '@tanstack/react-query
 import { useEffect, useMemo } from 'react'
 
 import type { PublicWeekend } from '@/api/generated/types.gen'
-import { getMonth } from '@/domain/dates'
+import { clampDate, getMonth } from '@/domain/dates'
 import { type Calendar, useCalendar } from '@/features/events/CalendarProvider'
 import { isEventPast } from '@/features/events/eventProgress'
 import { weekendsQuery } from '@/features/weekends/queries'
@@ -41,9 +41,9 @@ function useCandidateSnapshots(bookmarks: Bookmark[]): Snapshot[] {
     [bookmarks, calendar, weekends],
   )
 
-  const isCacheLoaded = ({ kind, lastDate }: Snapshot): boolean =>
+  const isCacheLoaded = ({ kind, firstDate, lastDate }: Snapshot): boolean =>
     kind === 'event'
-      ? calendar.some(({ month }) => month === getMonth(lastDate))
+      ? calendar.some(({ month }) => month === getMonth(clampDate(today, firstDate, lastDate)))
       : weekends !== undefined
 
   const fetchedSnapshots = useQueries({
