@@ -9,7 +9,7 @@ import type {
   LocalNotification,
 } from '@/services/Services'
 
-export type PermissionStatus = 'undetermined' | 'granted' | 'denied'
+type PermissionStatus = 'undetermined' | 'granted' | 'denied'
 
 export interface DeviceSettings extends AccessibilityState {
   isOffline: boolean

@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
 
 import { EmptyState } from '@/components/EmptyState'
 import { QueryFallback } from '@/components/QueryFallback'
-import { SectionHeader } from '@/components/SectionHeader'
-import { Skeleton, SkeletonBlock } from '@/components/Skeleton'
+import { EventRowsSkeleton } from '@/features/events/EventRowsSkeleton'
 
 import type { SearchQuery } from './matching/querySearchIndex'
 import { useMissingContent } from './useMissingContent'
@@ -19,7 +17,7 @@ interface NoResultsProps {
 export function NoResults({ query, isIndexing, onChangeQuery }: NoResultsProps): ReactNode {
   const { isLoading, failedQuery, isCalendarMissing } = useMissingContent()
   if (failedQuery && isCalendarMissing) return <QueryFallback query={failedQuery} skeleton={null} />
-  if (isLoading || isIndexing) return <ResultsSkeleton />
+  if (isLoading || isIndexing) return <EventRowsSkeleton />
 
   if (query.filters.length > 0) {
     return (
@@ -38,18 +36,5 @@ export function NoResults({ query, isIndexing, onChangeQuery }: NoResultsProps):
       message="Check the spelling, or try a town, a place or a kind of event."
       action={{ label: 'Start over', onPress: () => onChangeQuery({ ...query, text: '' }) }}
     />
-  )
-}
-
-function ResultsSkeleton(): ReactNode {
-  return (
-    <View className="gap-3">
-      <SectionHeader title="Searching…" />
-      <Skeleton>
-        {[0, 1, 2, 3].map((index) => (
-          <SkeletonBlock key={index} className="h-[92px] rounded-card" />
-        ))}
-      </Skeleton>
-    </View>
   )
 }

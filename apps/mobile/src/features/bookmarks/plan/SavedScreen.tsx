@@ -8,12 +8,12 @@ import { EmptyState } from '@/components/EmptyState'
 import { ListScreen } from '@/components/screens/ListScreen'
 import { useIsDetailPane } from '@/components/screens/SplitView'
 import { SectionHeader } from '@/components/SectionHeader'
-import { countDaysBetween } from '@/domain/dates'
 import { useScreenView } from '@/features/analytics/usageTracking'
 import { usePublicUrl } from '@/features/config/queries'
 import { formatDayHeading } from '@/features/events/eventFormats'
 import { ShareButton } from '@/features/sharing/ShareButton'
 import { formatPlanText } from '@/features/sharing/shareText'
+import { formatRelativeStart } from '@/features/weekends/countdown'
 import { useNow, useToday } from '@/services/ClockProvider'
 import { useUserData } from '@/storage/UserDataProvider'
 
@@ -88,7 +88,7 @@ function DaySection({ day, plan }: { day: PlanDay; plan: Plan }): ReactNode {
     <>
       <SectionHeader
         title={formatDayHeading(day.date, today)}
-        detail={formatDayOffset(countDaysBetween(today, day.date))}
+        detail={day.date > today ? formatRelativeStart(day.date, today) : undefined}
       />
       <RowGroup>
         {day.bookmarks.map((bookmark) => (
@@ -136,9 +136,4 @@ function EmptyPlan(): ReactNode {
       action={{ label: 'See what’s on', onPress: () => openTab('/events') }}
     />
   )
-}
-
-function formatDayOffset(dayCount: number): string | undefined {
-  if (dayCount === 0) return undefined
-  return dayCount === 1 ? 'Tomorrow' : `In ${dayCount} days`
 }

@@ -5,11 +5,10 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
 import { Button } from '@/components/Button'
-import { RowGroup } from '@/components/Card'
-import { Skeleton, SkeletonBlock } from '@/components/Skeleton'
 import { Text } from '@/components/Text'
 import { formatDate } from '@/domain/dateFormats'
 
+import { EventRowsSkeleton } from '../EventRowsSkeleton'
 import type { UnloadedMonth } from '../useUnloadedMonths'
 import { MessageCard } from './MessageCard'
 
@@ -51,22 +50,5 @@ function EndOfList(): ReactNode {
         onPress={() => router.navigate('/submit')}
       />
     </View>
-  )
-}
-
-function EventRowsSkeleton(): ReactNode {
-  return (
-    <Skeleton>
-      <SkeletonBlock className="h-6 w-24 rounded-full" />
-      <RowGroup>
-        {[0, 1, 2, 3, 4].map((index) => (
-          <View key={index} className="gap-2 p-4">
-            <SkeletonBlock className="h-3 w-28 rounded-full" />
-            <SkeletonBlock className="h-5 w-3/4 rounded-full" />
-            <SkeletonBlock className="h-3 w-1/2 rounded-full" />
-          </View>
-        ))}
-      </RowGroup>
-    </Skeleton>
   )
 }

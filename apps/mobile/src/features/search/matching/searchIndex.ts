@@ -21,7 +21,7 @@ export type SearchResult =
   | { kind: 'weekend'; record: PublicWeekend }
   | { kind: 'guide'; record: PublicGuide }
 
-export interface EntryTiming {
+interface EntryTiming {
   firstDate: IsoDate
   lastDate: IsoDate
   /** In epoch milliseconds. If null, the entry lasts through `lastDate`. */
