@@ -14,6 +14,7 @@ interface DateTimeFieldProps<Values extends FieldValues> extends FieldProps<Valu
   mode: 'date' | 'time'
   /** Where the picker opens while the field is empty. Defaults to today or to noon. */
   suggestedValue?: string
+  placeholder?: string
   isClearable?: boolean
   /** Set when the parent shows the error, such as across a row of fields. */
   isErrorHidden?: boolean
@@ -24,6 +25,7 @@ interface DateTimeFieldProps<Values extends FieldValues> extends FieldProps<Valu
 export function DateTimeField<Values extends FieldValues>({
   mode,
   suggestedValue,
+  placeholder,
   isClearable = false,
   isErrorHidden = false,
   onPick,
@@ -53,6 +55,7 @@ export function DateTimeField<Values extends FieldValues>({
       <PickerButton
         label={fieldProps.label}
         valueText={value ? formatValue(value) : undefined}
+        placeholder={placeholder}
         icon={hasIcon ? Calendar : undefined}
         isInvalid={isInvalid}
         onPress={() => setIsPickerOpen(true)}

@@ -7,7 +7,7 @@ import { type PeriodValues, toEventPeriod, toPeriodValues } from './eventPeriod'
 import { NO_RECURRENCE, type Recurrence } from './recurrence'
 
 /** The fields that a submitted event and an editor's event have in common. */
-export type EventContent = Required<Omit<EventPayload, 'occurrenceDates'>>
+type EventContent = Required<Omit<EventPayload, 'occurrenceDates'>>
 
 export interface EventFormValues extends PeriodValues, LocationValues {
   title: string

@@ -1,7 +1,7 @@
 import type { PublicEvent } from '@/api/generated/types.gen'
 import type { Town } from '@/domain/towns'
 
-export type EventLocation = Pick<PublicEvent, 'town' | 'place' | 'address' | 'lat' | 'lng'>
+type EventLocation = Pick<PublicEvent, 'town' | 'place' | 'address' | 'lat' | 'lng'>
 
 /** Coordinates, with the text of the location that they belong to. */
 export interface MapPin {

@@ -34,6 +34,7 @@ export function TimeFields(): ReactNode {
           control={control}
           name="endTime"
           label="Ends"
+          placeholder="Optional"
           mode="time"
           suggestedValue={startTime}
           isClearable
