@@ -56,7 +56,7 @@ defineScreen('search-no-matches', async ({ app }) => {
 defineScreen('search-loading', async ({ app, page }) => {
   await stallRequests(page, '/events')
   await openSearch(app, 'jazz')
-  await expect(app.getText('Searching…')).toBeVisible()
+  await expect(app.getControl('progressbar', 'Loading')).toBeVisible()
 })
 
 defineScreen('search-first-launch-offline', async ({ app }) => {

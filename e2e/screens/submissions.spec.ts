@@ -55,6 +55,15 @@ defineScreen('submit-venue-suggestions', async ({ app, api }) => {
   await expect(app.getControl('button', /Library/).first()).toBeInViewport()
 })
 
+defineScreen('submit-stale-pin', async ({ app, page }) => {
+  const location = { town: 'westTisbury', place: 'Grange Hall', address: '1067 State Rd' }
+  const draft = buildDraft({ ...location, pin: { ...location, lat: 41.38, lng: -70.67 } })
+  await openWithUserData({ app, page }, '/submit', { draft })
+  await app.getControl('textbox', 'Address (optional)').fill('1067 State Road')
+  await app.pressButton('Send for review')
+  await expect(app.getText('Keep the pin or remove it.')).toBeInViewport()
+})
+
 defineScreen('submit-weekend-daily-limit', async ({ app, page }) => {
   await openWithUserData({ app, page }, '/submit', {
     draft: buildDraft({ kind: 'weekend', title: 'Book Festival', endDate: '2027-07-15' }),
@@ -67,7 +76,7 @@ defineScreen('submit-refused', async ({ app, page }) => {
   const draft = buildDraft({ url: 'example.com:99999' })
   await openWithUserData({ app, page }, '/submit', { draft })
   await app.pressButton('Send for review')
-  await expect(app.getText(/Enter a web address/).first()).toBeInViewport()
+  await expect(app.getText(/Enter a web address/)).toBeInViewport()
 })
 
 defineScreen('submit-sent', async ({ app, page }) => {
