@@ -7,6 +7,7 @@ import type { AnalyticsScreen, PublicEvent } from '@/api/generated/types.gen'
 import { Icon } from '@/components/Icon'
 import { MetadataLine } from '@/components/MetadataLine'
 import { SCHEDULE_STATUS_LABELS, ScheduleStatusTag } from '@/components/ScheduleStatusTag'
+import { useIsCompactList } from '@/components/screens/layout'
 import { Tag } from '@/components/Tag'
 import { Text } from '@/components/Text'
 import { formatDate } from '@/domain/dateFormats'
@@ -46,6 +47,9 @@ export const EventRow = memo(function EventRow({
   onPress,
 }: EventRowProps): ReactNode {
   const isLargeText = useIsLargeText()
+  const isCompactList = useIsCompactList()
+  // In a compact list, a date and a time range do not fit beside Site.
+  const isStacked = isLargeText || (isCompactList && !date)
   const showsEnded = hasEnded && event.scheduleStatus === 'scheduled'
   const statusLabel = showsEnded ? 'Ended' : SCHEDULE_STATUS_LABELS[event.scheduleStatus]
   const timeText = date ? formatEventTimeOnDate(event, date) : formatEventDateTime(event)
@@ -65,14 +69,12 @@ export const EventRow = memo(function EventRow({
   )
 
   return (
-    <View
-      className={clsx(!isLargeText && 'flex-row', isSelected ? 'bg-primary-subtle' : 'bg-card')}
-    >
+    <View className={clsx(!isStacked && 'flex-row', isSelected ? 'bg-primary-subtle' : 'bg-card')}>
       <Pressable
         role="button"
         aria-label={accessibilityLabel}
         onPress={() => onPress({ eventId: event.id, date })}
-        className={clsx('px-4 py-3.5 active:opacity-60', !isLargeText && 'flex-1')}
+        className={clsx('px-4 py-3.5 active:opacity-60', !isStacked && 'flex-1')}
       >
         <View className="mb-0.5 flex-row flex-wrap items-center gap-x-2 gap-y-1">
           <View className="shrink flex-row items-center gap-1.5">
@@ -91,7 +93,7 @@ export const EventRow = memo(function EventRow({
         <MetadataLine parts={[event.place, TOWN_NAMES[event.town]]} />
       </Pressable>
       {event.url !== null && (
-        <View className={isLargeText ? 'items-start px-4 pb-3.5' : '-ml-2 justify-center pr-3.5'}>
+        <View className={isStacked ? 'items-start px-4 pb-3.5' : '-ml-2 justify-center pr-3.5'}>
           <SiteButton title={event.title} url={event.url} screen={screen} />
         </View>
       )}

@@ -5,31 +5,28 @@ import { Pressable, View } from 'react-native'
 import { Card } from '@/components/Card'
 import { Cover, type CoverSource } from '@/components/Cover'
 import { Icon } from '@/components/Icon'
+import { MetadataLine } from '@/components/MetadataLine'
+import { useIsCompactList } from '@/components/screens/layout'
 import { Text } from '@/components/Text'
 import { useIsLargeText } from '@/services/accessibility'
 
 interface CoverRowProps {
   cover: CoverSource
   title: string
-  description: string
+  details: string[]
   isSelected?: boolean
   onPress: () => void
 }
 
 /** A card with a thumbnail, in the proportions of `WeekendRow`. */
-export function CoverRow({
-  cover,
-  title,
-  description,
-  isSelected,
-  onPress,
-}: CoverRowProps): ReactNode {
+export function CoverRow({ cover, title, details, isSelected, onPress }: CoverRowProps): ReactNode {
   const isLargeText = useIsLargeText()
+  const isCompactList = useIsCompactList()
   return (
     <Card isSelected={isSelected}>
       <Pressable
         role="button"
-        aria-label={`${title}, ${description}`}
+        aria-label={[title, ...details].join(', ')}
         onPress={() => onPress()}
         className="flex-row items-center gap-3 px-4 py-2.5 active:opacity-60"
       >
@@ -40,11 +37,9 @@ export function CoverRow({
         )}
         <View className="flex-1">
           <Text variant="rowTitle">{title}</Text>
-          <Text variant="metadata" color="muted-foreground">
-            {description}
-          </Text>
+          <MetadataLine parts={details} />
         </View>
-        <Icon icon={ChevronRight} size={18} color="muted-foreground" />
+        {!isCompactList && <Icon icon={ChevronRight} size={18} color="muted-foreground" />}
       </Pressable>
     </Card>
   )

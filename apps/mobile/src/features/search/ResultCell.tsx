@@ -5,7 +5,7 @@ import { View } from 'react-native'
 import { Button } from '@/components/Button'
 import { CardSegment } from '@/components/CardSegment'
 import { SectionHeader } from '@/components/SectionHeader'
-import { formatCount, joinParts } from '@/domain/textFormats'
+import { formatCount } from '@/domain/textFormats'
 import { EventRow } from '@/features/events/EventRow'
 import { GUIDE_CATEGORY_NAMES } from '@/features/guides/guideCategories'
 import { formatUpdatedDate } from '@/features/guides/GuideMetadata'
@@ -77,10 +77,10 @@ function CellContent({ item, isSelected, onSelect, onExpand }: ResultCellProps):
         <CoverRow
           cover={item.record}
           title={item.record.title}
-          description={joinParts([
+          details={[
             GUIDE_CATEGORY_NAMES[item.record.category],
             formatUpdatedDate(item.record, today),
-          ])}
+          ]}
           {...rowProps}
         />
       )

@@ -43,7 +43,7 @@ export function SearchSuggestions({
             key={filter}
             cover={{ illustrationKey }}
             title={FILTER_LABELS[filter]}
-            description={description}
+            details={[description]}
             onPress={() => {
               Keyboard.dismiss()
               onSelectFilter(filter)

@@ -1,25 +1,21 @@
-import { clsx } from 'clsx'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
 import { Tag } from '@/components/Tag'
 import { Text } from '@/components/Text'
-import { useIsLargeText } from '@/services/accessibility'
 
 import { formatDatesAndTown, STATUS_TAGS } from './receiptFormats'
 import type { Receipt } from './receipts'
 
 export function ReceiptHeading({ receipt: { status, values } }: { receipt: Receipt }): ReactNode {
-  const isLargeText = useIsLargeText()
   return (
     <View className="gap-1">
-      <View className={isLargeText ? 'flex-col-reverse gap-1' : 'flex-row items-start gap-3'}>
-        <Text role="heading" variant="rowTitle" className={clsx(!isLargeText && 'flex-1')}>
+      {/* The tag moves above a title that needs the whole width. */}
+      <View className="flex-row flex-wrap-reverse items-center justify-between gap-x-2 gap-y-1">
+        <Text role="heading" variant="rowTitle" className="max-w-full">
           {values.title.trim()}
         </Text>
-        <View className="pt-0.5">
-          <Tag {...STATUS_TAGS[status]} />
-        </View>
+        <Tag {...STATUS_TAGS[status]} />
       </View>
       <Text variant="metadata" color="muted-foreground">
         {formatDatesAndTown(values)}

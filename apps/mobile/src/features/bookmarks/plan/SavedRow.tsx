@@ -6,6 +6,7 @@ import { Pressable, View } from 'react-native'
 
 import { Cover } from '@/components/Cover'
 import { Icon } from '@/components/Icon'
+import { MetadataLine } from '@/components/MetadataLine'
 import { Tag } from '@/components/Tag'
 import { Text } from '@/components/Text'
 import type { IsoDate } from '@/domain/dates'
@@ -70,13 +71,16 @@ function ListingSummary({ snapshot, date, overlaps }: ListingSummaryProps): Reac
   const isInactive = isEnded || scheduleStatus !== 'scheduled'
   const timeColor = isInactive ? 'muted-foreground' : 'primary-text'
   const dateTimeText = formatEventDateTime(snapshot)
-  const locationText = joinParts([place ?? 'Big weekend', town && TOWN_NAMES[town]])
+  const locationParts = [place ?? 'Big weekend', town && TOWN_NAMES[town]]
   const overlapText = isEnded ? undefined : formatOverlaps(overlaps)
 
   return (
     <Pressable
       role="button"
-      aria-label={joinParts([statusLabel, title, dateTimeText, locationText, overlapText], ', ')}
+      aria-label={joinParts(
+        [statusLabel, title, dateTimeText, ...locationParts, overlapText],
+        ', ',
+      )}
       disabled={scheduleStatus === 'removed' || (isEnded && snapshot.kind === 'weekend')}
       onPress={() => router.navigate(getRoutePath(snapshot))}
       className="flex-1 flex-row items-center gap-3 py-3.5 pl-4 active:opacity-60"
@@ -104,9 +108,7 @@ function ListingSummary({ snapshot, date, overlaps }: ListingSummaryProps): Reac
         <Text variant="rowTitle" color={isInactive ? 'muted-foreground' : 'foreground'}>
           {title}
         </Text>
-        <Text variant="metadata" color="muted-foreground">
-          {locationText}
-        </Text>
+        <MetadataLine parts={locationParts} />
         {overlapText !== undefined && (
           <View className="flex-row items-center gap-1.5 pt-1">
             <Icon icon={Layers} size={15} color="destructive" />
