@@ -65,10 +65,8 @@ export function ErrorMessage({ message }: { message: string | undefined }): Reac
   useAnnouncement(message)
   if (!message) return null
   return (
-    <View className="flex-row gap-1.5 px-1">
-      <View className="pt-px">
-        <Icon icon={CircleAlert} size={16} color="destructive" />
-      </View>
+    <View className="flex-row items-center gap-1.5 px-1">
+      <Icon icon={CircleAlert} size={16} color="destructive" />
       <Text role="alert" variant="metadataStrong" color="destructive" className="flex-1">
         {message}
       </Text>

@@ -1,6 +1,8 @@
 import Search from 'lucide-react-native/icons/search'
 import type { ReactNode } from 'react'
 
+import { useIsLargeText } from '@/services/accessibility'
+
 import { ClearButton } from './ClearButton'
 import { Input } from './Input'
 
@@ -12,6 +14,7 @@ interface SearchInputProps {
 }
 
 export function SearchInput(props: SearchInputProps): ReactNode {
+  const isLargeText = useIsLargeText()
   return (
     <Input
       role="searchbox"
@@ -26,6 +29,7 @@ export function SearchInput(props: SearchInputProps): ReactNode {
       autoCorrect={false}
       enterKeyHint="search"
       {...props}
+      placeholder={isLargeText ? 'Search' : props.placeholder}
     />
   )
 }

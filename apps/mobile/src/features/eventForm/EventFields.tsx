@@ -41,7 +41,7 @@ export function EventFields({ canRepeat }: { canRepeat: boolean }): ReactNode {
         control={control}
         name="phone"
         label="Phone (optional)"
-        placeholder="Shown on the listing"
+        placeholder="Shown publicly"
         icon={Phone}
         inputMode="tel"
       />

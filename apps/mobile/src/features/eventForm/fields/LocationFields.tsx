@@ -37,7 +37,7 @@ export function LocationFields(): ReactNode {
           control={control}
           name="place"
           label="Place"
-          placeholder="A venue, a beach, a street"
+          placeholder="Where is it?"
           hint={pin && !hasStalePin ? 'This place gets a pin on the map.' : undefined}
           icon={MapPin}
           autoCapitalize="words"

@@ -24,7 +24,7 @@ export function WebsiteField(): ReactNode {
       control={control}
       name="url"
       label="Website (optional)"
-      placeholder="For tickets and details"
+      placeholder="Tickets or details"
       {...URL_INPUT_PROPS}
     />
   )

@@ -4,8 +4,9 @@ import { Pressable, View } from 'react-native'
 
 import type { PublicVenue } from '@/api/generated/types.gen'
 import { RowGroup } from '@/components/Card'
+import { MetadataLine } from '@/components/MetadataLine'
 import { Text } from '@/components/Text'
-import { formatCount, joinParts } from '@/domain/textFormats'
+import { formatCount } from '@/domain/textFormats'
 import { type Town, TOWN_NAMES } from '@/domain/towns'
 import { venuesQuery } from '@/features/venues/queries'
 import { useAnnouncement } from '@/services/accessibility'
@@ -45,9 +46,7 @@ export function VenueSuggestions({
             <Text variant="label" color="primary-text">
               {venue.name}
             </Text>
-            <Text variant="metadata" color="muted-foreground">
-              {joinParts([venue.address, TOWN_NAMES[venue.town]])}
-            </Text>
+            <MetadataLine parts={[venue.address, TOWN_NAMES[venue.town]]} />
           </Pressable>
         ))}
       </RowGroup>

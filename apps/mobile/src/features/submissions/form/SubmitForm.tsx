@@ -108,7 +108,7 @@ export function SubmitForm({ onSubmitted, onDiscarded }: SubmitFormProps): React
             name="contact"
             label="Your email or phone (optional)"
             hint="Only the editor sees this. Leave an email address to hear the decision."
-            placeholder="In case we have a question"
+            placeholder="For any questions"
             icon={Mail}
             inputMode="email"
             autoComplete="email"
