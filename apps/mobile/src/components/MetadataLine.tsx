@@ -1,7 +1,12 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
+import { useAccessibilityState } from '@/services/accessibility'
+
 import { Text, type TextProps } from './Text'
+
+/** At the default text size. */
+const SEPARATOR_WIDTH = 13
 
 interface MetadataLineProps extends Pick<TextProps, 'variant' | 'color'> {
   /** Strings or keyed `Text` elements. Empty parts are omitted. */
@@ -14,17 +19,19 @@ export function MetadataLine({
   variant = 'metadata',
   color = 'muted-foreground',
 }: MetadataLineProps): ReactNode {
+  const width = SEPARATOR_WIDTH * useAccessibilityState().fontScale
   return (
     // Every part starts with a dot. The negative margin clips the first dot of each line.
     <View className="overflow-hidden">
-      <View className="-ml-3.5 flex-row flex-wrap">
+      <View className="flex-row flex-wrap" style={{ marginLeft: -width }}>
         {parts.filter(Boolean).map((part, index) => (
           <View key={index} className="max-w-full flex-row">
             <Text
               aria-hidden
               variant={variant}
               color={color}
-              className="w-3.5 shrink-0 text-center"
+              className="shrink-0 text-center"
+              style={{ width }}
             >
               ·
             </Text>

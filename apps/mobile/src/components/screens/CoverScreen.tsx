@@ -20,12 +20,14 @@ const TOP_BAR_HEIGHT = 52
 const COVER_ASPECT_RATIO = 1.18
 /** Keeps the heading visible in landscape. */
 const MAX_COVER_WINDOW_FRACTION = 0.6
+/** In a wider screen, a full-bleed cover would crop its subject. */
+const MAX_FULL_BLEED_WIDTH = 1000
 
 interface CoverScreenProps extends ScreenProps, PropsWithChildren {
   cover: CoverSource
 }
 
-/** A stack screen or detail pane under a full-bleed picture. `children` includes the heading. */
+/** A stack screen or detail pane under a picture. `children` includes the heading. */
 export function CoverScreen({
   cover,
   footer,
@@ -36,16 +38,17 @@ export function CoverScreen({
   const topInset = useTopInset()
   const paddingBottom = useFloatingBarClearance()
   const isFocused = useIsFocused()
-  const isDetailPane = useIsDetailPane()
+  const isCoverInset = useScreenWidth() > MAX_FULL_BLEED_WIDTH
+  const isCoverUnderStatusBar = !useIsDetailPane() && !isCoverInset
   const [isScrolled, handleScroll] = useScrollThreshold(
     coverHeight - CONTENT_OVERLAP - TOP_BAR_HEIGHT - topInset,
   )
 
   return (
     <View className="flex-1 bg-background">
-      {isFocused && !isDetailPane && !isScrolled && <StatusBar style="light" />}
+      {isFocused && isCoverUnderStatusBar && !isScrolled && <StatusBar style="light" />}
       <View pointerEvents="box-none" className="absolute inset-x-0 top-0 z-10">
-        <IsOverPictureContext value={!isScrolled}>
+        <IsOverPictureContext value={!isScrolled && !isCoverInset}>
           <TopBar {...topBarProps} isScrolled={isScrolled} />
         </IsOverPictureContext>
       </View>
@@ -55,16 +58,26 @@ export function CoverScreen({
         onScroll={handleScroll}
         scrollEventThrottle={32}
       >
-        <View className="bg-muted" style={{ height: coverHeight }}>
-          <Cover source={cover} />
-          {/* Keeps the light status bar legible over a pale picture, in both schemes. */}
-          {!isDetailPane && (
-            <LinearGradient
-              colors={[COLORS.light.scrim, 'transparent']}
-              style={{ height: topInset + TOP_BAR_HEIGHT }}
-            />
-          )}
-        </View>
+        {isCoverInset ? (
+          <ContentColumn
+            style={{ height: coverHeight, paddingTop: topInset, paddingBottom: CONTENT_OVERLAP }}
+          >
+            <View className="flex-1 overflow-hidden rounded-hero bg-muted">
+              <Cover source={cover} />
+            </View>
+          </ContentColumn>
+        ) : (
+          <View className="bg-muted" style={{ height: coverHeight }}>
+            <Cover source={cover} />
+            {/* Keeps the light status bar legible over a pale picture, in both schemes. */}
+            {isCoverUnderStatusBar && (
+              <LinearGradient
+                colors={[COLORS.light.scrim, 'transparent']}
+                style={{ height: topInset + TOP_BAR_HEIGHT }}
+              />
+            )}
+          </View>
+        )}
         <View
           className="rounded-t-hero bg-background pt-5"
           style={{ marginTop: -CONTENT_OVERLAP, paddingBottom }}

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx'
 import Navigation from 'lucide-react-native/icons/navigation'
 import Phone from 'lucide-react-native/icons/phone'
 import type { ReactNode } from 'react'
@@ -6,6 +7,7 @@ import { View } from 'react-native'
 import type { PublicGuidePlace } from '@/api/generated/types.gen'
 import { Button } from '@/components/Button'
 import { MetadataLine } from '@/components/MetadataLine'
+import { useIsTwoColumnLayout } from '@/components/screens/useIsTwoColumnLayout'
 import { Text } from '@/components/Text'
 import { TOWN_NAMES } from '@/domain/towns'
 import { buildPhoneUrl } from '@/features/links/phoneUrl'
@@ -18,14 +20,15 @@ export function GuidePlaceRow({
   place: PublicGuidePlace
 }): ReactNode {
   const { openUrl, openDirections } = useLinks()
+  const isTwoColumnLayout = useIsTwoColumnLayout()
   const phoneUrl = phone === null ? undefined : buildPhoneUrl(phone)
   return (
-    <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2 px-4 py-3.5">
-      <View className="min-w-56 shrink">
+    <View className={clsx('gap-2 px-4 py-3.5', isTwoColumnLayout && 'flex-row items-center')}>
+      <View className={clsx(isTwoColumnLayout && 'flex-1')}>
         <Text variant="rowTitle">{name}</Text>
         <MetadataLine parts={[town && TOWN_NAMES[town], phone]} />
       </View>
-      <View className="shrink flex-row flex-wrap gap-2">
+      <View className="flex-row flex-wrap gap-2">
         {town && (
           <Button
             label="Directions"

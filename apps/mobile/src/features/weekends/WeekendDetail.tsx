@@ -11,13 +11,14 @@ import { DetailTitle } from '@/components/screens/DetailTitle'
 import { MissingRecordScreen } from '@/components/screens/MissingRecordScreen'
 import { Tag } from '@/components/Tag'
 import { Text } from '@/components/Text'
-import { formatDateRange } from '@/domain/dateFormats'
+import { formatCompactDateRange, formatDateRange } from '@/domain/dateFormats'
 import { TOWN_NAMES } from '@/domain/towns'
 import { useScreenView } from '@/features/analytics/usageTracking'
 import type { Listing } from '@/features/bookmarks/Listing'
 import { ListingActions } from '@/features/bookmarks/ListingActions'
 import { hasListingFooter, ListingFooter } from '@/features/bookmarks/ListingFooter'
 import { LinkedText } from '@/features/links/LinkedText'
+import { useIsLargeText } from '@/services/accessibility'
 import { useToday } from '@/services/ClockProvider'
 
 import { CountdownTag } from './CountdownTag'
@@ -59,6 +60,7 @@ export function WeekendDetail({ weekendId }: { weekendId: string }): ReactNode {
 
 function WeekendHeading({ weekend }: { weekend: PublicWeekend }): ReactNode {
   const holiday = findOverlappingHoliday(weekend, useHolidays())
+  const formatDates = useIsLargeText() ? formatCompactDateRange : formatDateRange
   return (
     <View className="gap-1">
       <View className="flex-row flex-wrap gap-2">
@@ -70,7 +72,7 @@ function WeekendHeading({ weekend }: { weekend: PublicWeekend }): ReactNode {
         variant="body"
         parts={[
           <Text key="dates" variant="bodyStrong">
-            {formatDateRange(weekend.startDate, weekend.endDate)}
+            {formatDates(weekend.startDate, weekend.endDate)}
           </Text>,
           weekend.town && TOWN_NAMES[weekend.town],
         ]}

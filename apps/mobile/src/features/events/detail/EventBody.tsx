@@ -2,21 +2,16 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
 import type { PublicEvent } from '@/api/generated/types.gen'
-import { useScreenWidth } from '@/components/screens/SplitView'
+import { useIsTwoColumnLayout } from '@/components/screens/useIsTwoColumnLayout'
 import { LinkedText } from '@/features/links/LinkedText'
-import { useIsLargeText } from '@/services/accessibility'
 
 import { EventLocationCard } from './EventLocationCard'
 import { EventSummaryCard } from './EventSummaryCard'
 
-const MIN_TWO_COLUMN_WIDTH = 680
-
 /** The summary, location and description of an event, in two columns where they fit. */
 export function EventBody({ event }: { event: PublicEvent }): ReactNode {
-  const screenWidth = useScreenWidth()
-  const isLargeText = useIsLargeText()
-
-  if (isLargeText || screenWidth < MIN_TWO_COLUMN_WIDTH) {
+  const isTwoColumnLayout = useIsTwoColumnLayout()
+  if (!isTwoColumnLayout) {
     return (
       <>
         <EventSummaryCard event={event} />
