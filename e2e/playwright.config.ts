@@ -1,4 +1,5 @@
 import { execSync } from 'node:child_process'
+import { availableParallelism } from 'node:os'
 
 import { defineConfig } from '@playwright/test'
 
@@ -20,6 +21,7 @@ function findChromium() {
 export default defineConfig({
   outputDir: '../test-results',
   fullyParallel: true,
+  workers: Math.max(2, availableParallelism() - 1),
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 90_000,

@@ -134,7 +134,7 @@ describe('date', () => {
     expect(screen.getByText('Nothing listed on Fri, Aug 20')).toBeOnTheScreen()
   })
 
-  it('offers the next day with events if no town has any', async () => {
+  it('offers the next day with events if every town is empty', async () => {
     await renderApp('/events?date=2027-07-11', { events })
 
     await pressButton(/^Skip to Tue, Jul 13/)
