@@ -3,7 +3,6 @@ import { formatDate, formatDateRange, formatTime, formatTimeRange } from '@/doma
 import type { IsoDate } from '@/domain/dates'
 import { splitTimestamp } from '@/domain/islandTime'
 import { joinParts } from '@/domain/textFormats'
-import { TOWN_NAMES } from '@/domain/towns'
 
 type EventTiming = Pick<PublicEvent, 'startsAt' | 'endsAt' | 'allDay' | 'firstDate' | 'lastDate'>
 
@@ -46,9 +45,4 @@ export function formatEventTimeOnDate(event: EventTiming, date: IsoDate): string
 export function formatEventDateTime(event: EventTiming): string {
   const isSingleDay = event.firstDate === event.lastDate
   return joinParts([formatEventDates(event), isSingleDay && formatEventTime(event)])
-}
-
-/** "Grange Hall · West Tisbury" */
-export function formatEventLocation(event: Pick<PublicEvent, 'place' | 'town'>): string {
-  return joinParts([event.place, TOWN_NAMES[event.town]])
 }

@@ -4,13 +4,9 @@ import { countDaysBetween, getWeekdayIndex, type IsoDate, shiftDate } from '@/do
 import { splitTimestamp } from '@/domain/islandTime'
 import { formatCount, joinParts } from '@/domain/textFormats'
 import { TOWN_NAMES } from '@/domain/towns'
-import {
-  formatEventDates,
-  formatEventLocation,
-  formatEventTime,
-} from '@/features/events/eventFormats'
+import { formatEventDates, formatEventTime } from '@/features/events/eventFormats'
 
-import { getStart, type ReviewItem } from './reviewItem'
+import { getRecord, getStart, type ReviewItem } from './reviewItem'
 import { listWarnings } from './reviewWarnings'
 
 const DAYS_PER_WEEK = 7
@@ -70,7 +66,7 @@ function formatSeriesDates({ event, occurrenceDates }: SeriesReviewItem): string
   ])
 }
 
-export function formatLocation(item: ReviewItem): string {
-  if (item.kind !== 'weekend') return formatEventLocation(item.event)
-  return item.weekend.town ? TOWN_NAMES[item.weekend.town] : 'Island-wide'
+export function formatTown(item: ReviewItem): string {
+  const { town } = getRecord(item)
+  return town ? TOWN_NAMES[town] : 'Island-wide'
 }

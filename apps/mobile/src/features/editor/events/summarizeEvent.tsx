@@ -4,7 +4,8 @@ import type { EditorEvent } from '@/api/generated/types.gen'
 import { Text } from '@/components/Text'
 import { formatDate } from '@/domain/dateFormats'
 import type { IsoDate } from '@/domain/dates'
-import { formatEventDateTime, formatEventLocation } from '@/features/events/eventFormats'
+import { TOWN_NAMES } from '@/domain/towns'
+import { formatEventDates, formatEventTime } from '@/features/events/eventFormats'
 
 import { getListingTags } from '../listings/getListingTags'
 import type { RecordSummary } from '../records/RecordRow'
@@ -13,7 +14,10 @@ export function summarizeEvent(event: EditorEvent, today: IsoDate): RecordSummar
   const tags = getListingTags(event, { isPast: event.lastDate < today })
   return {
     title: event.title,
-    details: [formatEventDateTime(event), formatEventLocation(event)],
+    details: [
+      [formatEventDates(event), event.firstDate === event.lastDate && formatEventTime(event)],
+      [event.place, TOWN_NAMES[event.town]],
+    ],
     tags: event.seriesId ? [...tags, { label: 'Repeats', icon: Repeat }] : tags,
     thumbnail: (
       <>

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react'
 import { listEditorGuides } from '@/api/generated/sdk.gen'
 import type { EditorGuide } from '@/api/generated/types.gen'
 import { Cover } from '@/components/Cover'
-import { joinParts } from '@/domain/textFormats'
 import { GUIDE_CATEGORY_NAMES } from '@/features/guides/guideCategories'
 
 import { RecordListScreen } from '../records/RecordListScreen'
@@ -36,9 +35,7 @@ function summarizeGuide(guide: EditorGuide): RecordSummary {
   const seasonNames = guide.seasons.map((season) => SEASON_NAMES[season]).join(', ')
   return {
     title: guide.title,
-    details: [
-      joinParts([GUIDE_CATEGORY_NAMES[guide.category], isAllYear ? 'All year' : seasonNames]),
-    ],
+    details: [[GUIDE_CATEGORY_NAMES[guide.category], isAllYear ? 'All year' : seasonNames]],
     tags: guide.published ? [] : [UNPUBLISHED_TAG],
     thumbnail: <Cover source={guide} />,
   }

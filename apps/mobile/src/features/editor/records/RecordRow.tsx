@@ -5,6 +5,7 @@ import { Pressable, View } from 'react-native'
 
 import { Card } from '@/components/Card'
 import { Icon } from '@/components/Icon'
+import { MetadataLine } from '@/components/MetadataLine'
 import { useIsWideWindow } from '@/components/screens/layout'
 import { Skeleton, SkeletonBlock } from '@/components/Skeleton'
 import { Tag, type TagProps } from '@/components/Tag'
@@ -16,8 +17,8 @@ export const UNPUBLISHED_TAG: TagProps = { label: 'Unpublished', icon: EyeOff, v
 
 export interface RecordSummary {
   title: string
-  /** One line each. */
-  details: string[]
+  /** The parts of each line. Empty parts are omitted. */
+  details: (string | false | null)[][]
   tags?: TagProps[]
   /** Decorative content of the square at the leading edge. */
   thumbnail?: ReactNode
@@ -45,7 +46,7 @@ export function RecordRow({
     <Card isSelected={isSelected}>
       <Pressable
         role="button"
-        aria-label={joinParts([title, ...details, ...tags.map((tag) => tag.label)], ', ')}
+        aria-label={joinParts([title, ...details.flat(), ...tags.map((tag) => tag.label)], ', ')}
         accessibilityState={{ selected: isSelected }}
         onPress={() => onPress()}
         className="min-h-11 gap-2.5 p-3 active:opacity-60"
@@ -60,10 +61,8 @@ export function RecordRow({
           <View className="flex-1 gap-1.5 px-0.5">
             <View>
               <Text variant="rowTitle">{title}</Text>
-              {details.map((detail) => (
-                <Text key={detail} variant="metadata" color="muted-foreground">
-                  {detail}
-                </Text>
+              {details.map((parts, index) => (
+                <MetadataLine key={index} parts={parts} />
               ))}
             </View>
             {tags.length > 0 && (

@@ -3,7 +3,6 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off'
 
 import type { PublicVenue } from '@/api/generated/types.gen'
 import { Icon } from '@/components/Icon'
-import { joinParts } from '@/domain/textFormats'
 import { TOWN_NAMES } from '@/domain/towns'
 
 import type { RecordSummary } from '../records/RecordRow'
@@ -12,7 +11,7 @@ export function summarizeVenue(venue: PublicVenue): RecordSummary {
   const hasPin = venue.lat !== null
   return {
     title: venue.name,
-    details: [joinParts([venue.address, TOWN_NAMES[venue.town], !hasPin && 'No map pin'])],
+    details: [[venue.address, TOWN_NAMES[venue.town], !hasPin && 'No map pin']],
     thumbnail: (
       <Icon
         icon={hasPin ? MapPin : MapPinOff}

@@ -39,7 +39,7 @@ function summarizeWeekend(weekend: EditorWeekend, today: IsoDate): RecordSummary
   const label = weekend.featureOrder > 0 ? `Featured #${weekend.featureOrder}` : 'Featured'
   return {
     title: weekend.title,
-    details: [formatDateRange(weekend.startDate, weekend.endDate)],
+    details: [[formatDateRange(weekend.startDate, weekend.endDate)]],
     tags: weekend.featured ? [{ label, icon: Star }, ...tags] : tags,
     thumbnail: <Cover source={weekend} />,
   }

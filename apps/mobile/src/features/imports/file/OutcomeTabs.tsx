@@ -48,8 +48,8 @@ export function OutcomeTabs({ counts, value, onChange }: OutcomeTabsProps): Reac
             disabled={isEmpty}
             onPress={() => selectOutcome(outcome)}
             className={clsx(
-              'grow items-center rounded-field pb-2.5 pt-1.5 active:opacity-70',
-              isLargeText ? 'basis-2/5' : 'basis-1/5',
+              'min-w-12 grow items-center rounded-field pb-2.5 pt-1.5 active:opacity-70',
+              isLargeText && 'basis-2/5',
               isSelected && 'bg-foreground',
             )}
           >

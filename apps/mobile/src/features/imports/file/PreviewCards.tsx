@@ -5,11 +5,12 @@ import { View } from 'react-native'
 import type { ImportedItem, SkippedItem } from '@/api/generated/types.gen'
 import { Card } from '@/components/Card'
 import { Icon } from '@/components/Icon'
+import { MetadataLine } from '@/components/MetadataLine'
 import { ScheduleStatusTag } from '@/components/ScheduleStatusTag'
 import { Tag } from '@/components/Tag'
 import { Text } from '@/components/Text'
+import { TOWN_NAMES } from '@/domain/towns'
 import { EVENT_CATEGORY_ICONS } from '@/features/events/eventCategories'
-import { formatEventLocation } from '@/features/events/eventFormats'
 import { EVENT_DETAIL_LABELS, formatPeriod } from '@/features/review/eventDetails'
 
 export function ImportedItemCard({ item }: { item: ImportedItem }): ReactNode {
@@ -26,9 +27,7 @@ export function ImportedItemCard({ item }: { item: ImportedItem }): ReactNode {
         </View>
       </View>
       <Text variant="rowTitle">{item.title}</Text>
-      <Text variant="metadata" color="muted-foreground">
-        {formatEventLocation(item)}
-      </Text>
+      <MetadataLine parts={[item.place, TOWN_NAMES[item.town]]} />
       {hasTags && (
         <View className="flex-row flex-wrap gap-1.5 pt-2">
           {item.changedDetails.map((detail) => (

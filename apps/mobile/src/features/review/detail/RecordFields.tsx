@@ -17,7 +17,7 @@ import { LinkedText } from '@/features/links/LinkedText'
 import { useToday } from '@/services/ClockProvider'
 
 import { EVENT_DETAIL_LABELS, formatEventDetail } from '../eventDetails'
-import { formatLocation, formatSchedule } from '../reviewFormats'
+import { formatSchedule, formatTown } from '../reviewFormats'
 import { getRecord, type ReviewItem } from '../reviewItem'
 import { type Field, FieldList } from './FieldList'
 
@@ -70,7 +70,7 @@ function listRecordFields(item: ReviewItem, today: IsoDate): Field[] {
   const kindFields =
     item.kind === 'weekend'
       ? [
-          { label: 'Town', value: formatLocation(item) },
+          { label: 'Town', value: formatTown(item) },
           { label: 'Website', value: item.weekend.url },
         ]
       : LISTED_DETAILS.map((detail) => toEventField(item.event, detail))

@@ -4,12 +4,12 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
 import { Button } from '@/components/Button'
+import { MetadataLine } from '@/components/MetadataLine'
 import { Notice } from '@/components/Notice'
 import { ScheduleStatusTag } from '@/components/ScheduleStatusTag'
 import { ScrollScreen } from '@/components/screens/ScrollScreen'
 import { SectionHeader } from '@/components/SectionHeader'
 import { Text } from '@/components/Text'
-import { joinParts } from '@/domain/textFormats'
 import { useAnnouncement } from '@/services/accessibility'
 import { useToday } from '@/services/ClockProvider'
 
@@ -81,9 +81,7 @@ function ReviewHeading({ item }: { item: ReviewItem }): ReactNode {
   const { title, scheduleStatus } = getRecord(item)
   return (
     <View className="gap-1 pt-2">
-      <Text variant="metadataStrong" color="muted-foreground">
-        {joinParts([formatOrigin(item), formatAge(item, today)])}
-      </Text>
+      <MetadataLine variant="metadataStrong" parts={[formatOrigin(item), formatAge(item, today)]} />
       <Text role="heading" variant="detailTitle">
         {title}
       </Text>

@@ -2,13 +2,14 @@ import { clsx } from 'clsx'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
+import { MetadataLine } from '@/components/MetadataLine'
 import { Notice } from '@/components/Notice'
 import { ScheduleStatusTag } from '@/components/ScheduleStatusTag'
 import { Text } from '@/components/Text'
 import { useIsLargeText } from '@/services/accessibility'
 import { useToday } from '@/services/ClockProvider'
 
-import { formatAge, formatLocation, formatOrigin, formatSchedule } from '../reviewFormats'
+import { formatAge, formatOrigin, formatSchedule, formatTown } from '../reviewFormats'
 import { getRecord, type ReviewItem } from '../reviewItem'
 import { listWarnings } from '../reviewWarnings'
 import { SourceChanges } from '../SourceChanges'
@@ -34,9 +35,7 @@ export function ReviewSummary({ item }: { item: ReviewItem }): ReactNode {
         <Text variant="metadataStrong" color="primary-text">
           {formatSchedule(item, today)}
         </Text>
-        <Text variant="metadata" color="muted-foreground">
-          {formatLocation(item)}
-        </Text>
+        <MetadataLine parts={[item.kind !== 'weekend' && item.event.place, formatTown(item)]} />
       </View>
       {listWarnings(item).map((warning) => (
         <Notice key={warning.message} {...warning} />
