@@ -14,6 +14,7 @@ from tidings.imports.reconciliation.records import (
     MappedEntry,
     build_calendar_condition,
     load_records,
+    select_ids,
 )
 
 # Keyed by the source key of an entry.
@@ -22,7 +23,9 @@ Matches = dict[UUID, ImportRecord]
 
 def match_records(entries: list[MappedEntry], source_id: UUID | None) -> Matches:
     """Match by key, then by content, then by title and date within the same calendar."""
-    has_source_key = ImportRecord.source_key.in_([entry.source_key for entry, _ in entries])
+    has_source_key = ImportRecord.source_key.in_(
+        select_ids(entry.source_key for entry, _ in entries)
+    )
     matches = {record.source_key: record for record in load_records(has_source_key)}
     if len(matches) < len(entries):
         matches |= _match_by_content(entries, matches)
@@ -36,7 +39,9 @@ def _match_by_content(entries: list[MappedEntry], matches: Matches) -> Matches:
     keyed_entries = [
         (values.content_key, entry) for entry, values in entries if entry.source_key not in matches
     ]
-    records = load_records(ImportRecord.content_key.in_([key for key, _ in keyed_entries]))
+    records = load_records(
+        ImportRecord.content_key.in_(select_ids(key for key, _ in keyed_entries))
+    )
     keyed_records = [
         (record.content_key, record) for record in records if record.source_key not in matches
     ]
@@ -49,7 +54,7 @@ def _match_by_title_and_date(
     """Recognize a CSV row with a new time, or a series that was split under a new UID."""
     records = load_records(
         build_calendar_condition(source_id, matches.values()),
-        ImportRecord.id.not_in([record.id for record in matches.values()]),
+        ImportRecord.id.not_in(select_ids(record.id for record in matches.values())),
         ~ImportRecord.event.has(Event.starts_at <= get_current_time()),
     )
     if not records:

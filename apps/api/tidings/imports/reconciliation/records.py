@@ -4,7 +4,7 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ARRAY, ColumnElement, Select, Uuid, func, literal, select
 from sqlalchemy.orm import joinedload
 
 from tidings.core.database import db
@@ -77,6 +77,11 @@ def build_calendar_condition(
         return ImportRecord.source_id == source_id
     calendar_ids = {record.calendar_id for record in matched_records}
     return ImportRecord.calendar_id.in_(calendar_ids) & ImportRecord.source_id.is_(None)
+
+
+def select_ids(ids: Iterable[UUID]) -> Select[UUID]:
+    """Return a subquery for IN that binds `ids` as one array, not as thousands of parameters."""
+    return select(func.unnest(literal(list(ids), ARRAY(Uuid))))
 
 
 def load_records(*conditions: ColumnElement[bool]) -> list[ImportRecord]:

@@ -15,7 +15,11 @@ from tidings.imports.parsing.entries import (
     ParsedCalendar,
     SourceValues,
 )
-from tidings.imports.reconciliation.records import build_calendar_condition, load_records
+from tidings.imports.reconciliation.records import (
+    build_calendar_condition,
+    load_records,
+    select_ids,
+)
 
 # Above this ratio of missing events to known events, a file is an excerpt of its calendar, such
 # as one category or one event, and its omissions mean nothing.
@@ -43,7 +47,7 @@ def _find_missing_records(
     invalid_titles = {entry.title for entry in calendar.skipped if entry.reason != PRIVATE_MESSAGE}
     absent_records = load_records(
         is_same_calendar,
-        ImportRecord.source_key.not_in([entry.source_key for entry in calendar.entries]),
+        ImportRecord.source_key.not_in(select_ids(entry.source_key for entry in calendar.entries)),
         ImportRecord.event.has(
             (Event.starts_at > get_current_time()) & (Event.status != ReviewStatus.REJECTED)
         ),
