@@ -27,7 +27,7 @@ for (const collection of ['events', 'weekends', 'guides', 'sponsors', 'venues'])
     await api.loadSampleData()
     await openEditorUrl(app, collection)
     await expect(app.getText(new RegExp(`^\\d+ ${collection}$`))).toBeVisible()
-    await expect(app.getControl('progressbar', 'Loading')).toBeHidden()
+    await expect(app.getControl('progressbar', 'Loading')).toHaveCount(0)
   })
 }
 
@@ -111,7 +111,7 @@ defineScreen('editor-weekend-schedule', async ({ app, api }) => {
   await app
     .getControl('textbox', 'What’s happening')
     .evaluate((input) => input.scrollIntoView({ block: 'center' }))
-  await expect(app.getText('Loading…')).toBeHidden()
+  await expect(app.getText('Loading…')).toHaveCount(0)
 })
 
 defineScreen('editor-weekend-event-picker', async ({ app, api }) => {
