@@ -6,6 +6,7 @@ import { formatDate, formatTime } from '@/domain/dateFormats'
 import { useToday } from '@/services/ClockProvider'
 import { useServices } from '@/services/ServicesProvider'
 
+import { useIsCompactList } from '../screens/layout'
 import { FieldFrame, type FieldProps } from './FieldFrame'
 import { PickerButton } from './PickerButton'
 import { useField } from './useField'
@@ -35,8 +36,9 @@ export function DateTimeField<Values extends FieldValues>({
   const today = useToday()
   const [isPickerOpen, setIsPickerOpen] = useState(false)
   const { value, onChange, isInvalid, frameProps } = useField(fieldProps)
-  // Half a row is too narrow for an icon, a date and the clear button.
-  const hasIcon = mode === 'date' && !(isClearable && value)
+  const isCompact = useIsCompactList()
+  // Half a row has no room for the icon on a small phone, or beside the clear button.
+  const hasIcon = mode === 'date' && !isCompact && !(isClearable && value)
 
   function formatValue(isoValue: string): string {
     if (mode === 'time') return formatTime(isoValue)

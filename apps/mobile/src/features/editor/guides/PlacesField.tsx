@@ -8,7 +8,7 @@ import { FieldRow } from '@/components/form/FieldFrame'
 import { SelectField } from '@/components/form/SelectField'
 import { TextField, URL_INPUT_PROPS } from '@/components/form/TextField'
 import { SectionHeader } from '@/components/SectionHeader'
-import { formatCount, joinParts } from '@/domain/textFormats'
+import { formatCount } from '@/domain/textFormats'
 import { TOWN_NAMES, TOWN_OPTIONS } from '@/domain/towns'
 
 import { CollapsibleItem } from '../records/CollapsibleItem'
@@ -54,7 +54,7 @@ function PlaceFields({ index, ...itemActions }: PlaceFieldsProps): ReactNode {
   return (
     <CollapsibleItem
       title={name}
-      detail={joinParts([town && TOWN_NAMES[town], phone])}
+      details={[town && TOWN_NAMES[town], phone]}
       hasError={Boolean(errors.places?.[index])}
       {...itemActions}
     >

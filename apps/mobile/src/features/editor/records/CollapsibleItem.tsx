@@ -5,11 +5,12 @@ import { Pressable, View } from 'react-native'
 import { Button } from '@/components/Button'
 import { Card } from '@/components/Card'
 import { Icon } from '@/components/Icon'
+import { MetadataLine } from '@/components/MetadataLine'
 import { Text } from '@/components/Text'
 
 interface CollapsibleItemProps extends PropsWithChildren {
   title: string
-  detail: string
+  details: ReactNode[]
   hasError: boolean
   onRemove: () => void
   onMoveUp?: () => void
@@ -18,7 +19,7 @@ interface CollapsibleItemProps extends PropsWithChildren {
 /** One element of a field array. Its fields stay expanded while it is untitled or has an error. */
 export function CollapsibleItem({
   title,
-  detail,
+  details,
   hasError,
   onRemove,
   onMoveUp,
@@ -60,11 +61,7 @@ export function CollapsibleItem({
       >
         <View className="flex-1">
           <Text variant="bodyStrong">{title}</Text>
-          {detail !== '' && (
-            <Text variant="metadata" color="muted-foreground">
-              {detail}
-            </Text>
-          )}
+          <MetadataLine parts={details} />
         </View>
         <Icon icon={ChevronDown} size={18} color="muted-foreground" />
       </Pressable>

@@ -73,7 +73,7 @@ export function SponsorForm({ record }: { record: EditorSponsor | undefined }): 
         control={control}
         name="linkUrl"
         label="Website"
-        placeholder="Where a tap on the banner leads"
+        hint="Where a tap on the banner leads."
         {...URL_INPUT_PROPS}
       />
       <FieldRow>

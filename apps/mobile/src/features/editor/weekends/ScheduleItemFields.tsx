@@ -8,7 +8,6 @@ import { FieldRow } from '@/components/form/FieldFrame'
 import { TextField } from '@/components/form/TextField'
 import { formatDate, formatTime } from '@/domain/dateFormats'
 import { splitTimestamp } from '@/domain/islandTime'
-import { joinParts } from '@/domain/textFormats'
 import { useToday } from '@/services/ClockProvider'
 
 import { EVENT_TYPE } from '../events/eventType'
@@ -45,12 +44,12 @@ export function ScheduleItemFields({ index, onRemove }: ScheduleItemFieldsProps)
   return (
     <CollapsibleItem
       title={item.title}
-      detail={joinParts([
+      details={[
         item.day && formatDate(item.day),
         item.time && formatTime(item.time),
         item.place,
         item.eventId && 'Linked',
-      ])}
+      ]}
       hasError={Boolean(errors.schedule?.[index])}
       onRemove={onRemove}
     >
