@@ -101,7 +101,10 @@ def feed_transport(app, monkeypatch):
 @pytest.fixture(autouse=True)
 def in_process_icalendar_parser(monkeypatch):
     """Save each import the start of a child process, which test_ical_process.py covers."""
-    monkeypatch.setattr("tidings.imports.parsing.files.parse_in_child_process", parse_calendars)
+    monkeypatch.setattr(
+        "tidings.imports.parsing.ical.process.run_child_process",
+        lambda request, _timeout_seconds: parse_calendars(request),
+    )
 
 
 @pytest.fixture

@@ -11,9 +11,14 @@ from tidings.imports.errors import SourceError
 from tidings.imports.parsing.ical import process
 
 
+@pytest.fixture
+def in_process_icalendar_parser():
+    """Override the autouse fixture, so that these tests start real child processes."""
+
+
 def parse_in_child_process(*components):
     request = process.ParseRequest(text=build_calendar(*components), window=WINDOW)
-    return process.parse_in_child_process(request)
+    return process.parse_in_child_processes(request)
 
 
 def test_does_not_reuse_the_time_zone_definition_of_an_earlier_file():

@@ -6,7 +6,7 @@ from bs4.dammit import UnicodeDammit
 
 from tidings.imports.errors import SourceError
 from tidings.imports.parsing.entries import DateWindow, ParsedCalendar, TownResolver
-from tidings.imports.parsing.ical.process import ParseRequest, parse_in_child_process
+from tidings.imports.parsing.ical.process import ParseRequest, parse_in_child_processes
 from tidings.imports.parsing.spreadsheet.rows import parse_csv
 
 ICALENDAR_START_PATTERN = re.compile(r"(?<!\S)BEGIN:VCALENDAR\s", re.IGNORECASE)
@@ -44,7 +44,7 @@ def parse_icalendar(content: bytes, window: DateWindow, feed_url: str | None) ->
         )
     # icalendar accepts neither a lone CR as a line break nor a space after a value.
     text = "\n".join(line.rstrip() for line in LINE_BREAK_PATTERN.split(text[start.start() :]))
-    return parse_in_child_process(ParseRequest(text=text, window=window, feed_url=feed_url))
+    return parse_in_child_processes(ParseRequest(text=text, window=window, feed_url=feed_url))
 
 
 def _decode_text(content: bytes) -> str:

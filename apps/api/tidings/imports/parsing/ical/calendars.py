@@ -17,6 +17,7 @@ from tidings.imports.parsing.entries import (
     describe_entry_error,
 )
 from tidings.imports.parsing.ical.keys import build_event_key
+from tidings.imports.parsing.ical.partitions import select_partition
 from tidings.imports.parsing.ical.process import ParseRequest
 from tidings.imports.parsing.ical.properties import (
     get_label,
@@ -57,7 +58,8 @@ def parse_calendars(request: ParseRequest) -> ParsedCalendar:
     result = ParsedCalendar(is_icalendar=True)
     events: list[ExpandedEvent] = []
     occurrence_count = 0
-    for calendar in _load_calendars(request.text):
+    text = select_partition(request.text, request.partition_index, request.partition_count)
+    for calendar in _load_calendars(text):
         for component, overrides in _group_components(calendar):
             if event := _expand_or_skip_event(result, request, calendar, component, overrides):
                 events.append(event)
@@ -65,7 +67,6 @@ def parse_calendars(request: ParseRequest) -> ParsedCalendar:
                 check_event_count(occurrence_count)
     for event in events:
         _add_entries(result, event)
-    result.make_keys_unique()
     return result
 
 
