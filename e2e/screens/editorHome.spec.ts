@@ -13,7 +13,7 @@ defineScreen('editor-home-date-warning', async ({ app, api, page }) => {
   const json = { ...summary, maxEventDate: '2027-08-31', isMaxEventDateNear: true }
   await page.route('**/editor/summary', (route) => route.fulfill({ json }))
   await app.openUrl('/editor', { isSignedIn: true })
-  await expect(app.getText(/no dates after Aug 31, 2027/)).toBeVisible()
+  await expect(app.getText(/no dates after Aug\s31, 2027/)).toBeVisible()
 })
 
 defineScreen('editor-home-error', async ({ app, page }) => {

@@ -2,9 +2,12 @@ import { clsx } from 'clsx'
 import type { ReactNode } from 'react'
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native'
 
+import { useIsLargeText } from '@/services/accessibility'
 import type { ColorName } from '@/theme/colors'
 import { useTheme } from '@/theme/ThemeProvider'
 import { FONT_SIZES } from '@/theme/typography'
+
+import { applyLineBreakRules } from './lineBreaks'
 
 // Tailwind compiles only the class names that appear literally in the source.
 const VARIANTS = {
@@ -35,9 +38,11 @@ export function Text({
   color = 'foreground',
   className,
   style,
+  children,
   ...props
 }: TextProps): ReactNode {
   const { colors } = useTheme()
+  const isLargeText = useIsLargeText()
   const { size, classes } = VARIANTS[variant]
   return (
     <NativeText
@@ -45,6 +50,8 @@ export function Text({
       style={[{ color: colors[color] }, style]}
       maxFontSizeMultiplier={FONT_SIZES[size].maxScale}
       {...props}
-    />
+    >
+      {typeof children === 'string' ? applyLineBreakRules(children, isLargeText) : children}
+    </NativeText>
   )
 }

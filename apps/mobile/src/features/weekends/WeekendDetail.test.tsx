@@ -69,11 +69,10 @@ describe('schedule', () => {
     await renderWeekend({ schedule: days.map((day) => buildScheduleItem({ day })) })
 
     const headings = screen.getAllByRole('heading', { name: /Aug/ })
-    expect(headings.map(({ props }) => props.children)).toEqual([
-      'Thursday, Aug 12',
-      'Friday, Aug 13',
-      'Saturday, Aug 14',
-    ])
+    expect(headings).toHaveLength(3)
+    expect(headings[0]).toHaveTextContent('Thursday, Aug 12')
+    expect(headings[1]).toHaveTextContent('Friday, Aug 13')
+    expect(headings[2]).toHaveTextContent('Saturday, Aug 14')
   })
 
   it('names the time zone on a device in another zone', async () => {
