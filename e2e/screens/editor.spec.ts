@@ -26,7 +26,7 @@ for (const collection of ['events', 'weekends', 'guides', 'sponsors', 'venues'])
   defineScreen(`editor-${collection}`, async ({ app, api }) => {
     await api.loadSampleData()
     await openEditorUrl(app, collection)
-    await expect(app.getText(new RegExp(`^\\d+ ${collection}$`))).toBeVisible()
+    await expect(app.getText(new RegExp(`^[\\d,]+ ${collection}$`))).toBeVisible()
     await expect(app.getControl('progressbar', 'Loading')).toHaveCount(0)
   })
 }

@@ -1,6 +1,8 @@
 // Schemas for text inputs. Each takes its length limits from a field of a generated API schema.
 import * as z from 'zod'
 
+import { formatNumber } from '@/domain/textFormats'
+
 /** The pattern has no dot, so that "example.com:8080" is a host and a port. */
 const SCHEME_PATTERN = /^[a-z][a-z0-9+-]*:/i
 const WEB_URL_PATTERN = /^https?:\/\/[^\s/\\?#@]+([/?#]\S*)?$/i
@@ -21,7 +23,7 @@ export function createTextSchema(
         const message = text ? `Use at least ${issue.minimum} characters.` : requiredMessage
         context.addIssue({ code: 'custom', message })
       } else if (issue?.code === 'too_big') {
-        const message = `Use at most ${issue.maximum.toLocaleString('en-US')} characters.`
+        const message = `Use at most ${formatNumber(Number(issue.maximum))} characters.`
         context.addIssue({ code: 'custom', message })
       }
     })

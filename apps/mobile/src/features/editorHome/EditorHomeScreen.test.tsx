@@ -18,6 +18,14 @@ it('shows the counts', async () => {
   expect(screen.getByText('6 published · 1 draft')).toBeOnTheScreen()
 })
 
+it('groups the digits of a count', async () => {
+  mockSummary({ upcomingEventCount: 1240 })
+
+  await renderAsEditor('/editor')
+
+  expect(screen.getByText('1,240 upcoming')).toBeOnTheScreen()
+})
+
 it('warns when maxEventDate is near', async () => {
   mockSummary({ maxEventDate: '2027-08-31', isMaxEventDateNear: true })
 

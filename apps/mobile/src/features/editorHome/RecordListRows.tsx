@@ -9,7 +9,7 @@ import type { ReactNode } from 'react'
 import type { EditorSummary } from '@/api/generated/types.gen'
 import { RowGroup } from '@/components/Card'
 import { NavigationRow } from '@/components/NavigationRow'
-import { formatCount, joinParts } from '@/domain/textFormats'
+import { formatCount, formatNumber, joinParts } from '@/domain/textFormats'
 
 /** Links to the record lists. They work without `summary`, which only supplies the counts. */
 export function RecordListRows({ summary }: { summary: EditorSummary | undefined }): ReactNode {
@@ -18,7 +18,7 @@ export function RecordListRows({ summary }: { summary: EditorSummary | undefined
       <NavigationRow
         icon={CalendarDays}
         label="Events"
-        valueText={summary && `${summary.upcomingEventCount} upcoming`}
+        valueText={summary && `${formatNumber(summary.upcomingEventCount)} upcoming`}
         onPress={() => router.navigate('/editor/events')}
       />
       <NavigationRow
@@ -42,7 +42,7 @@ export function RecordListRows({ summary }: { summary: EditorSummary | undefined
       <NavigationRow
         icon={MapPin}
         label="Venues"
-        valueText={summary && String(summary.venueCount)}
+        valueText={summary && formatNumber(summary.venueCount)}
         onPress={() => router.navigate('/editor/venues')}
       />
     </RowGroup>

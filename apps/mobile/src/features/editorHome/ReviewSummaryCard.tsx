@@ -12,6 +12,7 @@ import { Icon } from '@/components/Icon'
 import { Skeleton, SkeletonBlock } from '@/components/Skeleton'
 import { Tag } from '@/components/Tag'
 import { Text } from '@/components/Text'
+import { formatNumber } from '@/domain/textFormats'
 
 export function ReviewSummaryCard({ query }: { query: UseQueryResult<EditorSummary> }): ReactNode {
   return (
@@ -52,5 +53,5 @@ export function ReviewSummaryCard({ query }: { query: UseQueryResult<EditorSumma
 
 function ItemCountTag({ itemCount }: { itemCount: number }): ReactNode {
   if (itemCount === 0) return <Tag label="All caught up" variant="neutral" />
-  return <Tag label={`${itemCount} waiting`} />
+  return <Tag label={`${formatNumber(itemCount)} waiting`} />
 }

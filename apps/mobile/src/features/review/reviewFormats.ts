@@ -2,7 +2,7 @@ import type { SeriesReviewItem } from '@/api/generated/types.gen'
 import { formatDate, formatDateRange } from '@/domain/dateFormats'
 import { countDaysBetween, getWeekdayIndex, type IsoDate, shiftDate } from '@/domain/dates'
 import { splitTimestamp } from '@/domain/islandTime'
-import { formatCount, joinParts } from '@/domain/textFormats'
+import { formatCount, formatNumber, joinParts } from '@/domain/textFormats'
 import { TOWN_NAMES } from '@/domain/towns'
 import { formatEventDates, formatEventTime } from '@/features/events/eventFormats'
 
@@ -17,15 +17,16 @@ export function formatQueueSummary(items: ReviewItem[], today: IsoDate): string 
   const urgentCount = items
     .map(getStart)
     .filter(({ date }) => date >= today && date <= lastDate).length
-  const urgentText = items.length === 1 ? 'within a week' : `${urgentCount} of them within a week`
-  return joinParts([`${items.length} waiting`, urgentCount > 0 && urgentText], ', ')
+  const urgentText =
+    items.length === 1 ? 'within a week' : `${formatNumber(urgentCount)} of them within a week`
+  return joinParts([`${formatNumber(items.length)} waiting`, urgentCount > 0 && urgentText], ', ')
 }
 
 /** "150 selected, 2 with warnings" */
 export function formatSelectionSummary(items: ReviewItem[]): string {
   const warnedCount = items.filter((item) => listWarnings(item).length > 0).length
   const warnedText = formatCount(warnedCount, 'with a warning', 'with warnings')
-  return joinParts([`${items.length} selected`, warnedCount > 0 && warnedText], ', ')
+  return joinParts([`${formatNumber(items.length)} selected`, warnedCount > 0 && warnedText], ', ')
 }
 
 /** "Submitted event", "Imported from Grange Hall" */

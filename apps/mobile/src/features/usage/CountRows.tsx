@@ -3,8 +3,9 @@ import { View } from 'react-native'
 
 import { Card } from '@/components/Card'
 import { Text } from '@/components/Text'
+import { formatNumber } from '@/domain/textFormats'
 
-import { type DataPoint, findMaxPoint, formatNumber } from './usageSeries'
+import { type DataPoint, findMaxPoint } from './usageSeries'
 
 /** Labeled counts, each with a bar that is proportional to the maximum. */
 export function CountRows({ points }: { points: DataPoint[] }): ReactNode {

@@ -3,8 +3,9 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
 import { Text } from '@/components/Text'
+import { formatNumber } from '@/domain/textFormats'
 
-import { type DataPoint, findMaxPoint, formatNumber } from './usageSeries'
+import { type DataPoint, findMaxPoint } from './usageSeries'
 
 const CHART_HEIGHT = 132
 const MIN_BAR_HEIGHT = 3

@@ -12,12 +12,13 @@ import { SectionHeader } from '@/components/SectionHeader'
 import { Sheet } from '@/components/Sheet'
 import { Skeleton, SkeletonBlock } from '@/components/Skeleton'
 import { Text } from '@/components/Text'
+import { formatNumber } from '@/domain/textFormats'
 import { EditorFallback } from '@/features/editor/EditorFallback'
 
 import { CountRows } from './CountRows'
 import { DailyChart } from './DailyChart'
 import { usageReportQuery } from './queries'
-import { formatNumber, listDailyCounts, listScreenCounts } from './usageSeries'
+import { listDailyCounts, listScreenCounts } from './usageSeries'
 
 const EVENT_NAME_OPTIONS: Option<AnalyticsEventName>[] = [
   { value: 'screenView', label: 'Screen views' },

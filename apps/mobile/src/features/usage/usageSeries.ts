@@ -46,7 +46,3 @@ export function findMaxPoint(points: DataPoint[]): DataPoint | undefined {
   const maxCount = Math.max(...points.map(({ count }) => count))
   return points.find(({ count }) => count > 0 && count === maxCount)
 }
-
-export function formatNumber(value: number): string {
-  return value.toLocaleString('en-US')
-}

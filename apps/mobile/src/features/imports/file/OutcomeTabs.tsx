@@ -6,6 +6,7 @@ import { Pressable } from 'react-native'
 import type { ImportCounts } from '@/api/generated/types.gen'
 import { Card } from '@/components/Card'
 import { Text } from '@/components/Text'
+import { formatNumber } from '@/domain/textFormats'
 import { useIsLargeText } from '@/services/accessibility'
 
 import { type Outcome, OUTCOMES } from '../outcomes'
@@ -54,7 +55,7 @@ export function OutcomeTabs({ counts, value, onChange }: OutcomeTabsProps): Reac
             )}
           >
             <Text variant="cardTitle" color={color}>
-              {counts[outcome]}
+              {formatNumber(counts[outcome])}
             </Text>
             <Text variant="tag" color={color}>
               {OUTCOME_LABELS[outcome]}

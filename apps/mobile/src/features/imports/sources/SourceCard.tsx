@@ -14,7 +14,7 @@ import { Text } from '@/components/Text'
 import { formatDate, formatTime } from '@/domain/dateFormats'
 import type { IsoDate } from '@/domain/dates'
 import { splitTimestamp } from '@/domain/islandTime'
-import { joinParts } from '@/domain/textFormats'
+import { formatNumber, joinParts } from '@/domain/textFormats'
 import { useAnnouncement } from '@/services/accessibility'
 import { useToday } from '@/services/ClockProvider'
 
@@ -86,8 +86,8 @@ export function SourceCard({
         />
         {reviewItemCount > 0 && (
           <Button
-            label={`Review ${reviewItemCount}`}
-            accessibilityLabel={`Review ${reviewItemCount} from ${source.name}`}
+            label={`Review ${formatNumber(reviewItemCount)}`}
+            accessibilityLabel={`Review ${formatNumber(reviewItemCount)} from ${source.name}`}
             size="medium"
             className="grow"
             onPress={() => router.navigate(getReviewHref(source.name))}

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react'
 import { approveReviewItems } from '@/api/generated/sdk.gen'
 import { Button } from '@/components/Button'
 import { useShowToast } from '@/components/ToastProvider'
-import { formatCount } from '@/domain/textFormats'
+import { formatCount, formatNumber } from '@/domain/textFormats'
 
 import { useDecisionHandlers } from '../decisions/useDecisionHandlers'
 import { hasProjectedDates, type ReviewItem, toReference } from '../reviewItem'
@@ -52,7 +52,9 @@ export function BatchActions({ items, selection, onApproved }: BatchActionsProps
         onPress={isAllSelected ? selection.clearSelection : selectAll}
       />
       <Button
-        label={selectedItems.length > 0 ? `Approve ${selectedItems.length}` : 'Approve'}
+        label={
+          selectedItems.length > 0 ? `Approve ${formatNumber(selectedItems.length)}` : 'Approve'
+        }
         icon={Check}
         isPending={approval.isPending}
         isDisabled={selectedItems.length === 0}

@@ -6,6 +6,7 @@ import { Button } from '@/components/Button'
 import { Chip } from '@/components/Chip'
 import type { Option } from '@/components/Option'
 import { OptionSheet } from '@/components/OptionSheet'
+import { formatNumber } from '@/domain/textFormats'
 
 import type { SortOrder } from './queueFilters'
 import type { FilteredQueue } from './useFilteredQueue'
@@ -19,7 +20,7 @@ export function QueueControls({ queue }: { queue: FilteredQueue }): ReactNode {
   const [isSourceSheetOpen, setIsSourceSheetOpen] = useState(false)
   const sourceOptions = [...queue.itemCountsBySource].map(([sourceName, itemCount]) => ({
     value: sourceName,
-    label: `${sourceName} (${itemCount})`,
+    label: `${sourceName} (${formatNumber(itemCount)})`,
   }))
 
   return (
