@@ -7,9 +7,6 @@ import { postFile } from '@/api/postFile'
 
 import type { ImportRequest } from './importRequest'
 
-/** Covers the upload of the largest file on a slow connection, and the server's time to parse it. */
-const IMPORT_TIMEOUT_MS = 180_000
-
 interface ImportUploadOptions extends Pick<
   UseMutationOptions<ImportResult, Error, ImportRequest>,
   'onSuccess' | 'onError'
@@ -33,7 +30,6 @@ export function useImportUpload({
         url: '/imports',
         file,
         fields: { town, category, dryRun: String(isDryRun) },
-        timeoutMs: IMPORT_TIMEOUT_MS,
         onProgress: setProgress,
       })
       return zImportResult.parse(body)
