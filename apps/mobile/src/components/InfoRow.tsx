@@ -14,7 +14,7 @@ interface InfoRowProps {
   message: string
 }
 
-/** A row of a `Card` or a `RowGroup` that explains one point. */
+/** A non-interactive row of a `Card` or a `RowGroup`. */
 export function InfoRow({ icon, title, message }: InfoRowProps): ReactNode {
   const isLargeText = useIsLargeText()
   return (

@@ -14,11 +14,9 @@ import {
   shiftMonth,
 } from '@/domain/dates'
 
+import { DayNumber } from './DayNumber'
 import { IconButton } from './IconButton'
 import { Text } from './Text'
-
-/** The diameter of a `DayNumber`. */
-export const DAY_NUMBER_SIZE = 40
 
 const WEEKDAY_NAMES = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat']
 const COLUMN_CLASSES = 'w-[14.28%] items-center'
@@ -92,31 +90,6 @@ export function MonthGrid({ selectedDate, onSelect, bounds, hasDot }: MonthGridP
           )
         })}
       </View>
-    </View>
-  )
-}
-
-interface DayNumberProps {
-  date: IsoDate
-  isSelected: boolean
-  hasDot: boolean
-}
-
-export function DayNumber({ date, isSelected, hasDot }: DayNumberProps): ReactNode {
-  return (
-    <View className="items-center gap-0.5">
-      <View
-        className={clsx(
-          'items-center justify-center rounded-full',
-          isSelected ? 'bg-foreground' : 'bg-background',
-        )}
-        style={{ width: DAY_NUMBER_SIZE, height: DAY_NUMBER_SIZE }}
-      >
-        <Text variant="columnNumber" color={isSelected ? 'background' : 'foreground'}>
-          {formatDate(date, 'dayOfMonth')}
-        </Text>
-      </View>
-      <View className={clsx('size-1 rounded-full', hasDot ? 'bg-primary-text' : 'bg-background')} />
     </View>
   )
 }

@@ -17,7 +17,7 @@ interface NoticeProps {
   variant?: keyof typeof VARIANTS
 }
 
-/** A tinted strip that calls out one fact. */
+/** An inline banner with an icon and one message. */
 export function Notice({ icon, message, variant = 'accent' }: NoticeProps): ReactNode {
   const { classes, color } = VARIANTS[variant]
   return (

@@ -4,7 +4,6 @@ import type { ScheduleStatus } from '@/api/generated/types.gen'
 
 import { Tag } from './Tag'
 
-/** A record that goes ahead as planned has no label. */
 export const SCHEDULE_STATUS_LABELS = {
   scheduled: undefined,
   canceled: 'Canceled',

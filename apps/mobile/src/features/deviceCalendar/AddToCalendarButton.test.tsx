@@ -30,6 +30,13 @@ it('acceptance check 5: adds the event with the right time if access is allowed'
       },
     }),
   )
+})
+
+it('shows a toast after the entry is added', async () => {
+  await renderEvent()
+
+  await pressButton('Add to calendar')
+
   expect(screen.getByText('Added to calendar')).toBeOnTheScreen()
 })
 
@@ -43,6 +50,14 @@ it('acceptance check 5: offers Settings if access is denied', async () => {
     expect.objectContaining({ title: 'Calendar access is off', confirmLabel: 'Open Settings' }),
   )
   expect(services.links.openSettings).toHaveBeenCalledTimes(1)
+})
+
+it('shows no success toast if access is denied', async () => {
+  const { services } = await renderEvent()
+  services.calendar.addEntry.mockResolvedValue('denied')
+
+  await pressButton('Add to calendar')
+
   expect(screen.queryByText('Added to calendar')).not.toBeOnTheScreen()
 })
 
@@ -55,9 +70,9 @@ it('also bookmarks the event', async () => {
 })
 
 it.each([
-  ['confirmed', true, 2],
-  ['canceled', false, 1],
-])('asks before adding twice, and obeys when %s', async (_name, isConfirmed, expectedCount) => {
+  ['adds a duplicate entry if the prompt is confirmed', true, 2],
+  ['adds no duplicate entry if the prompt is canceled', false, 1],
+])('%s', async (_name, isConfirmed, expectedCount) => {
   const { services } = await renderEvent()
   services.dialogs.requestConfirmation.mockResolvedValue(isConfirmed)
   await pressButton('Add to calendar')
@@ -67,7 +82,7 @@ it.each([
   expect(services.calendar.addEntry).toHaveBeenCalledTimes(expectedCount)
 })
 
-it('asks before adding twice even if the bookmark was removed', async () => {
+it('prompts for a duplicate entry even if the bookmark was removed', async () => {
   const { services } = await renderEvent()
   await pressButton('Add to calendar')
   await pressButton('Remove from Saved')
@@ -90,14 +105,14 @@ it('shows an error if the entry cannot be written', async () => {
   ).toBeOnTheScreen()
 })
 
-it.each(['canceled', 'postponed'])('leaves only Visit for a %s event', async (scheduleStatus) => {
+it.each(['canceled', 'postponed'])('shows only Visit for a %s event', async (scheduleStatus) => {
   await renderEvent({ scheduleStatus, url: 'https://example.com/band' })
 
   expect(screen.getByRole('button', { name: 'Visit' })).toBeOnTheScreen()
   expect(screen.queryByRole('button', { name: 'Add to calendar' })).not.toBeOnTheScreen()
 })
 
-it('says in a change notice that the calendar’s copy is out of date', async () => {
+it('marks the calendar copy as outdated in a change notice', async () => {
   const { event } = await renderEvent()
   await pressButton('Add to calendar')
   await restartApp('/saved', { events: [event] })
@@ -107,7 +122,7 @@ it('says in a change notice that the calendar’s copy is out of date', async ()
   expect(screen.getByText(OUTDATED_COPY_TEXT)).toBeOnTheScreen()
 })
 
-it('does not mention the calendar if the event was never added', async () => {
+it('omits the outdated-copy warning if the event was never added', async () => {
   const event = buildEvent()
   await renderSaved({ events: [event] })
 

@@ -12,7 +12,7 @@ function buildWeekendEntry(fields) {
   return buildCalendarEntry({ kind: 'weekend', weekend: buildWeekend(fields) }, PUBLIC_URL)
 }
 
-it('gives an event without an end one hour', () => {
+it('defaults to a duration of one hour if endsAt is null', () => {
   const { period } = buildEventEntry({ startsAt: '2027-07-10T19:00:00-04:00', endsAt: null })
 
   expect(period.endsAt).toEqual(new Date('2027-07-10T20:00:00-04:00'))
@@ -28,7 +28,7 @@ it('ends an all-day event on its last date, not at its exclusive endsAt', () => 
   expect(period).toEqual({ allDay: true, firstDate: '2027-07-10', lastDate: '2027-07-10' })
 })
 
-it('covers the whole span of a weekend', () => {
+it('spans a weekend from startDate through endDate', () => {
   const { period } = buildWeekendEntry({ startDate: '2027-08-19', endDate: '2027-08-22' })
 
   expect(period).toEqual({ allDay: true, firstDate: '2027-08-19', lastDate: '2027-08-22' })
@@ -46,12 +46,12 @@ it('puts each URL on its own line of the notes', () => {
   )
 })
 
-it('locates an event by place, address, town and state', () => {
+it('joins the place, address, town and state as the location', () => {
   const { location } = buildEventEntry({ address: '89 Main Street' })
 
   expect(location).toBe('Old Whaling Church, 89 Main Street, Edgartown, MA')
 })
 
-it('locates a weekend without a town on the island', () => {
+it('uses the island as the location if town is null', () => {
   expect(buildWeekendEntry({ town: null }).location).toBe('Martha’s Vineyard, MA')
 })

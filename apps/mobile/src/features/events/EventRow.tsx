@@ -30,7 +30,7 @@ interface EventRowProps {
   screen: AnalyticsScreen
   /** A prop, so that a clock tick re-renders only the rows whose value changes. */
   hasEnded?: boolean
-  /** True if the row stands for every remaining date of the event's series. */
+  /** True if the row represents every remaining occurrence of the event's series. */
   isSeries?: boolean
   isSelected?: boolean
   onPress: (selection: EventSelection) => void

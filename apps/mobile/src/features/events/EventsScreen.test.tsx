@@ -80,7 +80,7 @@ it('opens a big weekend from its link', async () => {
   expect(screen).toHavePathname(`/weekends/${weekend.id}`)
 })
 
-describe('as time passes', () => {
+describe('clock', () => {
   it('marks an event as ended at its end time', async () => {
     jest.setSystemTime(new Date('2027-07-10T20:59:00-04:00'))
     await renderApp('/events', { events: [buildEvent({ endsAt: '2027-07-10T21:00:00-04:00' })] })
@@ -108,6 +108,14 @@ describe('as time passes', () => {
     await advanceTime(60_000)
 
     expect(screen.getByRole('radio', { name: 'Sunday, July 11, 2027' })).toBeChecked()
+  })
+
+  it('removes the events of the previous day at island midnight', async () => {
+    jest.setSystemTime(new Date('2027-07-10T23:59:00-04:00'))
+    await renderApp('/events', { events: [buildEvent()] })
+
+    await advanceTime(60_000)
+
     expect(screen.queryByText('Harbor Band Concert')).not.toBeOnTheScreen()
   })
 

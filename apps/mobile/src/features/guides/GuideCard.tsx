@@ -8,7 +8,6 @@ import { Pressable, View } from 'react-native'
 import type { PublicGuide } from '@/api/generated/types.gen'
 import { Card } from '@/components/Card'
 import { Cover } from '@/components/Cover'
-import { Skeleton, SkeletonBlock } from '@/components/Skeleton'
 import { Tag } from '@/components/Tag'
 import { Text } from '@/components/Text'
 import { joinParts } from '@/domain/textFormats'
@@ -58,19 +57,5 @@ export function GuideCard({ guide, isSelected, onPress }: GuideCardProps): React
         </View>
       </Card>
     </Pressable>
-  )
-}
-
-export function GuideCardsSkeleton(): ReactNode {
-  return (
-    <Skeleton>
-      {[0, 1, 2].map((index) => (
-        <Card key={index} className="gap-2.5 p-1.5 pb-5">
-          <SkeletonBlock className="aspect-[1.7] rounded-field" />
-          <SkeletonBlock className="mx-2.5 h-6 w-2/3 rounded-full" />
-          <SkeletonBlock className="mx-2.5 h-3.5 w-2/5 rounded-full" />
-        </Card>
-      ))}
-    </Skeleton>
   )
 }

@@ -18,9 +18,10 @@ import { SponsorBanner } from '@/features/sponsors/SponsorBanner'
 import { useAnnouncement } from '@/services/accessibility'
 import { useToday } from '@/services/ClockProvider'
 
-import { GuideCard, GuideCardsSkeleton } from './GuideCard'
+import { GuideCard } from './GuideCard'
 import { GUIDE_CATEGORY_OPTIONS } from './guideCategories'
 import { GuideDetail } from './GuideDetail'
+import { GuidesSkeleton } from './GuidesSkeleton'
 import { guidesQuery } from './queries'
 import { sortGuidesBySeason } from './seasons'
 
@@ -79,7 +80,7 @@ export function GuidesScreen(): ReactNode {
             {query.data ? (
               <NoGuides isFiltered={allGuides.length > 0} onClearFilter={() => setCategory(null)} />
             ) : (
-              <QueryFallback query={query} skeleton={<GuideCardsSkeleton />} />
+              <QueryFallback query={query} skeleton={<GuidesSkeleton />} />
             )}
           </View>
         }

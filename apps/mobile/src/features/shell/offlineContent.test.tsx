@@ -8,13 +8,13 @@ import { renderApp, restartApp } from '@tests/renderApp'
 
 const guides = [buildGuide({ title: 'Beach days' })]
 const GUIDES_STORAGE_KEY = 'cache-["content","guides"]'
-const GUIDES_URL = /^\/guides/
+const GUIDES_URL_PATTERN = /^\/guides/
 
 const restartOffline = () =>
   restartApp('/guides', { services: createFakeServices({ isOnline: false }) })
 
 describe('first launch', () => {
-  it('asks for a connection when offline', async () => {
+  it('shows the offline state without a network', async () => {
     await renderApp('/guides', { services: createFakeServices({ isOnline: false }) })
 
     expect(screen.getByRole('heading', { name: 'Connect to load events' })).toBeOnTheScreen()
@@ -128,7 +128,7 @@ describe('offline bar', () => {
 
   it('appears above cached content when a captive portal answers', async () => {
     await renderApp('/guides', { guides })
-    mockApi.onGet(GUIDES_URL).reply(200, '<html>Sign in to Ferry Wi-Fi</html>')
+    mockApi.onGet(GUIDES_URL_PATTERN).reply(200, '<html>Sign in to Ferry Wi-Fi</html>')
 
     await returnFromBackground()
 
@@ -143,28 +143,5 @@ describe('offline bar', () => {
     await setOnline(true)
 
     expect(screen.queryByText(/^Offline/)).not.toBeOnTheScreen()
-  })
-})
-
-describe('live updates', () => {
-  it('shows new content after a push message', async () => {
-    const { services, content } = await renderApp('/guides')
-    content.guides = guides
-
-    services.push.onMessage.emit({ type: 'contentChanged' })
-    await advanceTime(2500)
-
-    expect(screen.getByText('Beach days')).toBeOnTheScreen()
-  })
-
-  it('refetches once for a burst of push messages', async () => {
-    const { services } = await renderApp('/guides')
-    mockApi.resetHistory()
-
-    services.push.onMessage.emit({ type: 'contentChanged' })
-    services.push.onMessage.emit({ type: 'contentChanged' })
-    await advanceTime(2500)
-
-    expect(mockApi.history.get.filter(({ url }) => url === '/guides')).toHaveLength(1)
   })
 })

@@ -8,8 +8,8 @@ describe('formatCountdown', () => {
     ['counts days at exactly 48 hours', '2027-08-10T00:00:00-04:00', '2 days to go'],
     ['rounds hours up under 48 hours', '2027-08-10T00:01:00-04:00', '48 hours to go'],
     ['uses the singular in the last hour', '2027-08-11T23:59:00-04:00', '1 hour to go'],
-    ['ends at island midnight on startDate', '2027-08-12T00:00:00-04:00', 'Happening now'],
-    ['stays ended after startDate', '2027-08-15T23:59:00-04:00', 'Happening now'],
+    ['is in progress from island midnight', '2027-08-12T00:00:00-04:00', 'Happening now'],
+    ['is in progress after startDate', '2027-08-15T23:59:00-04:00', 'Happening now'],
   ])('%s', (_name, timestamp, expected) => {
     expect(formatCountdown('2027-08-12', Date.parse(timestamp))).toBe(expected)
   })

@@ -3,7 +3,7 @@ import { type ReactNode, useEffect, useRef, useState } from 'react'
 import { FlatList, Pressable, View } from 'react-native'
 
 import { Button } from '@/components/Button'
-import { DayNumber } from '@/components/MonthGrid'
+import { DayNumber } from '@/components/DayNumber'
 import { useListPaneWidth } from '@/components/screens/layout'
 import { Text } from '@/components/Text'
 import { formatDate, formatMonthRange } from '@/domain/dateFormats'

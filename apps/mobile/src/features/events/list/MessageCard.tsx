@@ -12,7 +12,7 @@ interface MessageCardProps extends PropsWithChildren {
   message: string
 }
 
-/** A card that explains a gap in the list. `children` are rows that each offer a next step. */
+/** An empty or error state inside the list. Each of `children` is an action row. */
 export function MessageCard({ icon, title, message, children }: MessageCardProps): ReactNode {
   return (
     <RowGroup>

@@ -1,4 +1,4 @@
-import { DAY_NUMBER_SIZE } from '@/components/MonthGrid'
+import { DAY_NUMBER_SIZE } from '@/components/DayNumber'
 import { SCREEN_MARGIN } from '@/components/screens/layout'
 
 const MAX_DAYS_PER_PAGE = 7

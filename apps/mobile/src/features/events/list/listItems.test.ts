@@ -13,7 +13,7 @@ function listTypes(items) {
 }
 
 describe('buildDayItems', () => {
-  it('puts the sponsor after the first day that has events', () => {
+  it('inserts the sponsor after the first day that has events', () => {
     const items = buildDayItems(buildDays([buildEvent()], [buildEvent()]), [])
 
     expect(listTypes(items)).toEqual(['dayHeader', 'event', 'sponsor', 'dayHeader', 'event'])
@@ -25,7 +25,7 @@ describe('buildDayItems', () => {
     expect(listTypes(items)).toEqual(['emptyDay', 'dayHeader', 'event', 'sponsor'])
   })
 
-  it('heads each day of a weekend with its link', () => {
+  it('inserts a weekend item before the events of each of its days', () => {
     const weekend = buildWeekend({ id: 'fair', startDate: '2027-08-12', endDate: '2027-08-13' })
 
     const items = buildDayItems(buildDays([], [], [buildEvent({ id: 'concert' })], []), [weekend])

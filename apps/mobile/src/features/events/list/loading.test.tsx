@@ -11,7 +11,7 @@ const AUGUST_EVENT = buildEvent({ title: 'Ox Pull', startsAt: '2027-08-12T13:00:
 
 const stallRequest = () => new Promise(() => {})
 
-it('asks for a connection on a first launch offline', async () => {
+it('shows the offline state on a first launch without a network', async () => {
   await renderApp('/events', { services: createFakeServices({ isOnline: false }) })
 
   expect(screen.getByRole('heading', { name: 'Connect to load events' })).toBeOnTheScreen()

@@ -24,7 +24,7 @@ import { CountdownTag, useCountdownText } from '../CountdownTag'
 const PREFERRED_HEIGHT = 410
 const MAX_WINDOW_HEIGHT_RATIO = 0.58
 const PRESSED_SCALE = 0.98
-/** The distance by which the cover lags behind its card over one page of scrolling. */
+/** The cover's translation relative to its card over one page of scrolling. */
 const PARALLAX_DISTANCE = 24
 
 /** The minimum height of a card, which is smaller in a short window. */

@@ -9,8 +9,8 @@ import { getFirstRemainingDate } from '../weekendLists'
 const MAX_EVENTS_PER_DAY = 4
 
 /**
- * The remaining days of `weekend` on which other events go ahead. Each day keeps the events nearest
- * to the weekend's town, in time order.
+ * The remaining days of `weekend` that have other scheduled events. Each day keeps the events
+ * nearest to `weekend.town`, in time order.
  */
 export function listConcurrentEventDays(
   calendar: Calendar,
