@@ -10,10 +10,10 @@ from sqlalchemy.orm import Mapped, aliased
 
 from tidings.core.database import db
 from tidings.core.statuses import ReviewStatus
+from tidings.core.title_index import TitleIndex
 from tidings.events.editor_schemas import EditorEvent
 from tidings.events.models import Event
 from tidings.review.schemas import PossibleDuplicate
-from tidings.review.title_index import TitleIndex
 from tidings.weekends.models import Weekend
 
 

@@ -1,3 +1,5 @@
+import pytest
+
 from tests.factories import VenueFactory
 from tests.imports.builders import (
     build_calendar,
@@ -10,6 +12,7 @@ from tests.imports.builders import (
 
 CALENDAR = build_calendar(build_vevent())
 CSV_FILE = b"title,date,start time,place\nShellfish Talk,7/13/2027,6 PM,Grange Hall"
+TWO_ROW_CSV_FILE = CSV_FILE + b"\nGala,7/14/2027,8 PM"
 
 
 def test_recognizes_an_event_whose_uid_has_changed(editor_client):
@@ -63,15 +66,43 @@ def test_recognizes_the_dates_of_a_series_that_was_split_under_a_new_uid(editor_
 
 
 def test_recognizes_a_row_whose_time_has_changed_in_the_same_sheet(editor_client):
-    sheet = CSV_FILE + b"\nGala,7/14/2027,8 PM"
-    upload_file(editor_client, sheet)
+    upload_file(editor_client, TWO_ROW_CSV_FILE)
 
-    upload_file(editor_client, sheet.replace(b"6 PM", b"7 PM"))
+    upload_file(editor_client, TWO_ROW_CSV_FILE.replace(b"6 PM", b"7 PM"))
 
     assert [event.starts_at.hour for event in list_stored_events()] == [19, 20]
 
 
-def test_keeps_apart_two_showings_in_different_sheets(editor_client):
+@pytest.mark.parametrize("title", ["Shellfish Talks", "Shellfish Talk and Tasting"])
+def test_recognizes_a_row_whose_title_was_corrected_in_the_same_sheet(editor_client, title):
+    upload_file(editor_client, TWO_ROW_CSV_FILE)
+
+    upload_file(editor_client, TWO_ROW_CSV_FILE.replace(b"Shellfish Talk", title.encode()))
+
+    assert [event.title for event in list_stored_events()] == [title, "Gala"]
+
+
+def test_does_not_match_a_row_with_an_unrelated_title(editor_client):
+    upload_file(editor_client, TWO_ROW_CSV_FILE)
+
+    upload_file(editor_client, TWO_ROW_CSV_FILE.replace(b"Shellfish Talk", b"Recital"))
+
+    assert [event.title for event in list_stored_events()] == ["Recital", "Shellfish Talk", "Gala"]
+
+
+@pytest.mark.parametrize(
+    ("old_text", "new_text"), [(b"6 PM", b"7 PM"), (b"Shellfish Talk", b"Oysters 101")]
+)
+def test_flags_an_unmatched_correction_as_a_possible_duplicate(editor_client, old_text, new_text):
+    import_event(editor_client, CSV_FILE, status="approved")
+
+    upload_file(editor_client, CSV_FILE.replace(old_text, new_text))
+
+    [item] = editor_client.get("/review").json
+    assert item["possibleDuplicate"]["title"] == "Shellfish Talk"
+
+
+def test_distinguishes_two_showings_in_different_sheets(editor_client):
     upload_file(editor_client, CSV_FILE)
 
     upload_file(editor_client, CSV_FILE.replace(b"6 PM", b"8 PM"))
@@ -79,7 +110,7 @@ def test_keeps_apart_two_showings_in_different_sheets(editor_client):
     assert [event.starts_at.hour for event in list_stored_events()] == [18, 20]
 
 
-def test_keeps_apart_two_calendars_that_use_the_same_short_uid(editor_client):
+def test_distinguishes_two_calendars_that_use_the_same_short_uid(editor_client):
     upload_file(editor_client, build_calendar("X-WR-CALNAME:A", build_vevent(uid="1")))
 
     upload_file(

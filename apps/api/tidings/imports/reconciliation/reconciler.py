@@ -13,7 +13,6 @@ from tidings.imports.parsing.entries import (
     ParsedCalendar,
     SkippedEntry,
     SourceEntry,
-    SourceValues,
     build_skipped_entry,
 )
 from tidings.imports.reconciliation.mapping import MappedValues, find_changed_details, sort_details
@@ -24,6 +23,7 @@ from tidings.imports.reconciliation.records import (
     MappedEntry,
     build_record_values,
     insert_pending_events,
+    parse_record_values,
 )
 from tidings.imports.reconciliation.removals import find_removed_records
 from tidings.imports.schemas import (
@@ -86,7 +86,7 @@ class Reconciler:
 
     def add_removals(self, records: Iterable[ImportRecord]) -> None:
         for record in records:
-            values = SourceValues.model_validate(record.source_values)
+            values = parse_record_values(record)
             values.status = EntryStatus.REMOVED
             if record.event:
                 self._compare_values(record, record.event, self._context.mapper.map_values(values))
@@ -110,7 +110,7 @@ class Reconciler:
         self._skipped.append(build_skipped_entry(entry, reason))
 
     def _compare_values(self, record: ImportRecord, event: Event, values: MappedValues) -> None:
-        last_source_values = SourceValues.model_validate(record.source_values)
+        last_source_values = parse_record_values(record)
         is_same_source = record.source_id == self._context.source_id
         if is_same_source and values.source_values == last_source_values:
             self._unchanged.append(_build_item(values))

@@ -12,7 +12,7 @@ from tidings.core.island_time import get_current_time
 from tidings.core.statuses import ReviewStatus
 from tidings.events.models import Event, EventSource
 from tidings.imports.models import ImportRecord
-from tidings.imports.parsing.entries import SourceEntry, hash_key
+from tidings.imports.parsing.entries import SourceEntry, SourceValues, hash_key
 from tidings.imports.reconciliation.bulk_insert import insert_rows
 from tidings.imports.reconciliation.mapping import EventMapper, MappedValues
 
@@ -35,6 +35,10 @@ def build_record_values(context: ImportContext, values: MappedValues) -> dict[st
         "source_id": context.source_id,
         "assumed_town": values.assumed_town,
     }
+
+
+def parse_record_values(record: ImportRecord) -> SourceValues:
+    return SourceValues.model_validate(record.source_values)
 
 
 def insert_pending_events(

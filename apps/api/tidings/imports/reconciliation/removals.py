@@ -9,15 +9,11 @@ from tidings.core.island_time import get_current_time
 from tidings.core.statuses import ReviewStatus
 from tidings.events.models import Event
 from tidings.imports.models import ImportRecord
-from tidings.imports.parsing.entries import (
-    PRIVATE_MESSAGE,
-    EntryStatus,
-    ParsedCalendar,
-    SourceValues,
-)
+from tidings.imports.parsing.entries import PRIVATE_MESSAGE, EntryStatus, ParsedCalendar
 from tidings.imports.reconciliation.records import (
     build_calendar_condition,
     load_records,
+    parse_record_values,
     select_ids,
 )
 
@@ -55,7 +51,7 @@ def _find_missing_records(
     return [
         record
         for record in absent_records
-        if (values := SourceValues.model_validate(record.source_values)).starts_at < last_start
+        if (values := parse_record_values(record)).starts_at < last_start
         and values.status is EntryStatus.ACTIVE
         and values.title not in invalid_titles
     ]

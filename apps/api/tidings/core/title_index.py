@@ -38,5 +38,9 @@ class TitleIndex:
         return index
 
 
+def are_titles_similar(title: str, other_title: str) -> bool:
+    return TitleIndex([other_title]).find_similar_title(title) is not None
+
+
 def _list_sorted_words(title: str) -> list[str]:
     return sorted(set(default_process(title).split()))

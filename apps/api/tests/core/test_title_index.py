@@ -1,4 +1,4 @@
-from tidings.review.title_index import TitleIndex
+from tidings.core.title_index import TitleIndex
 
 
 def test_finds_a_title_that_contains_every_word():
