@@ -90,6 +90,11 @@ def test_refuses_a_truncated_file():
         parse_content(build_calendar(build_vevent())[:-20])
 
 
+def test_names_an_unclosed_event():
+    with pytest.raises(SourceError, match="a BEGIN line has no END line"):
+        parse_vevents(build_vevent().removesuffix("END:VEVENT"))
+
+
 def test_names_a_malformed_time_zone_definition():
     with pytest.raises(SourceError, match="its time zone definition is invalid"):
         parse_vevents("BEGIN:VTIMEZONE\nTZID:One\nTZID:Two\nEND:VTIMEZONE", build_vevent())

@@ -79,10 +79,14 @@ def _load_calendars(text: str) -> list[Calendar]:
     text = UNUSED_LINE_PATTERN.sub("", text)
     try:
         # Bytes, because icalendar may treat a string as a file path.
-        return Calendar.from_ical(text.encode(), multiple=True)
+        calendars = Calendar.from_ical(text.encode(), multiple=True)
     except SYNTAX_ERRORS as error:
         cause = "its time zone definition is invalid" if _has_invalid_time_zone(text) else error
         raise SourceError(f"This calendar is damaged: {cause!s:.200}.") from error
+    # icalendar drops a calendar that has an unclosed component.
+    if not calendars:
+        raise SourceError("This calendar is damaged: a BEGIN line has no END line.")
+    return calendars
 
 
 def _has_invalid_time_zone(text: str) -> bool:

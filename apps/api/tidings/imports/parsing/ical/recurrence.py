@@ -11,6 +11,7 @@ from icalendar import Calendar, Component, vDDDTypes, vRecur
 
 from tidings.imports.parsing.entries import DateWindow, Timing
 from tidings.imports.parsing.ical.properties import get_timestamp, list_values
+from tidings.imports.parsing.ical.rules import check_rule
 from tidings.imports.parsing.ical.timing import (
     read_date_value,
     read_timing,
@@ -18,8 +19,6 @@ from tidings.imports.parsing.ical.timing import (
 )
 
 RECURRENCE_PROPERTY_NAMES = {"RRULE", "RDATE", "RECURRENCE-ID"}
-SUB_DAILY_FREQUENCIES = {"SECONDLY", "MINUTELY", "HOURLY"}
-MAX_DAILY_OCCURRENCE_COUNT = 6
 # What recurring-ical-events and dateutil raise on inconsistent dates and rules.
 EXPANSION_ERRORS = (ValueError, AttributeError, LookupError, TypeError, OverflowError)
 EXPANSION_ERROR_MESSAGE = "Its dates or its repeat rule couldn’t be read."
@@ -79,7 +78,7 @@ def _prepare_component(component: Component, calendar_zone: ZoneInfo) -> None:
             component[name] = vDDDTypes(value)
     for rule in list_values(component, "RRULE"):
         if isinstance(rule, vRecur):
-            _check_frequency(rule)
+            check_rule(rule, get_timestamp(component, "DTSTART").date())
             _normalize_until(rule, component)
 
 
@@ -93,17 +92,6 @@ def _load_occurrence(
         return Occurrence(component, read_timing(component, calendar_zone), original_date)
     except EXPANSION_ERRORS as error:
         raise ValueError(EXPANSION_ERROR_MESSAGE) from error
-
-
-def _check_frequency(rule: vRecur) -> None:
-    if any(interval < 1 for interval in rule.get("INTERVAL", [])):
-        raise ValueError("Its repeat rule has no time between dates.")
-    daily_count = 1
-    for part in ("BYHOUR", "BYMINUTE", "BYSECOND"):
-        daily_count *= len(rule.get(part, [])) or 1
-    is_sub_daily = not SUB_DAILY_FREQUENCIES.isdisjoint(rule.get("FREQ", []))
-    if is_sub_daily or daily_count > MAX_DAILY_OCCURRENCE_COUNT:
-        raise ValueError("It repeats too many times a day.")
 
 
 def _normalize_until(rule: vRecur, component: Component) -> None:
