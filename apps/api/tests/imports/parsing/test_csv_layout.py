@@ -5,12 +5,16 @@ from tidings.imports.errors import SourceError
 
 
 @pytest.mark.parametrize("encoding", ["utf-8", "utf-8-sig", "windows-1252", "utf-16"])
-def test_keeps_accents_and_line_breaks_in_each_encoding(encoding):
-    text = 'title,date,description\r\nSão João Feast – Kids’ Hour,7/14/2027,"Soup\r\nMusic"\r\n'
+def test_decodes_each_usual_encoding(encoding):
+    content = "title,date\r\nSão João Feast – Kids’ Hour,7/14/2027\r\n".encode(encoding)
 
-    values = parse_content(text.encode(encoding)).entries[0].values
+    assert parse_content(content).entries[0].values.title == "São João Feast – Kids’ Hour"
 
-    assert (values.title, values.description) == ("São João Feast – Kids’ Hour", "Soup\nMusic")
+
+def test_keeps_a_line_break_in_a_quoted_cell():
+    calendar = parse_rows("title,date,description", 'Fair,7/14/2027,"Soup\r\nMusic"')
+
+    assert calendar.entries[0].values.description == "Soup\nMusic"
 
 
 @pytest.mark.parametrize(
@@ -22,6 +26,7 @@ def test_keeps_accents_and_line_breaks_in_each_encoding(encoding):
         "sep=|\ntitle|date|start time\nClams, Corn|7/14/2027|7 PM",
         'START_TIME,Notes,Date,Title\n7 PM,ask Jo,7/14/2027,"Clams, Corn"',
         'Subject, Start Date, Time (ET)\n "Clams, Corn", 7/14/2027, 7 PM',
+        'EVENT NAME,EVENT START DATE,EVENT START TIME\n"Clams, Corn",2027-07-14,19:00:00',
         'July events,,\n\ntitle,date,start time\n,,\n\n"Clams, Corn",7/14/2027,7 PM,,\n,,\n',
     ],
 )
@@ -44,6 +49,7 @@ def test_numbers_rows_as_a_spreadsheet_does():
         (",7/14/2027,,,", "Row 2, title: this is required."),
         ("5K,7/14/2027,,,", "Row 2, title: “5K” is too short. Use at least 3 characters."),
         ("A\0B,7/14/2027,,,", "Row 2, title: “A\0B” has a character that can’t be saved."),
+        ("#REF!,7/14/2027,,,", "Row 2, title: “#REF!” is a formula error. Type the value instead."),
         ("Fair,7/14/2027,Gosnold,,", "Row 2, town: “Gosnold” isn’t one of the island’s six towns."),
         (
             "Fair,7/14/2027,,soon,",
@@ -98,7 +104,9 @@ def test_keeps_rows_that_differ_only_in_place():
     [
         (b" \n", "This file is empty."),
         (b"title,date\n", "This file has no events."),
-        (b"title,when\nFair,7/14/2027", "with the columns “title” and “date”"),
+        (b"what,when\nFair,7/14/2027", "with the columns “title” and “date”"),
+        (b"title,when\nFair,7/14/2027", "This file has no “date” column."),
+        (b"July\nwhat;date\nFair;7/14/2027", "This file has no “title” column."),
         (b"title,date,Date\nFair,7/14/2027,7/15/2027", "more than one “date” column"),
         (b'title,date\n"Fair,7/14/2027\nTalk,7/15/2027', "Row 2 has a quotation mark"),
         (b"title,date,Doors\nFair,7/14/2027,7 PM", "Column 3, “Doors”, has times."),

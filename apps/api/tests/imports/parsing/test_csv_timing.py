@@ -10,10 +10,31 @@ HEADER = "title;date;start time;end time;end date"
     [
         *("9/4/2027", "09/04/27", "2027-09-04", "9-4-2027", "4-Sep-27", "4 September 2027"),
         *("Sept. 4th, 2027", "Saturday, September 4, 2027", "Sat 9/4/27", "2027-09-04 00:00:00"),
+        "\u200e9/\u200e4/\u200e2027",
     ],
 )
 def test_reads_each_us_spelling_of_a_date(date_text):
     assert list_starts(parse_rows(HEADER, f"Fair;{date_text};7 PM")) == ["2027-09-04T23:00Z"]
+
+
+@pytest.mark.parametrize("date_text", ["14/7/2027", "14-07-2027", "14.07.2027"])
+def test_reads_the_day_first_when_it_cannot_be_a_month(date_text):
+    assert list_starts(parse_rows(HEADER, f"Fair;{date_text};7 PM")) == ["2027-07-14T23:00Z"]
+
+
+@pytest.mark.parametrize(
+    ("cells", "expected_start"),
+    [
+        ("46582", "2027-07-14T04:00Z"),
+        ("46582.00;7 PM", "2027-07-14T23:00Z"),
+        ("46582.7916666667", "2027-07-14T23:00Z"),
+        ("46582,75", "2027-07-14T22:00Z"),
+        ("46582;0.4375", "2027-07-14T14:30Z"),
+        ("46582;0.25", "2027-07-14T10:00Z"),
+    ],
+)
+def test_reads_spreadsheet_serial_numbers(cells, expected_start):
+    assert list_starts(parse_rows(HEADER, f"Fair;{cells}")) == [expected_start]
 
 
 @pytest.mark.parametrize(
@@ -97,7 +118,10 @@ def test_computes_the_exclusive_end(cells, expected):
         ("July 14-16", "Row 2, date: “July 14-16” isn’t one date with a month, day and year."),
         ("July 14", "Row 2, date: “July 14” isn’t one date with a month, day and year."),
         ("2/30/2027", "Row 2, date: “2/30/2027” isn’t one date with a month, day and year."),
-        ("14/7/2027", "Row 2, date: “14/7/2027” has the day first."),
+        ("27/07/28", "Row 2, date: “27/07/28” doesn’t start with a month."),
+        ("71427", "Row 2, date: “71427” isn’t one date with a month, day and year."),
+        ("46582;0.42", "Row 2, start time: “0.42” is a rounded number, not a time."),
+        ("46582;0.99999", "Row 2, start time: “0.99999” is a rounded number, not a time."),
         ("03.08.2027", "Row 2, date: “03.08.2027” could be in March or August."),
         ("Fri 7/14/2027", "Row 2, date: “Fri 7/14/2027” names the wrong weekday"),
         ("1/8/2027", "Its date has passed."),

@@ -40,6 +40,7 @@ from tidings.imports.parsing.spreadsheet.timing import TimingReader
 URL_ADAPTER: TypeAdapter[str | None] = TypeAdapter(OptionalWebUrl)
 PHONE_ADAPTER: TypeAdapter[str | None] = TypeAdapter(OptionalPhone)
 TRUE_SPELLINGS = {"true", "yes", "y", "1", "x"}
+FORMULA_ERRORS = {"#DIV/0!", "#ERROR!", "#NAME?", "#NULL!", "#NUM!", "#REF!", "#SPILL!", "#VALUE!"}
 
 
 def parse_csv(text: str, window: DateWindow, resolve_town: TownResolver) -> ParsedCalendar:
@@ -78,6 +79,8 @@ def _check_cells(row: Row) -> None:
     for column, text in row.cells.items():
         if UNSTORABLE_CHARACTER_PATTERN.search(text):
             raise get_cell(row, column).build_error("has a character that can’t be saved.")
+        if text in FORMULA_ERRORS:
+            raise get_cell(row, column).build_error("is a formula error. Type the value instead.")
 
 
 def _read_source_values(row: Row, timing: Timing) -> SourceValues:

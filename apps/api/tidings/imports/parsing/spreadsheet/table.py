@@ -2,6 +2,7 @@
 
 import csv
 import io
+import re
 from collections.abc import Iterator
 from dataclasses import dataclass
 from enum import StrEnum
@@ -35,10 +36,13 @@ class Column(StrEnum):
 # An alias applies only when no header has the column's own name.
 COLUMN_ALIASES = {
     Column.TITLE: ["event title", "event name", "name of event", "event", "subject", "name"],
-    Column.DATE: ["start date", "event date", "date of event", "dates"],
-    Column.START_TIME: ["time", "times", "event time", "hours", "start", "starts", "begins"],
-    Column.END_TIME: ["end", "ends", "until", "finish", "finish time"],
-    Column.END_DATE: ["last day", "last date"],
+    Column.DATE: ["start date", "event start date", "event date", "date of event", "dates"],
+    Column.START_TIME: [
+        *("event start time", "time", "times", "event time"),
+        *("hours", "start", "starts", "begins"),
+    ],
+    Column.END_TIME: ["event end time", "end", "ends", "until", "finish", "finish time"],
+    Column.END_DATE: ["event end date", "last day", "last date"],
     Column.TOWN: ["city", "village"],
     Column.PLACE: ["venue", "venue name", "location", "location name", "where"],
     Column.CATEGORY: ["categories", "type"],
@@ -51,6 +55,9 @@ COLUMN_ALIASES = {
 REQUIRED_COLUMNS = {Column.TITLE, Column.DATE}
 SEPARATORS = ",;\t|"
 MAX_HEADER_ROW_NUMBER = 30
+MAX_COLUMN_COUNT = 500
+# Zero-width spaces and direction marks, which text pasted from a web page can contain.
+INVISIBLE_CHARACTER_PATTERN = re.compile("[\u200b\u200e\u200f]")
 
 # The default of 128 KB would refuse a file for one long description.
 csv.field_size_limit(MAX_FILE_BYTES)
@@ -74,6 +81,7 @@ class Header:
 
 
 def read_rows(text: str) -> list[Row]:
+    text = INVISIBLE_CHARACTER_PATTERN.sub("", text)
     header = _find_header(text)
     rows: list[Row] = []
     for number, values in islice(_split_records(text, header.separator), header.row_number, None):
@@ -98,18 +106,26 @@ def _find_header(text: str) -> Header:
 
     csv.Sniffer often fails on files with a title row or prose in their cells.
     """
+    closest_columns: set[Column] = set()
     for separator in SEPARATORS:
         reader = csv.reader(_open_text(text), delimiter=separator, skipinitialspace=True)
         for number, values in enumerate(islice(reader, MAX_HEADER_ROW_NUMBER), start=1):
-            names = [_normalize_header(value) for value in values]
+            names = [_normalize_header(value) for value in values[:MAX_COLUMN_COUNT]]
             column_indexes = _find_column_indexes(names)
             if column_indexes.keys() >= REQUIRED_COLUMNS:
                 _check_unique_columns(names, column_indexes)
                 return Header(number, separator, values, column_indexes)
+            closest_columns = max(closest_columns, set(column_indexes), key=len)
     raise SourceError(
-        "This isn’t an iCalendar file, or a CSV file with the columns “title” and “date”. "
-        "The template shows the layout."
+        f"{_describe_missing_columns(closest_columns)} The template shows the layout."
     )
+
+
+def _describe_missing_columns(found_columns: set[Column]) -> str:
+    missing_columns = REQUIRED_COLUMNS - found_columns
+    if len(missing_columns) == 1:
+        return f"This file has no “{missing_columns.pop()}” column."
+    return "This isn’t an iCalendar file, or a CSV file with the columns “title” and “date”."
 
 
 def _normalize_header(header: str) -> str:

@@ -10,8 +10,13 @@ TIME_PATTERN = re.compile(
 )
 NAMED_TIME_PATTERN = re.compile(r"(?:12(?::00)? ?)?(noon|midnight)")
 NAMED_TIMES = {"noon": "12 pm", "midnight": "12 am"}
+# What a spreadsheet writes for a time cell without a time format: 0.75 is 6 PM.
+DAY_FRACTION_PATTERN = re.compile(r"0[.,](\d+)")
+# With fewer decimal places, rounding can change a day fraction by a minute or more.
+MIN_EXACT_DECIMAL_COUNT = 4
+MINUTES_PER_DAY = 24 * 60
 RANGE_SEPARATOR_PATTERN = re.compile(r"[-–—]| to ", re.IGNORECASE)
-# Even among 24-hour times, an unpadded "7:30" is more likely a typing slip for the evening.
+# Even among 24-hour times, an unpadded "7:30" probably means 7:30 PM.
 MIN_UNPADDED_MORNING_HOUR = 9
 
 
@@ -48,6 +53,8 @@ def split_time_range(text: str) -> tuple[str, str]:
 
 def parse_time(text: str, *, file_uses_24_hour_clock: bool = False) -> time:
     """Return the time in `text`. The message of a ValueError continues a sentence about it."""
+    if day_fraction := DAY_FRACTION_PATTERN.fullmatch(text):
+        return _parse_day_fraction(day_fraction[1])
     match = _match_time(text)
     if not match or (match["meridiem"] and not 1 <= int(match["hour"]) <= 12):
         raise ValueError("isn’t one time of day. Write it like 7:30 PM.")
@@ -59,6 +66,13 @@ def parse_time(text: str, *, file_uses_24_hour_clock: bool = False) -> time:
     if _is_24_hour_time(match) or is_morning:
         return time(hour, minute)
     raise ValueError("needs AM or PM. Write it like 7:30 PM.")
+
+
+def _parse_day_fraction(decimals: str) -> time:
+    hour, minute = divmod(round(float(f"0.{decimals}") * MINUTES_PER_DAY), 60)
+    if hour == 24 or (minute and len(decimals) < MIN_EXACT_DECIMAL_COUNT):
+        raise ValueError("is a rounded number, not a time. Write it like 7:30 PM.")
+    return time(hour, minute)
 
 
 def _normalize_spelling(text: str) -> str:
