@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { screen } from '@testing-library/react-native'
-import { advanceTime, pressButton, returnFromBackground, setOnline } from '@tests/actions'
+import { pressButton, returnFromBackground, setOnline } from '@tests/actions'
 import { buildGuide } from '@tests/factories'
 import { createFakeServices } from '@tests/fakeServices'
 import { mockApi } from '@tests/mockApi'
