@@ -16,7 +16,7 @@ from tidings.services import Services
 def create_dev_app(settings: DevSettings | None = None) -> APIFlask:
     celery_config = {"task_always_eager": True, "task_eager_propagates": True}
     socketio = SocketIO(async_mode="threading", cors_allowed_origins="*")
-    services = Services(celery_config, MailOutbox().deliver, socketio, fetch_dev_feed)
+    services = Services(celery_config, MailOutbox().deliver, socketio.emit, fetch_dev_feed)
     app = create_app(settings or DevSettings(), services)
     init_migrations(app)
     socketio.init_app(app)

@@ -38,7 +38,7 @@ def create_app(settings: Settings, services: Services) -> APIFlask:
     init_response_cache(app)
     init_jobs(app, services.celery_config, PERIODIC_TASKS)
     init_mail(app, settings, services.mail_transport)
-    init_live_updates(app, services.socketio)
+    init_live_updates(app, services.live_update_transport)
     init_rate_limits(app, settings.redis_url)
     init_tokens(app, settings.secret_key.get_secret_value())
     init_uploads(app, settings)

@@ -2,22 +2,22 @@
 
 from collections.abc import Mapping
 from dataclasses import dataclass
+from functools import partial
 
-from flask_socketio import SocketIO
-from socketio import RedisManager
+from redis import Redis
 
-from tidings.core.live_updates import REDIS_CHANNEL
+from tidings.core.live_updates import LiveUpdateTransport, publish_to_redis
 from tidings.core.mail import MailTransport
 from tidings.core.redis_options import REQUEST_REDIS_OPTIONS
 from tidings.core.smtp import deliver_over_smtp
-from tidings.imports.sources.fetcher import FeedFetcher, FeedTransport
+from tidings.imports.sources.operations import FeedTransport
 
 
 @dataclass(frozen=True)
 class Services:
     celery_config: Mapping[str, object]
     mail_transport: MailTransport
-    socketio: SocketIO
+    live_update_transport: LiveUpdateTransport
     feed_transport: FeedTransport
 
 
@@ -30,10 +30,12 @@ def create_production_services(redis_url: str) -> Services:
         "broker_transport_options": {**REQUEST_REDIS_OPTIONS, "max_retries": 0},
         "task_publish_retry": False,
     }
-    # This instance only publishes; the process in tidings.realtime holds the connections.
-    publisher = RedisManager(
-        redis_url, REDIS_CHANNEL, write_only=True, redis_options=REQUEST_REDIS_OPTIONS
-    )
-    # message_queue makes Flask-SocketIO initialize without an application.
-    socketio = SocketIO(message_queue=redis_url, client_manager=publisher, async_mode="threading")
-    return Services(celery_config, deliver_over_smtp, socketio, FeedFetcher().fetch_feed)
+    redis = Redis.from_url(redis_url, **REQUEST_REDIS_OPTIONS)
+    return Services(celery_config, deliver_over_smtp, partial(publish_to_redis, redis), _fetch_feed)
+
+
+def _fetch_feed(url: str) -> bytes:
+    # Only Celery workers fetch feeds, so API processes save the memory of importing aiohttp.
+    from tidings.imports.sources.fetcher import FeedFetcher
+
+    return FeedFetcher().fetch_feed(url)

@@ -18,9 +18,6 @@ MAX_REDIRECT_COUNT = 5
 CHUNK_BYTES = 64 * 1024
 REQUEST_HEADERS = {"User-Agent": "Tidings calendar import", "Accept": "text/calendar, */*"}
 
-# Takes a URL and returns the response body, or raises SourceError.
-FeedTransport = Callable[[str], bytes]
-
 
 @dataclass(frozen=True)
 class FeedFetcher:

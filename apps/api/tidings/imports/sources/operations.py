@@ -1,5 +1,6 @@
 """Saves, lists and refreshes import sources."""
 
+from collections.abc import Callable
 from http import HTTPStatus
 from uuid import UUID
 
@@ -15,9 +16,11 @@ from tidings.core.records import upsert_record
 from tidings.imports.errors import SourceError
 from tidings.imports.models import ImportSource
 from tidings.imports.operations import import_feed
-from tidings.imports.sources.fetcher import FeedTransport
 from tidings.imports.sources.schemas import EditorImportSourceList, ImportSourceInput, RefreshResult
 from tidings.venues.models import Venue
+
+# Takes a URL and returns the response body, or raises SourceError.
+FeedTransport = Callable[[str], bytes]
 
 
 def list_sources() -> EditorImportSourceList:
