@@ -22,7 +22,7 @@ interface ImportButtonProps {
 export function ImportButton({ request, eventCount }: ImportButtonProps): ReactNode {
   const queryClient = useQueryClient()
   const showToast = useShowToast()
-  const [upload, progress] = useImportUpload({
+  const { mutation: upload, progress } = useImportUpload({
     isDryRun: false,
     async onSuccess({ counts }) {
       void queryClient.invalidateQueries()

@@ -32,15 +32,15 @@ export function ImportScreen(): ReactNode {
   const { openUrl } = useLinks()
   const showToast = useShowToast()
   const form = useForm({ resolver: zodResolver(importFormSchema), defaultValues: DEFAULT_VALUES })
-  const [preview, progress] = useImportUpload({ isDryRun: true })
-  const { reset: closePreview } = preview
+  const { mutation: preview, progress, cancelUpload } = useImportUpload({ isDryRun: true })
   const request = preview.isError ? undefined : preview.variables
 
   // A preview is valid only for the values that it was requested with.
   useEffect(
-    () => form.subscribe({ formState: { values: true }, callback: closePreview }),
-    [form, closePreview],
+    () => form.subscribe({ formState: { values: true }, callback: cancelUpload }),
+    [form, cancelUpload],
   )
+  useEffect(() => () => cancelUpload(), [cancelUpload])
 
   function requestPreview({ file, town, category }: ImportFormValues): void {
     if (file && town) preview.mutate({ file, town, category }, { onError: showError })
@@ -62,7 +62,7 @@ export function ImportScreen(): ReactNode {
             request={request}
             result={preview.data}
             progress={progress}
-            onClose={closePreview}
+            onClose={cancelUpload}
           />
         ) : (
           <ImportSteps />
