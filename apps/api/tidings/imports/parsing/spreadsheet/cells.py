@@ -1,4 +1,4 @@
-"""Parses one cell, and names its position when that fails."""
+"""Parses one cell, and names its column when that fails."""
 
 from collections.abc import Callable
 from dataclasses import dataclass
@@ -16,7 +16,6 @@ ValueT = TypeVar("ValueT")
 
 @dataclass(frozen=True)
 class Cell:
-    row_number: int
     column: Column
     text: str
 
@@ -28,10 +27,10 @@ class Cell:
             raise self.build_error(str(error)) from error
 
     def build_error(self, predicate: str) -> ValueError:
-        subject = f"“{shorten_text(self.text, MAX_QUOTED_LENGTH)}”" if self.text else "this"
-        return ValueError(f"Row {self.row_number}, {self.column}: {subject} {predicate}")
+        quoted_text = f", “{shorten_text(self.text, MAX_QUOTED_LENGTH)}”," if self.text else ""
+        return ValueError(f"Its {self.column}{quoted_text} {predicate}")
 
 
 def get_cell(row: Row, column: Column) -> Cell:
     text = row.cells.get(column, "")
-    return Cell(row.number, column, "" if text.lower() in PLACEHOLDERS else text)
+    return Cell(column, "" if text.lower() in PLACEHOLDERS else text)

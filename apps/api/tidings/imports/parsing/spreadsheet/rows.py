@@ -73,8 +73,7 @@ def _check_cells(row: Row) -> None:
         raise ValueError(PRIVATE_MESSAGE)
     if row.has_extra_cells:
         raise ValueError(
-            f"Row {row.number} has more cells than the header. "
-            "Put quotation marks around text with commas."
+            "It has more cells than the header. Put quotation marks around text with commas."
         )
     for column, text in row.cells.items():
         if UNSTORABLE_CHARACTER_PATTERN.search(text):
@@ -110,7 +109,7 @@ def _read_title(row: Row) -> str:
     cell = get_cell(row, Column.TITLE)
     title = convert_to_line(cell.text, MAX_TITLE_LENGTH)
     if not title:
-        raise cell.build_error("is required.")
+        raise cell.build_error("is missing.")
     if len(title) < MIN_TITLE_LENGTH:
         raise cell.build_error(f"is too short. Use at least {MIN_TITLE_LENGTH} characters.")
     return title

@@ -42,7 +42,7 @@ class TimingReader:
         end_date_cell, end_time_cell = _get_cells(row, *END_COLUMNS)
         start_date = self._read_date(date_cell)
         if start_date is None:
-            raise date_cell.build_error("is required.")
+            raise date_cell.build_error("is missing.")
         end_date = self._read_date(end_date_cell) or start_date
         if end_date < start_date:
             raise end_date_cell.build_error("is before the event’s date.")
@@ -51,7 +51,7 @@ class TimingReader:
 
         if start_time is None:
             if end_time is not None:
-                raise start_time_cell.build_error("is required when there is an end time.")
+                raise start_time_cell.build_error("is missing, but it has an end time.")
             return Timing(
                 _build_timestamp(start_date), _build_timestamp(end_date + ONE_DAY), all_day=True
             )

@@ -106,6 +106,24 @@ describe('the preview', () => {
     expect(screen.getByRole('radio', { name: 'Chilmark' })).toBeChecked()
   })
 
+  it('aborts its upload when canceled', async () => {
+    stallImportRequests()
+    await renderPreview()
+
+    await pressButton('Cancel')
+
+    expect(getImportRequests()[0].signal.aborted).toBe(true)
+  })
+
+  it('aborts its upload when the screen is closed', async () => {
+    stallImportRequests()
+    await renderPreview({ window: TABLET_WINDOW })
+
+    await pressButton('Close')
+
+    expect(getImportRequests()[0].signal.aborted).toBe(true)
+  })
+
   it('announces the counts', async () => {
     const item = buildImportedItem()
 
@@ -130,7 +148,8 @@ describe('the preview', () => {
 
     await pressControl('radio', '1 skipped')
 
-    expect(screen.getByText('Row 7: This date has passed.')).toBeOnTheScreen()
+    expect(screen.getByText('Row 7')).toBeOnTheScreen()
+    expect(screen.getByText('This date has passed.')).toBeOnTheScreen()
   })
 
   it('offers no import when nothing is new or changed', async () => {

@@ -5,6 +5,7 @@ import { Pressable } from 'react-native'
 
 import type { ImportCounts } from '@/api/generated/types.gen'
 import { Card } from '@/components/Card'
+import { useScreenWidth } from '@/components/screens/SplitView'
 import { Text } from '@/components/Text'
 import { formatNumber } from '@/domain/textFormats'
 import { useIsLargeText } from '@/services/accessibility'
@@ -18,6 +19,9 @@ const OUTCOME_LABELS: Record<Outcome, string> = {
   skipped: 'Skipped',
 }
 
+/** On a narrower screen, the longest label needs more than a quarter of the row. */
+const MIN_EQUAL_TABS_WIDTH = 360
+
 interface OutcomeTabsProps {
   counts: ImportCounts
   value: Outcome
@@ -27,6 +31,7 @@ interface OutcomeTabsProps {
 /** Shows the count of each outcome, and selects one that has items. */
 export function OutcomeTabs({ counts, value, onChange }: OutcomeTabsProps): ReactNode {
   const isLargeText = useIsLargeText()
+  const hasEqualWidths = useScreenWidth() >= MIN_EQUAL_TABS_WIDTH
 
   function selectOutcome(outcome: Outcome): void {
     void selectionAsync()
@@ -50,7 +55,7 @@ export function OutcomeTabs({ counts, value, onChange }: OutcomeTabsProps): Reac
             onPress={() => selectOutcome(outcome)}
             className={clsx(
               'min-w-12 grow items-center rounded-field pb-2.5 pt-1.5 active:opacity-70',
-              isLargeText && 'basis-2/5',
+              isLargeText ? 'basis-2/5' : hasEqualWidths && 'basis-0',
               isSelected && 'bg-foreground',
             )}
           >

@@ -45,16 +45,15 @@ export function ImportedItemCard({ item }: { item: ImportedItem }): ReactNode {
 export function SkippedItemCard({ item }: { item: SkippedItem }): ReactNode {
   return (
     <Card accessible className="px-4 py-3.5">
+      {item.rowNumber !== null && (
+        <Text variant="metadataStrong" color="primary-text">
+          {`Row ${item.rowNumber}`}
+        </Text>
+      )}
       <Text variant="rowTitle">{item.title ?? 'No title'}</Text>
       <Text variant="note" color="body-foreground">
-        {formatSkipReason(item)}
+        {item.reason}
       </Text>
     </Card>
   )
-}
-
-/** The server names the row itself when the reason is about one cell. */
-function formatSkipReason({ rowNumber, reason }: SkippedItem): string {
-  if (rowNumber === null || reason.startsWith(`Row ${rowNumber}`)) return reason
-  return `Row ${rowNumber}: ${reason}`
 }
