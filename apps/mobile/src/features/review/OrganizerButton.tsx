@@ -15,7 +15,7 @@ export function OrganizerButton({ item }: { item: ReviewItem }): ReactNode {
     <Button
       label="Organizer’s site"
       accessibilityLabel={`Organizer’s site for ${title}`}
-      variant="subtle"
+      variant="secondary"
       size="medium"
       trailingIcon={ArrowUpRight}
       onPress={() => openUrl(url)}

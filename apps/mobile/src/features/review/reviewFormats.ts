@@ -45,26 +45,29 @@ export function formatAge(item: ReviewItem, today: IsoDate): string {
   return dayCount === 1 ? 'Yesterday' : `${dayCount} days ago`
 }
 
-/** The dates and time, followed by the year unless it is the current one. */
-export function formatSchedule(item: ReviewItem, today: IsoDate): string {
+/** The dates and the time, followed by the year unless it is the current one. */
+export function listScheduleParts(item: ReviewItem, today: IsoDate): string[] {
   const year = formatDate(getStart(item).date, 'year')
-  return joinParts([formatDates(item), year !== formatDate(today, 'year') && year])
+  const parts = listDateParts(item)
+  return year === formatDate(today, 'year') ? parts : [...parts, year]
 }
 
-function formatDates(item: ReviewItem): string {
-  if (item.kind === 'weekend') return formatDateRange(item.weekend.startDate, item.weekend.endDate)
-  if (item.kind === 'series') return formatSeriesDates(item)
-  return joinParts([formatEventDates(item.event), formatEventTime(item.event)])
+function listDateParts(item: ReviewItem): string[] {
+  if (item.kind === 'series') return listSeriesParts(item)
+  if (item.kind === 'weekend') {
+    return [formatDateRange(item.weekend.startDate, item.weekend.endDate)]
+  }
+  return [formatEventDates(item.event), formatEventTime(item.event)]
 }
 
-/** "Tuesdays, 10:30 AM · 8 dates from Jul 13" */
-function formatSeriesDates({ event, occurrenceDates }: SeriesReviewItem): string {
+/** ["Tuesdays, 10:30 AM", "8 dates from Jul 13"] */
+function listSeriesParts({ event, occurrenceDates }: SeriesReviewItem): string[] {
   const hasOneWeekday = new Set(occurrenceDates.map(getWeekdayIndex)).size === 1
   const weekdayText = hasOneWeekday && `${formatDate(event.firstDate, 'weekday')}s`
-  return joinParts([
+  return [
     joinParts([weekdayText, formatEventTime(event)], ', '),
     `${formatCount(occurrenceDates.length, 'date')} from ${formatDate(event.firstDate, 'monthDay')}`,
-  ])
+  ]
 }
 
 export function formatTown(item: ReviewItem): string {

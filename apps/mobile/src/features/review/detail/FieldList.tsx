@@ -1,27 +1,36 @@
+import type { LucideIcon } from 'lucide-react-native'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
 import { RowGroup } from '@/components/Card'
+import { Icon } from '@/components/Icon'
+import { ROW_CLASSES } from '@/components/Row'
 import { Skeleton, SkeletonBlock } from '@/components/Skeleton'
 import { Text } from '@/components/Text'
 import { LinkedText } from '@/features/links/LinkedText'
+import { useIsLargeText } from '@/services/accessibility'
 
 export interface Field {
+  icon: LucideIcon
   label: string
   value: string | null
 }
 
 /** A card of labeled values with tappable links. Omits fields that have no value. */
 export function FieldList({ fields }: { fields: Field[] }): ReactNode {
+  const isLargeText = useIsLargeText()
   return (
     <RowGroup>
-      {fields.map(({ label, value }, index) =>
+      {fields.map(({ icon, label, value }) =>
         value ? (
-          <View key={index} className="gap-0.5 px-4 py-3">
-            <Text variant="metadataStrong" color="muted-foreground">
-              {label}
-            </Text>
-            <LinkedText text={value} />
+          <View key={label} className={ROW_CLASSES}>
+            {!isLargeText && <Icon icon={icon} />}
+            <View className="flex-1">
+              <Text variant="metadataStrong" color="muted-foreground">
+                {label}
+              </Text>
+              <LinkedText text={value} />
+            </View>
           </View>
         ) : null,
       )}

@@ -1,4 +1,5 @@
 import { router } from 'expo-router'
+import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import RefreshCw from 'lucide-react-native/icons/refresh-cw'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
@@ -7,9 +8,9 @@ import { Button } from '@/components/Button'
 import { MetadataLine } from '@/components/MetadataLine'
 import { Notice } from '@/components/Notice'
 import { ScheduleStatusTag } from '@/components/ScheduleStatusTag'
+import { DetailTitle } from '@/components/screens/DetailTitle'
 import { ScrollScreen } from '@/components/screens/ScrollScreen'
 import { SectionHeader } from '@/components/SectionHeader'
-import { Text } from '@/components/Text'
 import { useAnnouncement } from '@/services/accessibility'
 import { useToday } from '@/services/ClockProvider'
 
@@ -19,7 +20,7 @@ import { formatAge, formatOrigin } from '../reviewFormats'
 import { getRecord, type ReviewItem } from '../reviewItem'
 import { listWarnings } from '../reviewWarnings'
 import { SourceChanges } from '../SourceChanges'
-import { RecordFields } from './RecordFields'
+import { RecordBody } from './RecordBody'
 import { useSeenItem } from './useSeenItem'
 
 const STALE_LABEL = 'This just changed. See the latest'
@@ -71,7 +72,7 @@ export function ReviewDetail({
           <SectionHeader title="As it’s listed now" />
         </>
       )}
-      <RecordFields item={item} />
+      <RecordBody item={item} />
     </ScrollScreen>
   )
 }
@@ -82,9 +83,7 @@ function ReviewHeading({ item }: { item: ReviewItem }): ReactNode {
   return (
     <View className="gap-1 pt-2">
       <MetadataLine variant="metadataStrong" parts={[formatOrigin(item), formatAge(item, today)]} />
-      <Text role="heading" variant="detailTitle">
-        {title}
-      </Text>
+      <DetailTitle title={title} />
       <ScheduleStatusTag status={scheduleStatus} />
     </View>
   )
@@ -96,8 +95,9 @@ function DuplicateButton({ item }: { item: ReviewItem }): ReactNode {
   return (
     <Button
       label="See the listed one"
-      variant="raised"
+      variant="secondary"
       size="medium"
+      trailingIcon={ChevronRight}
       onPress={() => router.push(item.kind === 'weekend' ? `/weekends/${id}` : `/events/${id}`)}
     />
   )

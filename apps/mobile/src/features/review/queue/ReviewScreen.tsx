@@ -1,12 +1,12 @@
 import { useQuery } from '@tanstack/react-query'
-import { type Href, router, useLocalSearchParams } from 'expo-router'
+import { router, useLocalSearchParams } from 'expo-router'
 import RefreshCw from 'lucide-react-native/icons/refresh-cw'
 import { type ReactNode, useState } from 'react'
 
 import { Button } from '@/components/Button'
 import { Notice } from '@/components/Notice'
 import { ListScreen } from '@/components/screens/ListScreen'
-import { SplitView, useSplitSelection } from '@/components/screens/SplitView'
+import { SplitView } from '@/components/screens/SplitView'
 import { formatCount } from '@/domain/textFormats'
 import { ActionCardsSkeleton } from '@/features/editor/ActionCardsSkeleton'
 import { EditorFallback } from '@/features/editor/EditorFallback'
@@ -22,6 +22,7 @@ import { BatchActions } from './BatchActions'
 import { QueueControls } from './QueueControls'
 import { ReviewCard, ReviewCheckboxCard } from './ReviewCard'
 import { useBatchSelection } from './useBatchSelection'
+import { useDetailItem } from './useDetailItem'
 import { useFilteredQueue } from './useFilteredQueue'
 
 const EMPTY_STATE = {
@@ -30,8 +31,6 @@ const EMPTY_STATE = {
   message: 'New submissions and imported events wait here for you.',
   action: { label: 'Import a file', onPress: () => router.navigate('/editor/import') },
 }
-
-const getItemHref = (itemId: string): Href => `/editor/review/${itemId}`
 
 /** The `source` route parameter sets the initial source filter. */
 export function ReviewScreen(): ReactNode {
@@ -42,8 +41,7 @@ export function ReviewScreen(): ReactNode {
   const selection = useBatchSelection(items)
   const [isSelecting, setIsSelecting] = useState(false)
   const [itemToReject, setItemToReject] = useState<ReviewItem | null>(null)
-  const [detailId, openDetail] = useSplitSelection(items[0]?.id, getItemHref)
-  const detailItem = detailId ? (items.find(({ id }) => id === detailId) ?? items[0]) : undefined
+  const [detailItem, openItem] = useDetailItem(queue)
 
   const hasItems = items.length > 0
   const queueSummary = formatQueueSummary(items, useToday())
@@ -57,7 +55,7 @@ export function ReviewScreen(): ReactNode {
 
   function toggleItem(item: ReviewItem): void {
     selection.toggleItem(item)
-    if (detailItem) openDetail(item.id)
+    if (detailItem) openItem(item)
   }
 
   function renderItem(item: ReviewItem): ReactNode {
@@ -71,7 +69,7 @@ export function ReviewScreen(): ReactNode {
       <ReviewCard
         item={item}
         isSelected={item.id === detailItem?.id}
-        onPress={() => openDetail(item.id)}
+        onPress={() => openItem(item)}
         onRequestNote={() => setItemToReject(item)}
       />
     )

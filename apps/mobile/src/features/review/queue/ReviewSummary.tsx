@@ -9,7 +9,7 @@ import { Text } from '@/components/Text'
 import { useIsLargeText } from '@/services/accessibility'
 import { useToday } from '@/services/ClockProvider'
 
-import { formatAge, formatOrigin, formatSchedule, formatTown } from '../reviewFormats'
+import { formatAge, formatOrigin, formatTown, listScheduleParts } from '../reviewFormats'
 import { getRecord, type ReviewItem } from '../reviewItem'
 import { listWarnings } from '../reviewWarnings'
 import { SourceChanges } from '../SourceChanges'
@@ -23,7 +23,12 @@ export function ReviewSummary({ item }: { item: ReviewItem }): ReactNode {
     <View className="gap-2">
       <View className="gap-0.5">
         <View className={clsx('justify-between gap-x-3 pb-1', !isLargeText && 'flex-row')}>
-          <Text variant="metadataStrong" color="muted-foreground" className="shrink">
+          <Text
+            variant="metadataStrong"
+            color="muted-foreground"
+            numberOfLines={isLargeText ? undefined : 1}
+            className="shrink"
+          >
             {formatOrigin(item)}
           </Text>
           <Text variant="metadata" color="muted-foreground">
@@ -32,9 +37,11 @@ export function ReviewSummary({ item }: { item: ReviewItem }): ReactNode {
         </View>
         <ScheduleStatusTag status={scheduleStatus} />
         <Text variant="rowTitle">{title}</Text>
-        <Text variant="metadataStrong" color="primary-text">
-          {formatSchedule(item, today)}
-        </Text>
+        <MetadataLine
+          variant="metadataStrong"
+          color="primary-text"
+          parts={listScheduleParts(item, today)}
+        />
         <MetadataLine parts={[item.kind !== 'weekend' && item.event.place, formatTown(item)]} />
       </View>
       {listWarnings(item).map((warning) => (
