@@ -5,7 +5,6 @@ from collections.abc import Iterable, Iterator
 from datetime import date, datetime, timedelta
 
 from icalendar import Calendar, vDuration, vText
-from icalendar.parser import Contentline, Contentlines
 
 from tidings.core.statuses import ScheduleStatus
 from tidings.sharing.calendar_entries import CalendarEntry
@@ -16,6 +15,8 @@ CALENDAR_END_LINE = b"END:VCALENDAR\r\n"
 FEED_REFRESH_INTERVAL = timedelta(hours=1)
 # The control characters that a TEXT value can neither contain nor escape.
 CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\x7f]")
+# At most 74 bytes of a line, ending neither inside an escape sequence nor inside a UTF-8 character.
+LINE_SEGMENT_PATTERN = re.compile(rb"(?:.{1,74}(?<!\\)|\\{1,74})(?![\x80-\xbf])")
 
 ICALENDAR_STATUSES = {
     ScheduleStatus.SCHEDULED: "CONFIRMED",
@@ -47,7 +48,7 @@ def serialize_calendar(
 
 
 def _serialize_entry(entry: CalendarEntry) -> bytes:
-    # Content lines take half the time of an icalendar.Event.
+    # Not an icalendar.Event, which is many times slower: it folds lines character by character.
     lines = [
         "BEGIN:VEVENT",
         f"UID:{entry.uid}",
@@ -66,8 +67,11 @@ def _serialize_entry(entry: CalendarEntry) -> bytes:
         "TRANSP:TRANSPARENT",
         "END:VEVENT",
     ]
-    content: bytes = Contentlines(Contentline(line) for line in lines if line).to_ical()
-    return content
+    return b"".join(_fold_line(line) for line in lines if line)
+
+
+def _fold_line(line: str) -> bytes:
+    return b"\r\n ".join(LINE_SEGMENT_PATTERN.findall(line.encode())) + b"\r\n"
 
 
 def _format_date_line(name: str, value: date | datetime) -> str:
