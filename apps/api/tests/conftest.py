@@ -5,7 +5,7 @@ from unittest.mock import Mock
 import pytest
 import time_machine
 from flask.testing import FlaskClient
-from sqlalchemy import event
+from sqlalchemy import Engine, event
 
 from dev.app import create_dev_app
 from dev.databases import create_temporary_database
@@ -128,19 +128,20 @@ def socket_client(app):
 
 @pytest.fixture
 def capture_queries():
-    """Return a context manager that collects the SQL statements of the default engine."""
+    """Return a context manager that collects every SQL statement but the revision check."""
 
     @contextmanager
     def capture():
         statements = []
 
         def record_statement(statement, **_kwargs):
-            statements.append(statement)
+            if statement != "SELECT revision FROM content_revision":
+                statements.append(statement)
 
-        event.listen(db.engine, "before_cursor_execute", record_statement, named=True)
+        event.listen(Engine, "before_cursor_execute", record_statement, named=True)
         try:
             yield statements
         finally:
-            event.remove(db.engine, "before_cursor_execute", record_statement)
+            event.remove(Engine, "before_cursor_execute", record_statement)
 
     return capture

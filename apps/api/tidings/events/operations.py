@@ -6,14 +6,14 @@ from http import HTTPStatus
 from uuid import UUID
 
 from apiflask import HTTPError
-from pydantic_core import to_json
-from sqlalchemy import Executable, and_, select
+from sqlalchemy import Connection, and_, bindparam, select
 
 from tidings.core.database import db
+from tidings.core.json_arrays import serialize_json_array
 from tidings.core.statuses import ReviewStatus
 from tidings.core.towns import Town
 from tidings.events.models import Event, EventCategory
-from tidings.events.schemas import EventQuery, PublicEvent, PublicEventList
+from tidings.events.schemas import EventFilter, EventQuery, PublicEvent, PublicEventList
 from tidings.weekends.models import Weekend
 
 BATCH_SIZE = 250
@@ -31,17 +31,20 @@ PUBLIC_EVENTS_STATEMENT = (
     .where(Event.status == ReviewStatus.APPROVED)
     .order_by(Event.starts_at, Event.title, Event.id)
 )
+# Built once, with named parameters, so that SQLAlchemy computes its cache key only once.
+EVENT_RANGE_STATEMENT = PUBLIC_EVENTS_STATEMENT.where(
+    Event.first_date <= bindparam("to_date"),
+    Event.last_date >= bindparam("from_date"),
+    Event.town.in_(bindparam("towns")),
+    Event.category.in_(bindparam("categories")),
+)
 
 
 def render_public_events(query: EventQuery) -> Iterator[bytes]:
     """Yield the JSON array of the events that match `query`, in chunks."""
-    statement = build_events_statement(query.from_date, query.to_date, query.town, query.category)
-    yield b"["
-    for index, batch in enumerate(stream_event_batches(statement)):
-        if index > 0:
-            yield b","
-        yield to_json(batch).removeprefix(b"[").removesuffix(b"]")
-    yield b"]"
+    with db.engines["autocommit"].connect() as connection:
+        batches = stream_event_batches(connection, query.from_date, query.to_date, query)
+        yield from serialize_json_array(batches)
 
 
 def get_public_event(event_id: UUID) -> PublicEvent:
@@ -51,23 +54,17 @@ def get_public_event(event_id: UUID) -> PublicEvent:
     return PublicEvent.model_validate(row)
 
 
-def build_events_statement(
-    from_date: date, to_date: date, town: Town | None, category: EventCategory | None
-) -> Executable:
-    """Select the approved events that overlap the inclusive dates, ordered by start time."""
-    statement = PUBLIC_EVENTS_STATEMENT.where(
-        Event.first_date <= to_date, Event.last_date >= from_date
-    )
-    if town:
-        statement = statement.where(Event.town == town)
-    if category:
-        statement = statement.where(Event.category == category)
-    return statement
-
-
-def stream_event_batches(statement: Executable) -> Iterator[PublicEventList]:
-    """Yield the result of `statement`, holding the models of one batch in memory at a time."""
-    result = db.session.connection().execute(statement)
+def stream_event_batches(
+    connection: Connection, from_date: date, to_date: date, event_filter: EventFilter
+) -> Iterator[PublicEventList]:
+    """Yield the approved events that overlap the inclusive dates, ordered by start time."""
+    parameters = {
+        "from_date": from_date,
+        "to_date": to_date,
+        "towns": [event_filter.town] if event_filter.town else list(Town),
+        "categories": [event_filter.category] if event_filter.category else list(EventCategory),
+    }
+    result = connection.execute(EVENT_RANGE_STATEMENT, parameters)
     names = tuple(result.keys())
     for rows in result.partitions(BATCH_SIZE):
         # Dictionaries validate faster than ORM instances or rows.

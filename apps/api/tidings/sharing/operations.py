@@ -12,7 +12,7 @@ from tidings.core.database import db
 from tidings.core.island_time import get_current_date
 from tidings.core.settings import get_settings
 from tidings.core.statuses import ReviewStatus
-from tidings.events.operations import build_events_statement, stream_event_batches
+from tidings.events.operations import stream_event_batches
 from tidings.events.schemas import PublicEvent
 from tidings.guides.models import Guide
 from tidings.guides.schemas import PublicGuide
@@ -26,10 +26,10 @@ FEED_HISTORY = timedelta(days=30)
 
 def stream_feed_events(query: FeedQuery) -> Iterator[PublicEvent]:
     from_date, to_date = get_current_date() - FEED_HISTORY, get_settings().max_event_date
-    statement = build_events_statement(from_date, to_date, query.town, query.category)
     # A server-side cursor keeps the driver from buffering a whole year of rows.
-    for batch in stream_event_batches(statement.execution_options(stream_results=True)):
-        yield from batch.root
+    with db.engine.connect().execution_options(stream_results=True) as connection:
+        for batch in stream_event_batches(connection, from_date, to_date, query):
+            yield from batch.root
 
 
 def list_feed_weekends() -> list[PublicWeekend]:
