@@ -89,4 +89,4 @@ def test_newer_revision_evicts_entries():
 
     cache.evict_older_revisions(1)
 
-    assert gzip.decompress(cache.get_or_render("key", lambda: [b"new"]).gzip_body) == b"new"
+    assert list(cache.get_or_render("key", lambda: [b"new"]).read_chunks()) == [b"new"]

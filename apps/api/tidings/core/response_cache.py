@@ -8,9 +8,9 @@ from cachetools import LRUCache
 from flask import Flask, Response, current_app, request
 from pydantic import BaseModel
 
-from tidings.core.cache_entries import CacheEntry, build_cache_entry
 from tidings.core.content_revision import read_content_revision
 from tidings.core.island_time import get_current_date
+from tidings.core.response_bodies import ResponseBody, build_response_body, serve_body
 
 MAX_CACHE_BYTES = 16 * 1024 * 1024
 # Approximate size of a key and its bookkeeping; it bounds the number of tiny entries.
@@ -21,7 +21,7 @@ class ResponseCache:
     def __init__(self) -> None:
         self._lock = Lock()
         self._latest_revision = 0
-        self._entries: LRUCache[Hashable, CacheEntry] = LRUCache(
+        self._entries: LRUCache[Hashable, ResponseBody] = LRUCache(
             MAX_CACHE_BYTES, getsizeof=_get_entry_size
         )
 
@@ -34,11 +34,11 @@ class ResponseCache:
 
     def get_or_render(
         self, key: Hashable, render_chunks: Callable[[], Iterable[bytes]]
-    ) -> CacheEntry:
+    ) -> ResponseBody:
         with self._lock:
             entry = self._entries.get(key)
         if entry is None:
-            entry = build_cache_entry(render_chunks())
+            entry = build_response_body(render_chunks())
             if _get_entry_size(entry) <= MAX_CACHE_BYTES:
                 with self._lock:
                     self._entries[key] = entry
@@ -76,20 +76,19 @@ def serve_cached_chunks(
     key = (revision, get_current_date(), request.path, parameters)
     cache: ResponseCache = current_app.extensions["response_cache"]
     cache.evict_older_revisions(revision)
-    entry = cache.get_or_render(key, render_chunks)
+    body = cache.get_or_render(key, render_chunks)
 
+    if request.if_none_match.contains_weak(body.etag):
+        response = Response(status=HTTPStatus.NOT_MODIFIED, headers={"Vary": "Accept-Encoding"})
+    else:
+        response = serve_body(body, mimetype)
     # The ETag is weak because the gzip and identity encodings share it.
-    headers = {"ETag": f'W/"{entry.etag}"', "Cache-Control": "no-cache", "Vary": "Accept-Encoding"}
-    if request.if_none_match.contains_weak(entry.etag):
-        return Response(status=HTTPStatus.NOT_MODIFIED, headers=headers)
-    if request.accept_encodings["gzip"]:
-        headers["Content-Encoding"] = "gzip"
-        return Response(entry.gzip_body, mimetype=mimetype, headers=headers)
-    headers["Content-Length"] = str(entry.uncompressed_length)
-    return Response(entry.read_chunks(), mimetype=mimetype, headers=headers)
+    response.set_etag(body.etag, weak=True)
+    response.headers["Cache-Control"] = "no-cache"
+    return response
 
 
-def _get_entry_size(entry: CacheEntry) -> int:
+def _get_entry_size(entry: ResponseBody) -> int:
     return entry.byte_count + ENTRY_OVERHEAD_BYTES
 
 

@@ -1,7 +1,7 @@
 """Finds listed records that resemble pending ones."""
 
 from collections import defaultdict
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from datetime import date
 from uuid import UUID
 
@@ -11,15 +11,16 @@ from sqlalchemy.orm import Mapped, aliased
 from tidings.core.database import db
 from tidings.core.statuses import ReviewStatus
 from tidings.core.title_index import TitleIndex
-from tidings.events.editor_schemas import EditorEvent
 from tidings.events.models import Event
 from tidings.review.schemas import PossibleDuplicate
 from tidings.weekends.models import Weekend
 
+DAYS_PER_BATCH = 30
 
-def find_event_duplicates(pending_events: Sequence[EditorEvent]) -> dict[UUID, PossibleDuplicate]:
+
+def find_event_duplicates() -> dict[UUID, PossibleDuplicate]:
     """Map pending event ids to a listed event. A title match takes precedence."""
-    return _match_by_venue_and_time() | _match_by_day_and_title(pending_events)
+    return _match_by_venue_and_time() | _match_by_day_and_title()
 
 
 def find_weekend_duplicate(
@@ -62,23 +63,31 @@ def _match_by_venue_and_time() -> dict[UUID, PossibleDuplicate]:
     }
 
 
-def _match_by_day_and_title(events: Sequence[EditorEvent]) -> dict[UUID, PossibleDuplicate]:
-    events_by_day: defaultdict[date, list[EditorEvent]] = defaultdict(list)
-    for event in events:
-        events_by_day[event.first_date].append(event)
-
+def _match_by_day_and_title() -> dict[UUID, PossibleDuplicate]:
+    pending_titles = _load_pending_titles()
     duplicates = {}
-    for day, ids, titles in _load_listed_titles(list(events_by_day)):
+    for day, ids, titles in _stream_listed_titles(list(pending_titles)):
         title_index = TitleIndex(titles)
-        for event in events_by_day[day]:
-            index = title_index.find_similar_title(event.title)
+        for pending_id, pending_title in pending_titles[day].items():
+            index = title_index.find_similar_title(pending_title)
             if index is not None:
                 match = PossibleDuplicate(id=UUID(ids[index]), title=titles[index], day=day)
-                duplicates[event.id] = match
+                duplicates[pending_id] = match
     return duplicates
 
 
-def _load_listed_titles(days: list[date]) -> Sequence[tuple[date, Sequence[str], Sequence[str]]]:
+def _load_pending_titles() -> dict[date, dict[UUID, str]]:
+    """Return the titles of the pending events, keyed by first date and then by id."""
+    statement = select(Event.first_date, Event.id, Event.title).where(
+        Event.status == ReviewStatus.PENDING
+    )
+    titles: defaultdict[date, dict[UUID, str]] = defaultdict(dict)
+    for first_date, event_id, title in db.session.execute(statement):
+        titles[first_date][event_id] = title
+    return titles
+
+
+def _stream_listed_titles(days: list[date]) -> Iterable[tuple[date, Sequence[str], Sequence[str]]]:
     """Return each of `days` that has listed events, with their ids and their titles.
 
     Two text arrays per day load several times faster than one row per event.
@@ -97,7 +106,7 @@ def _load_listed_titles(days: list[date]) -> Sequence[tuple[date, Sequence[str],
     statement = select(
         rows.c.day, func.array_agg(rows.c.id.cast(Text)), func.array_agg(rows.c.title)
     ).group_by(rows.c.day)
-    return db.session.execute(statement).all()
+    return db.session.execute(statement.execution_options(yield_per=DAYS_PER_BATCH))
 
 
 def _normalize_place(place: Mapped[str]) -> ColumnElement[str]:

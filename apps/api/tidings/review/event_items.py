@@ -1,8 +1,8 @@
 """Builds the review items of pending events and series."""
 
-from collections import defaultdict
-from collections.abc import Mapping
+from collections.abc import Iterator, Mapping
 from datetime import datetime
+from itertools import groupby
 from uuid import UUID
 
 from sqlalchemy import func, select
@@ -11,9 +11,11 @@ from tidings.core.database import db
 from tidings.core.statuses import ReviewStatus
 from tidings.events.editor_schemas import EditorEvent
 from tidings.events.models import Event
+from tidings.events.operations import BATCH_SIZE
 from tidings.review.duplicates import find_event_duplicates
 from tidings.review.schemas import EventReviewItem, PossibleDuplicate, SeriesReviewItem
 
+ITEM_ID = func.coalesce(Event.series_id, Event.id)
 # The fields that differ between any two dates of a series.
 OCCURRENCE_FIELDS = {
     "id",
@@ -27,39 +29,43 @@ OCCURRENCE_FIELDS = {
 
 
 def count_event_items() -> int:
-    item_id = func.coalesce(Event.series_id, Event.id)
-    statement = select(func.count(item_id.distinct())).where(Event.status == ReviewStatus.PENDING)
+    statement = select(func.count(ITEM_ID.distinct())).where(Event.status == ReviewStatus.PENDING)
     return db.session.execute(statement).scalar_one()
 
 
-def list_event_items(
+def stream_event_items(
     contacts: Mapping[UUID, str | None],
-) -> list[EventReviewItem | SeriesReviewItem]:
-    """Return one item per series or single event. `contacts` is keyed by series or event id."""
-    pending_events = _load_pending_events()
-    duplicates = find_event_duplicates(pending_events)
-    events_by_record_id: defaultdict[UUID, list[EditorEvent]] = defaultdict(list)
-    for event in pending_events:
-        events_by_record_id[event.series_id or event.id].append(event)
-    return [
-        _build_event_item(events[0], contacts.get(record_id), duplicates.get(events[0].id))
-        if len(events) == 1
-        else _build_series_item(record_id, events, contacts.get(record_id), duplicates)
-        for record_id, events in events_by_record_id.items()
-    ]
+) -> Iterator[EventReviewItem | SeriesReviewItem]:
+    """Yield one item per series or single event, oldest first.
+
+    `contacts` is keyed by series or event id.
+    """
+    duplicates = find_event_duplicates()
+    groups = groupby(_stream_pending_events(), lambda event: event.series_id or event.id)
+    for record_id, group in groups:
+        events, contact = list(group), contacts.get(record_id)
+        if len(events) == 1:
+            yield _build_event_item(events[0], contact, duplicates.get(events[0].id))
+        else:
+            yield _build_series_item(record_id, events, contact, duplicates)
 
 
-def _load_pending_events() -> list[EditorEvent]:
+def _stream_pending_events() -> Iterator[EditorEvent]:
+    """Yield the events of each item consecutively, starting with the oldest item."""
     # Plain rows validate faster than ORM instances.
     statement = (
         select(Event.__table__)
         .where(Event.status == ReviewStatus.PENDING)
-        .order_by(Event.starts_at, Event.id)
+        .order_by(
+            func.min(Event.created_at).over(partition_by=ITEM_ID),
+            func.min(Event.starts_at).over(partition_by=ITEM_ID),
+            ITEM_ID,
+            Event.starts_at,
+        )
+        .execution_options(yield_per=BATCH_SIZE)
     )
-    return [
-        EditorEvent.model_validate(row._asdict(), by_name=True, by_alias=False)
-        for row in db.session.execute(statement).all()
-    ]
+    for row in db.session.execute(statement):
+        yield EditorEvent.model_validate(row._asdict(), by_name=True, by_alias=False)
 
 
 def _build_event_item(

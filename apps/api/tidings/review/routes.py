@@ -4,10 +4,10 @@ from apiflask import APIBlueprint
 from flask import Response
 
 from tidings.auth.tokens import editor_auth
-from tidings.core.compression import serve_compressed_json
+from tidings.core.response_bodies import build_response_body, serve_body
 from tidings.core.statuses import ReviewStatus
 from tidings.review.decisions import decide_items
-from tidings.review.queue import load_review_queue
+from tidings.review.queue import render_review_queue
 from tidings.review.schemas import (
     BatchDecisionInput,
     Decision,
@@ -28,7 +28,7 @@ blueprint = APIBlueprint("review", __name__)
 @blueprint.output(ReviewQueue)
 def list_review_items() -> Response:
     """List the items that wait for a decision: cancellations, then oldest first."""
-    return serve_compressed_json(load_review_queue())
+    return serve_body(build_response_body(render_review_queue()), "application/json")
 
 
 @blueprint.post("/review/<uuid:id>/approve")

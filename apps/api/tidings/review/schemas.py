@@ -1,3 +1,4 @@
+from dataclasses import dataclass
 from datetime import date, datetime
 from typing import Annotated, Literal
 from uuid import UUID
@@ -19,12 +20,14 @@ MAX_BATCH_SIZE = 10_000
 Note = Annotated[str, Field(max_length=MAX_NOTE_LENGTH)]
 
 
-class PossibleDuplicate(ResponseSchema):
+# A queue can hold thousands, and a dataclass with slots is a tenth the size of a model.
+@dataclass(frozen=True, slots=True)
+class PossibleDuplicate:
     """A listed event that resembles a pending event, or a listed weekend for a pending weekend."""
 
     id: UUID
     title: str
-    day: date = Field(description="An island date that the two records share.")
+    day: Annotated[date, Field(description="An island date that the two records share.")]
 
 
 class BaseReviewItem(ResponseSchema):
