@@ -43,7 +43,7 @@ export function querySearchIndex(
   function searchWords(words: string[], predicate = isEligible): SearchResponse {
     const textQuery = parseTextQuery(words, localities)
     const sections = SECTION_KINDS.map((kind) =>
-      buildSection(kind, groupMatchesByRank(entriesByKind[kind].filter(predicate), textQuery)),
+      buildSection(kind, groupMatchesByRank(entriesByKind[kind], predicate, textQuery)),
     )
       .filter(({ results }) => results.length > 0)
       .sort((a, b) => a.bestRank - b.bestRank)
@@ -65,17 +65,21 @@ export function querySearchIndex(
  * Grouping instead of sorting keeps the cost linear. A series matches once: with its next date that
  * is going ahead, or else with its next date.
  */
-function groupMatchesByRank(entries: IndexEntry[], textQuery: TextQuery): SearchResult[][] {
+function groupMatchesByRank(
+  entries: IndexEntry[],
+  isEligible: (entry: IndexEntry) => boolean,
+  textQuery: TextQuery,
+): SearchResult[][] {
   const resultsByRank = Object.values(RANKS).map((): SearchResult[] => [])
   const matchesBySeriesId = new Map<string, Match>()
   for (const entry of entries) {
+    const rank = rankEntry(entry, textQuery)
+    if (rank === null || !isEligible(entry)) continue
     const { result } = entry
     const seriesId = result.kind === 'event' ? result.record.seriesId : null
     const earlierMatch = seriesId === null ? undefined : matchesBySeriesId.get(seriesId)
     if (earlierMatch && (isScheduled(earlierMatch.result) || !isScheduled(result))) continue
 
-    const rank = rankEntry(entry, textQuery)
-    if (rank === null) continue
     resultsByRank[rank]?.push(result)
     if (seriesId !== null) matchesBySeriesId.set(seriesId, { result, rank })
     if (earlierMatch) {
