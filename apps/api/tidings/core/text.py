@@ -31,6 +31,14 @@ def decode_html_entities(text: str) -> str:
     return text
 
 
+def shorten_text(text: str, max_length: int) -> str:
+    """Truncate `text` between words, so that no link is left incomplete."""
+    if len(text) <= max_length:
+        return text
+    complete_words = text[:max_length].rsplit(maxsplit=1)[0]
+    return f"{complete_words[: max_length - 2]} …"
+
+
 def _decode_entity(match: re.Match[str]) -> str:
     entity, name = match[0], match[1]
     if name.startswith("#"):

@@ -1,4 +1,7 @@
-"""Imports an uploaded file or the content of a feed."""
+"""Imports an uploaded file or the content of a feed.
+
+The parsers load on first use, so a process that imports no file saves the memory of lxml and bs4.
+"""
 
 from urllib.parse import unquote
 
@@ -11,7 +14,6 @@ from tidings.core.text import UNSTORABLE_CHARACTER_PATTERN
 from tidings.imports.errors import SourceError
 from tidings.imports.models import ImportSource
 from tidings.imports.parsing.entries import DateWindow
-from tidings.imports.parsing.files import parse_file, parse_icalendar
 from tidings.imports.reconciliation.mapping import EventMapper
 from tidings.imports.reconciliation.reconciler import reconcile_calendar
 from tidings.imports.reconciliation.records import ImportContext
@@ -19,6 +21,8 @@ from tidings.imports.schemas import ImportInput, ImportResult
 
 
 def import_file(upload: ImportInput) -> ImportResult:
+    from tidings.imports.parsing.files import parse_file
+
     mapper = EventMapper(upload.town, upload.category)
     calendar = parse_file(upload.file.read(), get_date_window(), mapper.resolve_town)
     # React Native percent-encodes the file name of a multipart upload.
@@ -28,6 +32,8 @@ def import_file(upload: ImportInput) -> ImportResult:
 
 
 def import_feed(source: ImportSource, content: bytes) -> ImportResult:
+    from tidings.imports.parsing.files import parse_icalendar
+
     calendar = parse_icalendar(content, get_date_window(), source.url)
     acquire_editor_write_lock()
     # The source may have been edited or deleted while its feed was fetched and parsed.

@@ -6,11 +6,11 @@ from collections.abc import Hashable, Iterable
 from dataclasses import dataclass, replace
 
 from tidings.core.fields import MAX_SHORT_TEXT_LENGTH
+from tidings.core.text import shorten_text
 from tidings.core.towns import TOWN_NAMES, Town
 from tidings.imports.matching.names import normalize_name
 from tidings.imports.matching.towns import find_named_town, find_zip_code_towns
 from tidings.imports.parsing.entries import SourceValues
-from tidings.imports.parsing.plain_text import shorten_text
 from tidings.venues.models import Venue
 
 # Punctuation, "at", "in", or the space before a street number.

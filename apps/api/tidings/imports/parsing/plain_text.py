@@ -9,7 +9,7 @@ from inscriptis.html_engine import Inscriptis
 from inscriptis.model.config import ParserConfig
 
 from tidings.core.fields import MAX_DESCRIPTION_LENGTH, MAX_TITLE_LENGTH
-from tidings.core.text import decode_html_entities, normalize_text
+from tidings.core.text import decode_html_entities, normalize_text, shorten_text
 
 # Only known tag names count, so that "<info@example.com>" and "ages <5" remain text.
 TAG = (
@@ -43,14 +43,6 @@ def convert_to_location(source_text: str) -> str:
 def convert_to_label(source_title: str) -> str | None:
     """Return a title for the list of skipped entries, whether or not it is valid."""
     return shorten_text(decode_html_entities(source_title).strip(), MAX_TITLE_LENGTH) or None
-
-
-def shorten_text(text: str, max_length: int) -> str:
-    """Truncate `text` between words, so that no link is left incomplete."""
-    if len(text) <= max_length:
-        return text
-    complete_words = text[:max_length].rsplit(maxsplit=1)[0]
-    return f"{complete_words[: max_length - 2]} …"
 
 
 def _convert_to_plain_text(source_text: str) -> str:

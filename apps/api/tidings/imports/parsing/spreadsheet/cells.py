@@ -4,7 +4,7 @@ from collections.abc import Callable
 from dataclasses import dataclass
 from typing import TypeVar
 
-from tidings.imports.parsing.plain_text import shorten_text
+from tidings.core.text import shorten_text
 from tidings.imports.parsing.spreadsheet.table import Column, Row
 
 # What people and programs write in a cell that has no value.
