@@ -9,7 +9,7 @@ import { Text, type TextProps } from './Text'
 const SEPARATOR_WIDTH = 13
 
 interface MetadataLineProps extends Pick<TextProps, 'variant' | 'color'> {
-  /** Strings or keyed `Text` elements. Empty parts are omitted. */
+  /** Strings or keyed `Text` elements. Empty and repeated parts are omitted. */
   parts: ReactNode[]
 }
 
@@ -24,7 +24,7 @@ export function MetadataLine({
     // Every part starts with a dot. The negative margin clips the first dot of each line.
     <View className="overflow-hidden">
       <View className="flex-row flex-wrap" style={{ marginLeft: -width }}>
-        {parts.filter(Boolean).map((part, index) => (
+        {[...new Set(parts)].filter(Boolean).map((part, index) => (
           <View key={index} className="max-w-full flex-row">
             <Text
               aria-hidden

@@ -20,7 +20,8 @@ export function EventLocationCard({ event }: { event: PublicEvent }): ReactNode 
   const isLargeText = useIsLargeText()
   const { lat, lng } = event
   const townName = TOWN_NAMES[event.town]
-  const [name, ...details] = [event.place, event.address, townName].filter(Boolean)
+  // An event that was imported without a location has its town as its place.
+  const [name, ...details] = new Set([event.place, event.address, townName].filter(Boolean))
   return (
     <Card className="p-1.5">
       {lat !== null && lng !== null && isOnMap({ lat, lng }) && (

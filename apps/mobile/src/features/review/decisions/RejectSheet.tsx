@@ -58,7 +58,7 @@ export function RejectSheet({ item, onClose, onRejected }: RejectSheetProps): Re
   return (
     <Sheet title="Reject submission" onClose={confirmClose}>
       <Text color="body-foreground" className="px-1">
-        Whoever sent “{title}” will see your note, and can fix it and send it again.
+        Whoever sent “{title}” will see your note and can try again.
       </Text>
       <TextField
         control={control}

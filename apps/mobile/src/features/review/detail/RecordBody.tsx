@@ -8,8 +8,6 @@ import { Card } from '@/components/Card'
 import { Cover } from '@/components/Cover'
 import { useIsTwoColumnLayout } from '@/components/screens/useIsTwoColumnLayout'
 import { SectionHeader } from '@/components/SectionHeader'
-import { Tag } from '@/components/Tag'
-import { formatDate } from '@/domain/dateFormats'
 import { formatCount } from '@/domain/textFormats'
 import { EventLocationCard } from '@/features/events/detail/EventLocationCard'
 import { LinkedText } from '@/features/links/LinkedText'
@@ -18,7 +16,7 @@ import { useToday } from '@/services/ClockProvider'
 
 import { getRecord, type ReviewItem } from '../reviewItem'
 import { FieldList } from './FieldList'
-import { listExceptionFields, listRecordFields } from './recordFields'
+import { listExceptionFields, listMonthFields, listRecordFields } from './recordFields'
 
 /** Everything that approving `item` publishes, and the submitter's contact. */
 export function RecordBody({ item }: { item: ReviewItem }): ReactNode {
@@ -72,11 +70,7 @@ function SeriesDates({ item }: { item: SeriesReviewItem }): ReactNode {
   return (
     <>
       <SectionHeader title={formatCount(item.occurrenceDates.length, 'date')} />
-      <View className="flex-row flex-wrap gap-1.5">
-        {item.occurrenceDates.map((date, index) => (
-          <Tag key={index} label={formatDate(date)} />
-        ))}
-      </View>
+      <FieldList fields={listMonthFields(item.occurrenceDates)} />
       {item.exceptions.length > 0 && <SectionHeader title="Dates that differ" />}
       {item.exceptions.map((exception) => (
         <FieldList key={exception.id} fields={listExceptionFields(exception, item.event)} />

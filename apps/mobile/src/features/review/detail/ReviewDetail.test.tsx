@@ -49,6 +49,12 @@ it('shows the pin of an event on the map', async () => {
   expect(screen.getByRole('img', { name: /a pin in Edgartown/ })).toBeOnTheScreen()
 })
 
+it('names the town once when it is also the place', async () => {
+  await renderDetail(buildEventItem({ place: 'Edgartown' }))
+
+  expect(screen.getAllByText('Edgartown')).toHaveLength(1)
+})
+
 it('shows the listed and the proposed value of a source update', async () => {
   await renderDetail(
     buildSourceUpdateItem({ place: 'Town Hall' }, { changedDetails: ['location'] }),
@@ -56,6 +62,15 @@ it('shows the listed and the proposed value of a source update', async () => {
 
   expect(screen.getByText('Old Whaling Church Edgartown')).toBeOnTheScreen()
   expect(screen.getByText('Town Hall Edgartown')).toBeOnTheScreen()
+})
+
+it('groups the dates of a series by month', async () => {
+  const occurrenceDates = ['2027-07-20', '2027-07-27', '2027-08-03']
+
+  await renderDetail(buildSeriesItem({ occurrenceDates }))
+
+  expect(screen.getByText('Tue 20, Tue 27')).toBeOnTheScreen()
+  expect(screen.getByText('Tue 3')).toBeOnTheScreen()
 })
 
 it('shows the details in which one date of a series differs', async () => {

@@ -1,5 +1,6 @@
 // The labeled values that the detail of a review item lists.
 import type { LucideIcon } from 'lucide-react-native'
+import CalendarDays from 'lucide-react-native/icons/calendar-days'
 import CalendarX from 'lucide-react-native/icons/calendar-x'
 import Clock from 'lucide-react-native/icons/clock'
 import FileText from 'lucide-react-native/icons/file-text'
@@ -12,7 +13,8 @@ import Type from 'lucide-react-native/icons/type'
 
 import type { EditorEvent, EventDetail } from '@/api/generated/types.gen'
 import { zEventDetail } from '@/api/generated/zod.gen'
-import type { IsoDate } from '@/domain/dates'
+import { formatDate } from '@/domain/dateFormats'
+import { getMonth, type IsoDate } from '@/domain/dates'
 import { EVENT_CATEGORY_ICONS } from '@/features/events/eventCategories'
 
 import { EVENT_DETAIL_LABELS, formatEventDetail } from '../eventDetails'
@@ -48,12 +50,24 @@ export function listRecordFields(item: ReviewItem, today: IsoDate): Field[] {
   ]
 }
 
-/** Each detail in which `exception` differs from `firstEvent`, which always includes the time. */
+/** A field for each month of `dates`, with a value such as "Tue 13, Tue 20". */
+export function listMonthFields(dates: IsoDate[]): Field[] {
+  return [...new Set(dates.map(getMonth))].map((month) => ({
+    icon: CalendarDays,
+    label: formatDate(month, 'monthYear'),
+    value: dates
+      .filter((date) => getMonth(date) === month)
+      .map((date) => `${formatDate(date, 'shortWeekday')}\u00A0${formatDate(date, 'dayOfMonth')}`)
+      .join(', '),
+  }))
+}
+
+/** The time of `exception`, followed by each detail in which it differs from `firstEvent`. */
 export function listExceptionFields(exception: EditorEvent, firstEvent: EditorEvent): Field[] {
-  return zEventDetail.options
-    .filter(
-      (detail) => formatEventDetail(exception, detail) !== formatEventDetail(firstEvent, detail),
-    )
+  const changedDetails = zEventDetail.options.filter(
+    (detail) => formatEventDetail(exception, detail) !== formatEventDetail(firstEvent, detail),
+  )
+  return [...new Set<EventDetail>(['time', ...changedDetails])]
     .map((detail) => toEventField(exception, detail))
     .map(({ icon, label, value }) => ({ icon, label, value: value || 'None' }))
 }

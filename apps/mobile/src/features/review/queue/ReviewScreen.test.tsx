@@ -46,6 +46,12 @@ describe('list', () => {
     expect(listTitles()).toEqual(['Porch Poetry'])
   })
 
+  it('names the town once when it is also the place', async () => {
+    await renderReview([buildEventItem({ place: 'Edgartown' })])
+
+    expect(screen.getAllByText('Edgartown')).toHaveLength(1)
+  })
+
   it('opens the organizer’s site of a projected weekend', async () => {
     const { services } = await renderReview([PROJECTED_WEEKEND])
 
@@ -75,6 +81,14 @@ describe('single decision', () => {
     expect(getRequestBodies('post', '/review/reopen')).toEqual([
       { items: [{ id: SUBMISSION.id, updatedAt: DECIDED_AT }] },
     ])
+  })
+
+  it('lists the item again after Undo', async () => {
+    await renderReview([SUBMISSION])
+    await pressButton('Approve Porch Poetry')
+
+    await pressButton('Undo')
+
     expect(listTitles()).toEqual(['Porch Poetry'])
   })
 
