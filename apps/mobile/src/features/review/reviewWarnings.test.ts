@@ -16,7 +16,7 @@ it.each([
     'Looks like “Band Night”, already listed',
     buildEventItem({}, { possibleDuplicate: { title: 'Band Night' } }),
   ],
-  ['Not a place we know. Check the town.', buildEventItem({}, { isLocationUnmatched: true })],
+  ['Unknown place. Check the town.', buildEventItem({}, { isLocationUnmatched: true })],
   ['Projected dates. Check with the organizer.', buildWeekendItem({ hasProjectedDates: true })],
   [
     'Canceled at its source. Approving marks it Canceled.',

@@ -35,7 +35,7 @@ export function listWarnings(item: ReviewItem): ReviewWarning[] {
     warnings.push({ icon: Copy, message })
   }
   if (item.isLocationUnmatched) {
-    warnings.push({ icon: MapPinOff, message: 'Not a place we know. Check the town.' })
+    warnings.push({ icon: MapPinOff, message: 'Unknown place. Check the town.' })
   }
   if (item.kind === 'series' && item.exceptions.length > 0) {
     const message = `${formatCount(item.exceptions.length, 'date differs', 'dates differ')} from the rest`

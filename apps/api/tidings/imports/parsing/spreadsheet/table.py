@@ -116,9 +116,7 @@ def _find_header(text: str) -> Header:
                 _check_unique_columns(names, column_indexes)
                 return Header(number, separator, values, column_indexes)
             closest_columns = max(closest_columns, set(column_indexes), key=len)
-    raise SourceError(
-        f"{_describe_missing_columns(closest_columns)} The template shows the layout."
-    )
+    raise SourceError(f"{_describe_missing_columns(closest_columns)} See the template.")
 
 
 def _describe_missing_columns(found_columns: set[Column]) -> str:

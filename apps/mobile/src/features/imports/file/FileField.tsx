@@ -52,8 +52,8 @@ export function FileField({ form }: { form: UseFormReturn<ImportFormValues> }): 
           </Text>
           <Text variant="metadata" color="muted-foreground" className="text-center">
             {file
-              ? joinParts([formatFileSize(file.byteCount), 'Tap to choose another'])
-              : `iCalendar (.ics) or CSV, up to ${MAX_FILE_MEGABYTES} MB`}
+              ? joinParts([formatFileSize(file.byteCount), 'Tap to change'])
+              : joinParts(['iCalendar (.ics) or CSV', `Up to ${MAX_FILE_MEGABYTES} MB`])}
           </Text>
         </Pressable>
       </Card>

@@ -15,9 +15,9 @@ import { PreviewNotice } from './PreviewNotice'
 import { PreviewProgress } from './PreviewProgress'
 
 const OUTCOME_DESCRIPTIONS: Record<Outcome, string> = {
-  new: 'These will wait in Review until you approve them.',
-  changed: 'Visitors won’t see a change until you approve it.',
-  unchanged: 'These came in earlier and will stay as they are.',
+  new: 'These will wait for you in Review.',
+  changed: 'Visitors see a change once you approve it.',
+  unchanged: 'These came in earlier and won’t change.',
   skipped: 'These will be left out.',
 }
 

@@ -155,7 +155,7 @@ describe('the preview', () => {
   it('offers no import when nothing is new or changed', async () => {
     await renderPreview({ result: buildImportResult({ unchanged: [buildImportedItem()] }) })
 
-    expect(screen.getByText('There’s nothing new to import from this file.')).toBeOnTheScreen()
+    expect(screen.getByText('There’s nothing new in this file.')).toBeOnTheScreen()
     expect(screen.queryByRole('button', { name: /^Import/ })).toBeNull()
   })
 

@@ -13,15 +13,15 @@ export function ImportSteps(): ReactNode {
   return (
     <ScrollScreen title="How it works" parentHref="/editor">
       <IllustratedCard
-        illustrationKey="ferry"
-        title="A whole season in one trip"
-        message="Ask a venue for its calendar file or spreadsheet, and skip the retyping."
+        illustrationKey="lanterns"
+        title="A whole season at once"
+        message="Ask a venue for its calendar, and skip the retyping."
       />
       <RowGroup>
         <InfoRow
           icon={Eye}
           title="Preview first"
-          message="See what’s new, changed and skipped before anything is saved."
+          message="See what’s new or changed before anything is saved."
         />
         <InfoRow
           icon={CheckCheck}
@@ -31,7 +31,7 @@ export function ImportSteps(): ReactNode {
         <InfoRow
           icon={Repeat}
           title="Import again anytime"
-          message="The same event never comes in twice, and your corrections stay."
+          message="Only the changes come in, and your corrections stay."
         />
       </RowGroup>
     </ScrollScreen>

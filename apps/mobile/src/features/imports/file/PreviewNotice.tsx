@@ -17,7 +17,7 @@ export function PreviewNotice({
   outcome: Outcome
 }): ReactNode {
   if (result.counts.new + result.counts.changed === 0) {
-    return <Notice icon={Info} message="There’s nothing new to import from this file." />
+    return <Notice icon={Info} message="There’s nothing new in this file." />
   }
   const unmatchedCount = result.new.filter((item) => item.isLocationUnmatched).length
   if (outcome !== 'new' || unmatchedCount === 0) return null

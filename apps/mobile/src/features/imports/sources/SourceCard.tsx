@@ -60,10 +60,10 @@ export function SourceCard({
           </Text>
           <Text variant="cardTitle">{source.name}</Text>
           <Text variant="metadata" color="muted-foreground" numberOfLines={1}>
-            {source.url}
+            {source.url.replace(/^https?:\/\//, '')}
           </Text>
           {Boolean(resultText) && (
-            <View className="flex-row gap-1.5 pt-2">
+            <View className="flex-row items-center gap-1.5 pt-2">
               <Icon icon={counts ? CircleCheck : CircleAlert} size={18} color={resultColor} />
               <Text variant="metadataStrong" color={resultColor} className="flex-1">
                 {resultText}

@@ -40,7 +40,7 @@ export function SourceForm({ record }: { record: EditorImportSource | undefined 
   }: SaveRequest<SourceValues>): Promise<EditorImportSource> {
     const body = { ...toSourceInput(values), updatedAt }
     const { data: source } = await saveImportSource({ path: { id }, body })
-    // Saving does not fetch the feed, and the next scheduled refresh can be hours away.
+    // Saving does not fetch the feed, and the next scheduled refresh can be 15 minutes later.
     if (source.url !== record?.url) refresh.mutate(id)
     return source
   }

@@ -27,7 +27,7 @@ export function SourceListScreen(): ReactNode {
     <RecordSplitView selection={selection} recordType={SOURCE_TYPE} Form={SourceForm}>
       <ListScreen
         title="Import sources"
-        subtitle="New and changed events wait in Review."
+        subtitle="Venues’ calendars, checked hourly"
         parentHref="/editor"
         actions={
           <Button

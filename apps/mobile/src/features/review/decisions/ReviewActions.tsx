@@ -6,6 +6,7 @@ import { View } from 'react-native'
 
 import { approveReviewItem, rejectReviewItem } from '@/api/generated/sdk.gen'
 import { Button } from '@/components/Button'
+import { useIsCompactList, useIsWideWindow } from '@/components/screens/layout'
 
 import { getEditHref, getRecord, type ReviewItem } from '../reviewItem'
 import { useDecisionHandlers } from './useDecisionHandlers'
@@ -20,6 +21,8 @@ interface ReviewActionsProps {
 /** Holds the state of a pending request, so a recycled list cell must key it by `item.id`. */
 export function ReviewActions({ item, onRequestNote, onDecided }: ReviewActionsProps): ReactNode {
   const { handleSuccess, handleError } = useDecisionHandlers()
+  const isWideWindow = useIsWideWindow()
+  const isSmallPhone = useIsCompactList() && !isWideWindow
   const { title } = getRecord(item)
   const subject = item.kind === 'sourceUpdate' ? `the update to “${title}”` : `“${title}”`
   const request = { path: { id: item.id }, body: { updatedAt: item.updatedAt } }
@@ -65,7 +68,7 @@ export function ReviewActions({ item, onRequestNote, onDecided }: ReviewActionsP
       <Button
         label="Approve"
         accessibilityLabel={`Approve ${title}`}
-        icon={Check}
+        icon={isSmallPhone ? undefined : Check}
         size="medium"
         isPending={approval.isPending}
         isDisabled={rejection.isPending}

@@ -6,18 +6,24 @@ import { Button } from '@/components/Button'
 import { Chip } from '@/components/Chip'
 import type { Option } from '@/components/Option'
 import { OptionSheet } from '@/components/OptionSheet'
+import { useListPaneWidth } from '@/components/screens/layout'
 import { formatNumber } from '@/domain/textFormats'
+import { useAccessibilityState } from '@/services/accessibility'
 
 import type { SortOrder } from './queueFilters'
 import type { FilteredQueue } from './useFilteredQueue'
 
 const SORT_OPTIONS: Option<SortOrder>[] = [
-  { value: 'oldest', label: 'Oldest first' },
-  { value: 'soonest', label: 'Soonest first' },
+  { value: 'oldest', label: 'Oldest' },
+  { value: 'soonest', label: 'Soonest' },
 ]
+/** The list width at which the full labels fit in one row, at the default text size. */
+const MIN_FULL_LABELS_WIDTH = 375
 
 export function QueueControls({ queue }: { queue: FilteredQueue }): ReactNode {
   const [isSourceSheetOpen, setIsSourceSheetOpen] = useState(false)
+  const { fontScale } = useAccessibilityState()
+  const hasFullLabels = useListPaneWidth() >= MIN_FULL_LABELS_WIDTH * fontScale
   const sourceOptions = [...queue.itemCountsBySource].map(([sourceName, itemCount]) => ({
     value: sourceName,
     label: `${sourceName} (${formatNumber(itemCount)})`,
@@ -30,7 +36,7 @@ export function QueueControls({ queue }: { queue: FilteredQueue }): ReactNode {
           <Chip
             key={value}
             role="radio"
-            label={label}
+            label={hasFullLabels ? `${label} first` : label}
             isSelected={value === queue.sortOrder}
             onPress={() => queue.setSortOrder(value)}
           />

@@ -14,6 +14,7 @@ import { ReviewSummary } from './ReviewSummary'
 
 interface ReviewCardProps {
   item: ReviewItem
+  /** True if the detail pane shows `item`. */
   isSelected: boolean
   onPress: () => void
 }
@@ -46,22 +47,27 @@ export function ReviewCard({
   )
 }
 
-export function ReviewCheckboxCard({ item, isSelected, onPress }: ReviewCardProps): ReactNode {
+export function ReviewCheckboxCard({
+  item,
+  isSelected,
+  isChecked,
+  onPress,
+}: ReviewCardProps & { isChecked: boolean }): ReactNode {
   return (
-    <Card>
+    <Card isSelected={isSelected}>
       <Pressable
         role="checkbox"
-        aria-checked={isSelected}
+        aria-checked={isChecked}
         onPress={() => onPress()}
         className="flex-row gap-3 p-4 active:opacity-60"
       >
         <View
           className={clsx(
             'mt-6 size-7 items-center justify-center rounded-full',
-            isSelected ? 'bg-primary' : 'border-[1.5px] border-muted-foreground',
+            isChecked ? 'bg-primary' : 'border-[1.5px] border-muted-foreground',
           )}
         >
-          {isSelected && <Icon icon={Check} size={17} color="primary-foreground" />}
+          {isChecked && <Icon icon={Check} size={17} color="primary-foreground" />}
         </View>
         <View className="flex-1">
           <ReviewSummary item={item} />

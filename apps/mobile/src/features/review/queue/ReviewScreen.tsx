@@ -62,7 +62,8 @@ export function ReviewScreen(): ReactNode {
     return isSelecting ? (
       <ReviewCheckboxCard
         item={item}
-        isSelected={selection.isSelected(item)}
+        isSelected={item.id === detailItem?.id}
+        isChecked={selection.isSelected(item)}
         onPress={() => toggleItem(item)}
       />
     ) : (
