@@ -27,7 +27,11 @@ export default defineConfig({
   timeout: 90_000,
   expect: { timeout: 15_000 },
   use: {
-    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
+    launchOptions: {
+      executablePath: findChromium(),
+      // A screenshot could otherwise be taken during a scroll animation.
+      args: ['--disable-gpu', '--disable-smooth-scrolling'],
+    },
     actionTimeout: 20_000,
     viewport: PHONE,
     // A device zone other than the island's.
