@@ -49,6 +49,8 @@ export function Text({
       className={clsx(classes, className)}
       style={[{ color: colors[color] }, style]}
       maxFontSizeMultiplier={FONT_SIZES[size].maxScale}
+      // Avoids a single word on a paragraph's last line, as a native label does.
+      lineBreakStrategyIOS="standard"
       {...props}
     >
       {typeof children === 'string' ? applyLineBreakRules(children, isLargeText) : children}

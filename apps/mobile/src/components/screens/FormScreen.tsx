@@ -1,3 +1,4 @@
+import { clsx } from 'clsx'
 import { createContext, type PropsWithChildren, type ReactNode, useCallback, useRef } from 'react'
 import { View } from 'react-native'
 import {
@@ -47,7 +48,10 @@ export function FormScreen({
         onScroll={handleScroll}
       >
         <View ref={contentRef} collapsable={false} className="grow">
-          <ContentColumn className="grow gap-4 pt-1" style={{ paddingBottom }}>
+          <ContentColumn
+            className={clsx('grow gap-4', !isDetailPane && 'pt-1')}
+            style={{ paddingBottom }}
+          >
             {isDetailPane && <ScreenHeading {...screenProps} />}
             <ScrollToFieldContext value={scrollToField}>{children}</ScrollToFieldContext>
           </ContentColumn>
