@@ -56,6 +56,15 @@ it('counts the items that start from today through the seventh day', () => {
   expect(formatQueueSummary(items, TODAY)).toBe('4 waiting, 2 of them within a week')
 })
 
+it.each([
+  [1, '1 waiting, within a week'],
+  [3, '3 waiting, all within a week'],
+])('does not repeat a count of %i when every item starts within a week', (length, expected) => {
+  const items = Array.from({ length }, () => buildEventItem())
+
+  expect(formatQueueSummary(items, TODAY)).toBe(expected)
+})
+
 it('counts the selected items that have warnings', () => {
   const items = [buildEventItem(), buildEventItem({}, { isLocationUnmatched: true })]
 

@@ -17,8 +17,8 @@ export function formatQueueSummary(items: ReviewItem[], today: IsoDate): string 
   const urgentCount = items
     .map(getStart)
     .filter(({ date }) => date >= today && date <= lastDate).length
-  const urgentText =
-    items.length === 1 ? 'within a week' : `${formatNumber(urgentCount)} of them within a week`
+  const countText = urgentCount === items.length ? 'all' : `${formatNumber(urgentCount)} of them`
+  const urgentText = items.length === 1 ? 'within a week' : `${countText} within a week`
   return joinParts([`${formatNumber(items.length)} waiting`, urgentCount > 0 && urgentText], ', ')
 }
 

@@ -17,7 +17,7 @@ it.each([
     buildEventItem({}, { possibleDuplicate: { title: 'Band Night' } }),
   ],
   ['Unknown place. Check the town.', buildEventItem({}, { isLocationUnmatched: true })],
-  ['Projected dates. Check with the organizer.', buildWeekendItem({ hasProjectedDates: true })],
+  ['Projected dates. Please check.', buildWeekendItem({ hasProjectedDates: true })],
   [
     'Canceled at its source. Approving marks it Canceled.',
     buildSourceUpdateItem({}, { change: 'canceled' }),

@@ -28,7 +28,7 @@ export function listWarnings(item: ReviewItem): ReviewWarning[] {
     warnings.push({ icon: CalendarX, message, variant: 'destructive' })
   }
   if (hasProjectedDates(item)) {
-    warnings.push({ icon: CalendarClock, message: 'Projected dates. Check with the organizer.' })
+    warnings.push({ icon: CalendarClock, message: 'Projected dates. Please check.' })
   }
   if (item.possibleDuplicate) {
     const message = `Looks like “${item.possibleDuplicate.title}”, already listed`

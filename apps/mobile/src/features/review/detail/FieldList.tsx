@@ -44,9 +44,12 @@ export function FieldListSkeleton(): ReactNode {
       <SkeletonBlock className="my-2 h-9 w-3/4 rounded-full" />
       <RowGroup>
         {[0, 1, 2, 3].map((index) => (
-          <View key={index} className="gap-2.5 p-4">
-            <SkeletonBlock className="h-3 w-14 rounded-full" />
-            <SkeletonBlock className="h-4 w-3/5 rounded-full" />
+          <View key={index} className={ROW_CLASSES}>
+            <SkeletonBlock className="size-5 rounded-full" />
+            <View className="flex-1 gap-2.5 py-1">
+              <SkeletonBlock className="h-3 w-14 rounded-full" />
+              <SkeletonBlock className="h-4 w-3/5 rounded-full" />
+            </View>
           </View>
         ))}
       </RowGroup>

@@ -126,7 +126,7 @@ describe('after a refetch changes the item', () => {
   })
 
   it('approves the new version once the editor has opened it', async () => {
-    await pressButton('This just changed. See the latest')
+    await pressButton('See the latest')
 
     await pressButton('Approve Porch Poetry')
 

@@ -23,7 +23,7 @@ import { SourceChanges } from '../SourceChanges'
 import { RecordBody } from './RecordBody'
 import { useSeenItem } from './useSeenItem'
 
-const STALE_LABEL = 'This just changed. See the latest'
+const STALE_MESSAGE = 'This changed a moment ago.'
 
 interface ReviewDetailProps {
   item: ReviewItem
@@ -40,11 +40,11 @@ export function ReviewDetail({
   onDecided,
 }: ReviewDetailProps): ReactNode {
   const { item, isStale, showLatestVersion } = useSeenItem(queueItem)
-  useAnnouncement(isStale ? STALE_LABEL : undefined)
+  useAnnouncement(isStale ? STALE_MESSAGE : undefined)
 
   const footer = isStale ? (
     <Button
-      label={STALE_LABEL}
+      label="See the latest"
       icon={RefreshCw}
       onPress={showLatestVersion}
       className="shrink grow"
@@ -61,6 +61,7 @@ export function ReviewDetail({
       parentHref="/editor/review"
       footer={(hasActions || isStale) && footer}
     >
+      {isStale && <Notice icon={RefreshCw} message={STALE_MESSAGE} />}
       {listWarnings(item).map((warning) => (
         <Notice key={warning.message} {...warning} />
       ))}
