@@ -5,7 +5,8 @@ from dataclasses import dataclass
 from typing import TypeVar
 
 from tidings.core.text import shorten_text
-from tidings.imports.parsing.spreadsheet.table import Column, Row
+from tidings.imports.parsing.spreadsheet.header import Column
+from tidings.imports.parsing.spreadsheet.table import Row
 
 # What people and programs write in a cell that has no value.
 PLACEHOLDERS = {"-", "--", "–", "—", "n/a", "#n/a", "na", "nan", "none", "null"}

@@ -34,7 +34,8 @@ from tidings.imports.parsing.plain_text import (
     convert_to_location,
 )
 from tidings.imports.parsing.spreadsheet.cells import get_cell
-from tidings.imports.parsing.spreadsheet.table import Column, Row, read_rows
+from tidings.imports.parsing.spreadsheet.header import Column
+from tidings.imports.parsing.spreadsheet.table import Row, read_rows
 from tidings.imports.parsing.spreadsheet.timing import TimingReader
 
 URL_ADAPTER: TypeAdapter[str | None] = TypeAdapter(OptionalWebUrl)

@@ -3,7 +3,7 @@
 import csv
 import io
 
-from tidings.imports.parsing.spreadsheet.table import Column
+from tidings.imports.parsing.spreadsheet.header import Column
 
 # The date is in the past, so an example row that is left in the file is never imported.
 EXAMPLE_ROW = {

@@ -9,7 +9,8 @@ from tidings.core.island_time import combine_island_time
 from tidings.imports.parsing.entries import Timing
 from tidings.imports.parsing.spreadsheet.cells import Cell, get_cell
 from tidings.imports.parsing.spreadsheet.dates import is_day_first, parse_date, split_date_and_time
-from tidings.imports.parsing.spreadsheet.table import Column, Row
+from tidings.imports.parsing.spreadsheet.header import Column
+from tidings.imports.parsing.spreadsheet.table import Row
 from tidings.imports.parsing.spreadsheet.times import (
     parse_time,
     split_time_range,
