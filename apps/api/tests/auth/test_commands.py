@@ -3,10 +3,10 @@ import pytest
 
 @pytest.fixture
 def run_command(app):
-    def invoke(*arguments, stdin=None):
+    def invoke_command(*arguments, stdin=None):
         return app.test_cli_runner().invoke(args=["editors", *arguments], input=stdin)
 
-    return invoke
+    return invoke_command
 
 
 def test_create_takes_the_password_as_an_option(run_command, sign_in, password):

@@ -1,4 +1,4 @@
-"""Walks every operation in openapi.json. One that is not listed here must require a token."""
+"""Checks every operation in openapi.json. One that is not listed here must require a token."""
 
 import json
 import re

@@ -9,12 +9,12 @@ WEEKLY_DATES = ("2027-10-26", "2027-11-02", "2027-11-09")
 
 @pytest.fixture
 def put_series(editor_client):
-    def put(dates=WEEKLY_DATES, **fields):
+    def send_request(dates=WEEKLY_DATES, **fields):
         event = build_event_body(title="Story Time", startsAt="2027-10-26T10:30-04:00") | fields
         body = {"event": event, "occurrenceDates": dates}
         return editor_client.put(f"/series/{SERIES_ID}", json=body)
 
-    return put
+    return send_request
 
 
 @pytest.fixture

@@ -10,10 +10,10 @@ def events(put_series):
 
 @pytest.fixture
 def put_event(editor_client):
-    def put(event, scope, **fields):
+    def send_request(event, scope, **fields):
         return editor_client.put(f"/events/{event['id']}?scope={scope}", json=event | fields)
 
-    return put
+    return send_request
 
 
 def test_single_scope_cancels_one_date(events, put_event, get_series_values):

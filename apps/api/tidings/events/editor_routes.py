@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from apiflask import APIBlueprint, EmptySchema
+from apiflask import APIBlueprint
 
 from tidings.auth.tokens import editor_auth
 from tidings.core.content_revision import commit_public_changes
@@ -55,12 +55,11 @@ def save_event(id: UUID, query: EventScopeQuery, body: EventInput) -> Event:
 @blueprint.delete("/events/<uuid:id>")
 @blueprint.auth_required(editor_auth)
 @blueprint.input(EventScopeQuery, location="query", arg_name="query")
-@blueprint.output(EmptySchema, status_code=204)
-def delete_event(id: UUID, query: EventScopeQuery) -> str:
+@blueprint.output({}, status_code=204)
+def delete_event(id: UUID, query: EventScopeQuery) -> None:
     """Delete an event."""
     if query.scope == "following":
         delete_event_and_following(id)
     else:
         delete_record(Event, id)
     commit_public_changes()
-    return ""

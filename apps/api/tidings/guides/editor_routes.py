@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from apiflask import APIBlueprint, EmptySchema
+from apiflask import APIBlueprint
 
 from tidings.auth.tokens import editor_auth
 from tidings.core.content_revision import commit_public_changes
@@ -44,9 +44,8 @@ def save_guide(id: UUID, body: GuideInput) -> Guide:
 
 @blueprint.delete("/guides/<uuid:id>")
 @blueprint.auth_required(editor_auth)
-@blueprint.output(EmptySchema, status_code=204)
-def delete_guide(id: UUID) -> str:
+@blueprint.output({}, status_code=204)
+def delete_guide(id: UUID) -> None:
     """Delete a guide."""
     delete_record(Guide, id)
     commit_public_changes()
-    return ""

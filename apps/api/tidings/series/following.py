@@ -29,7 +29,7 @@ def upsert_event_and_following(event_id: UUID, body: EventInput) -> Event:
     If the event moves to another date, the later events move by the same number of days.
     """
     event = find_for_update(Event, event_id)
-    # A stale version is a retry or a conflict, which upsert_event tells apart.
+    # A stale version is a retry or a conflict, which upsert_event distinguishes.
     if event and is_current_version(event.updated_at, body.updated_at):
         field_names = _select_copied_fields(event, body)
         date_offset = body.first_date - event.first_date

@@ -64,7 +64,7 @@ def _get_version(events: Sequence[Event]) -> datetime:
 
 
 def _get_reference_event(events: Sequence[Event]) -> Event:
-    """Return the first pending event, which the review queue shows, else the first listed one."""
+    """Return the first pending event, as the review queue does, else the first approved one."""
     return min(events, key=lambda event: REFERENCE_STATUS_ORDER.index(event.status))
 
 

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from apiflask import APIBlueprint, EmptySchema
+from apiflask import APIBlueprint
 
 from tidings.auth.tokens import editor_auth
 from tidings.core.content_revision import commit_public_changes
@@ -45,9 +45,8 @@ def save_venue(id: UUID, body: VenueInput) -> Venue:
 
 @blueprint.delete("/venues/<uuid:id>")
 @blueprint.auth_required(editor_auth)
-@blueprint.output(EmptySchema, status_code=204)
-def delete_venue(id: UUID) -> str:
+@blueprint.output({}, status_code=204)
+def delete_venue(id: UUID) -> None:
     """Delete a venue."""
     delete_record(Venue, id)
     commit_public_changes()
-    return ""

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from apiflask import APIBlueprint, EmptySchema
+from apiflask import APIBlueprint
 
 from tidings.auth.tokens import editor_auth
 from tidings.core.content_revision import commit_public_changes
@@ -48,9 +48,8 @@ def save_weekend(id: UUID, body: WeekendInput) -> Weekend:
 
 @blueprint.delete("/weekends/<uuid:id>")
 @blueprint.auth_required(editor_auth)
-@blueprint.output(EmptySchema, status_code=204)
-def delete_weekend(id: UUID) -> str:
+@blueprint.output({}, status_code=204)
+def delete_weekend(id: UUID) -> None:
     """Delete a weekend and its schedule. Linked events remain."""
     unlink_and_delete_weekend(id)
     commit_public_changes()
-    return ""
