@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native'
 import { enterText, pressButton } from '@tests/actions'
-import { createFakeServices } from '@tests/fakeServices'
+import { renderAsEditor } from '@tests/editorRecords'
 import { getRequestBodies, mockApi } from '@tests/mockApi'
 import { renderApp } from '@tests/renderApp'
 
@@ -57,8 +57,7 @@ describe('password reset', () => {
 
 describe('password change', () => {
   async function submitNewPassword(newPassword) {
-    const services = createFakeServices({ token: 'old-token' })
-    await renderApp('/editor/password', { services })
+    const { services } = await renderAsEditor('/editor/password')
     await enterText('Current password', 'an old password')
     await enterText('New password', newPassword)
     await pressButton('Change password')

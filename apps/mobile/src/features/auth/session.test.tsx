@@ -130,14 +130,21 @@ describe('a 401', () => {
 })
 
 describe('sign-out', () => {
-  it('revokes and clears the token', async () => {
-    const { services } = await renderSignedInHome()
+  it('revokes the token on the server', async () => {
+    await renderSignedInHome()
 
     await pressButton('Sign out')
 
     expect(mockApi.history.post).toMatchObject([
       { url: '/auth/logout', headers: { Authorization: 'Bearer old-token' } },
     ])
+  })
+
+  it('clears the token', async () => {
+    const { services } = await renderSignedInHome()
+
+    await pressButton('Sign out')
+
     expect(await services.tokenStore.getToken()).toBeNull()
   })
 

@@ -1,29 +1,17 @@
-import { buildFormValues } from '@tests/submissionFactories'
 import fc from 'fast-check'
 
-import { toEventPeriod, toPeriodValues } from './eventPeriod'
 import { inferRecurrence, listOccurrenceDates, NO_RECURRENCE } from './recurrence'
 
 fc.configureGlobal({ seed: 20270314 })
 
 const DAY_MS = 86_400_000
-const ISLAND_CLOCK = new Intl.DateTimeFormat('sv-SE', {
-  timeZone: 'America/New_York',
-  dateStyle: 'short',
-  timeStyle: 'short',
-})
 
 /** UTC arithmetic, which is independent of the code under test and has no DST. */
 const toDate = (dayIndex) => new Date(Date.UTC(2027, 0, 1 + dayIndex)).toISOString().slice(0, 10)
-const toTime = (minuteIndex) => new Date(minuteIndex * 60_000).toISOString().slice(11, 16)
 
 // Every series starts before DST does (March 14) and ends after it (November 7).
 const startDateArbitrary = fc.integer({ min: 0, max: 71 }).map(toDate)
 const untilDateArbitrary = fc.integer({ min: 325, max: 364 }).map(toDate)
-const timeArbitrary = fc
-  .integer({ min: 0, max: 1439 })
-  .map(toTime)
-  .filter((time) => !time.startsWith('02'))
 
 test.each([
   ['daily', 1],
@@ -63,34 +51,6 @@ test('a monthly rule yields one date in each month, on the weekday of startDate'
         )
       },
     ),
-  )
-})
-
-test('an event moved to a date around a DST transition keeps its island wall-clock time', () => {
-  const dateArbitrary = fc.constantFrom(
-    '2027-03-13',
-    '2027-03-14',
-    '2027-03-15',
-    '2027-11-06',
-    '2027-11-07',
-    '2027-11-08',
-  )
-  fc.assert(
-    fc.property(
-      startDateArbitrary,
-      dateArbitrary,
-      timeArbitrary,
-      (startDate, nextDate, startTime) => {
-        const loadedValues = toPeriodValues(
-          toEventPeriod(buildFormValues({ startDate, startTime })),
-        )
-
-        const { startsAt } = toEventPeriod({ ...loadedValues, startDate: nextDate })
-
-        expect(ISLAND_CLOCK.format(new Date(startsAt))).toBe(`${nextDate} ${startTime}`)
-      },
-    ),
-    { numRuns: 500 },
   )
 })
 

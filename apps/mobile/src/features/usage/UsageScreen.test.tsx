@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import { pressButton, pressControl } from '@tests/actions'
-import { createFakeServices } from '@tests/fakeServices'
+import { renderAsEditor } from '@tests/editorRecords'
 import { mockApi } from '@tests/mockApi'
-import { renderApp } from '@tests/renderApp'
 
 const buildCounts = (screenView, visitTap) => ({ screenView, visitTap, filterUsed: 0 })
 
@@ -21,7 +20,7 @@ const REPORT = {
 
 function renderUsage(report = REPORT) {
   mockApi.onGet('/editor/usage').reply(200, report)
-  return renderApp('/editor/usage', { services: createFakeServices({ token: 'token' }) })
+  return renderAsEditor('/editor/usage')
 }
 
 it('names the busiest day in the accessible name of the chart', async () => {

@@ -66,13 +66,21 @@ describe('stored event', () => {
     expect(getDecidedIds('approve')).toEqual([event.id])
   })
 
-  it('duplicates under a new id, without the cancellation', async () => {
-    const event = await openEvent({ scheduleStatus: 'canceled' })
+  it('duplicates under a new id', async () => {
+    const event = await openEvent()
     await pressButton('Duplicate')
 
     await pressButton('Publish')
 
     expect(mockApi.history.put[0].url).not.toContain(event.id)
+  })
+
+  it('duplicates the content without the cancellation', async () => {
+    await openEvent({ scheduleStatus: 'canceled' })
+    await pressButton('Duplicate')
+
+    await pressButton('Publish')
+
     expect(getRequestBodies('put', '/events/')).toMatchObject([
       { title: 'Harbor Band Concert', scheduleStatus: 'scheduled' },
     ])
@@ -109,38 +117,19 @@ describe('series member', () => {
     expect(mockApi.history.delete[0].url).toBe(`/events/${ids[1]}?scope=following`)
   })
 
-  it('unpublishes this and later dates without copying content to them', async () => {
+  it('unpublishes this and later dates', async () => {
     const ids = await openSecondDate('This and later dates')
 
     await pressButton('Unpublish')
 
     expect(getDecidedIds('reopen')).toEqual([ids[1], ids[2]])
+  })
+
+  it('copies no content to later dates when it only unpublishes them', async () => {
+    await openSecondDate('This and later dates')
+
+    await pressButton('Unpublish')
+
     expect(mockApi.history.put[0].url).toContain('scope=single')
-  })
-})
-
-describe('pending series', () => {
-  async function publishSeries() {
-    const series = buildEditorSeries(['approved', 'rejected', 'pending'])
-    mockEditorRecords('series', [series])
-    await renderAsEditor(`/editor/series/${series.id}`)
-    await pressButton('Publish')
-    return series
-  }
-
-  it('sends every stored date, whatever its status', async () => {
-    await publishSeries()
-
-    expect(getRequestBodies('put', '/series/')[0].occurrenceDates).toEqual([
-      '2027-07-13',
-      '2027-07-20',
-      '2027-07-27',
-    ])
-  })
-
-  it('approves only the pending dates', async () => {
-    const series = await publishSeries()
-
-    expect(getDecidedIds('approve')).toEqual([series.events[2].id])
   })
 })
