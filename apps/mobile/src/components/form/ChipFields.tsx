@@ -6,31 +6,27 @@ import { toggleItem } from '@/domain/toggleItem'
 
 import { Chip } from '../Chip'
 import type { Option } from '../Option'
+import { ChipGroup } from './ChipGroup'
 import { FieldFrame, type FieldProps } from './FieldFrame'
 import { useField } from './useField'
 
 interface ChipFieldProps<Values extends FieldValues, Value> extends FieldProps<Values, Value> {
-  options: readonly Option<string | number | null>[]
+  options: readonly Option<string | null>[]
 }
 
 export function SingleChipField<Values extends FieldValues>({
   options,
   ...fieldProps
 }: ChipFieldProps<Values, string | null>): ReactNode {
-  const { value: selectedValue, onChange, frameProps } = useField(fieldProps)
+  const { value, onChange, frameProps } = useField(fieldProps)
   return (
     <FieldFrame {...frameProps}>
-      <View role="radiogroup" aria-label={fieldProps.label} className="flex-row flex-wrap gap-2">
-        {options.map(({ value, ...option }) => (
-          <Chip
-            key={option.label}
-            role="radio"
-            {...option}
-            isSelected={value === selectedValue}
-            onPress={() => onChange(value)}
-          />
-        ))}
-      </View>
+      <ChipGroup
+        accessibilityLabel={fieldProps.label}
+        options={options}
+        value={value}
+        onChange={onChange}
+      />
     </FieldFrame>
   )
 }
@@ -38,7 +34,7 @@ export function SingleChipField<Values extends FieldValues>({
 export function MultipleChipField<Values extends FieldValues>({
   options,
   ...fieldProps
-}: ChipFieldProps<Values, string[] | number[]>): ReactNode {
+}: ChipFieldProps<Values, string[]>): ReactNode {
   const { value: fieldValue, onChange, frameProps } = useField(fieldProps)
   const selectedValues: unknown[] = fieldValue
 

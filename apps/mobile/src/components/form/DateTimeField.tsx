@@ -6,10 +6,14 @@ import { formatDate, formatTime } from '@/domain/dateFormats'
 import { useToday } from '@/services/ClockProvider'
 import { useServices } from '@/services/ServicesProvider'
 
-import { useIsCompactList } from '../screens/layout'
+import { useScreenWidth } from '../screens/SplitView'
 import { FieldFrame, type FieldProps } from './FieldFrame'
 import { PickerButton } from './PickerButton'
 import { useField } from './useField'
+
+/** The share of the screen that a field in a `FieldRow` needs for a date and its icon. */
+const MIN_WIDTH_WITH_ICON = 175
+const CLEAR_BUTTON_WIDTH = 32
 
 interface DateTimeFieldProps<Values extends FieldValues> extends FieldProps<Values, string> {
   mode: 'date' | 'time'
@@ -36,9 +40,8 @@ export function DateTimeField<Values extends FieldValues>({
   const today = useToday()
   const [isPickerOpen, setIsPickerOpen] = useState(false)
   const { value, onChange, isInvalid, frameProps } = useField(fieldProps)
-  const isCompact = useIsCompactList()
-  // Half a row has no room for the icon on a small phone, or beside the clear button.
-  const hasIcon = mode === 'date' && !isCompact && !(isClearable && value)
+  const availableWidth = useScreenWidth() / 2 - (isClearable && value ? CLEAR_BUTTON_WIDTH : 0)
+  const hasIcon = mode === 'date' && availableWidth >= MIN_WIDTH_WITH_ICON
 
   function formatValue(isoValue: string): string {
     if (mode === 'time') return formatTime(isoValue)

@@ -48,7 +48,7 @@ export function PickerButton({
         role="button"
         aria-label={`${label}, ${valueText ?? placeholder}`}
         onPress={handlePress}
-        className="flex-1 flex-row items-center gap-2.5 self-stretch py-3 active:opacity-60"
+        className="flex-1 flex-row items-center gap-2.5 self-stretch py-2 active:opacity-60"
       >
         {icon && <Icon icon={icon} size={18} />}
         <Text color={valueText ? 'foreground' : 'muted-foreground'} className="flex-1">

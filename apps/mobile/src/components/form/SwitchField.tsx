@@ -4,7 +4,8 @@ import { View } from 'react-native'
 
 import { useTheme } from '@/theme/ThemeProvider'
 
-import { SwitchRow } from '../SwitchRow'
+import { RowLabel } from '../Row'
+import { Switch } from '../Switch'
 import type { FieldProps } from './FieldFrame'
 
 export function SwitchField<Values extends FieldValues>({
@@ -16,8 +17,12 @@ export function SwitchField<Values extends FieldValues>({
   const { shadows } = useTheme()
   const { field } = useController({ control, name })
   return (
-    <View className="rounded-field bg-card" style={shadows.card}>
-      <SwitchRow label={label} description={hint} value={field.value} onChange={field.onChange} />
+    <View
+      className="min-h-[52px] flex-row items-center gap-1 rounded-field bg-card py-2.5 pl-4 pr-3"
+      style={shadows.card}
+    >
+      <RowLabel label={label} description={hint} />
+      <Switch label={label} value={field.value} onChange={field.onChange} />
     </View>
   )
 }

@@ -8,7 +8,7 @@ import { Card } from '@/components/Card'
 import { Text } from '@/components/Text'
 import { formatDate } from '@/domain/dateFormats'
 import type { IsoDate } from '@/domain/dates'
-import { formatCount, joinParts } from '@/domain/textFormats'
+import { formatCount } from '@/domain/textFormats'
 import { toggleItem } from '@/domain/toggleItem'
 import { useIsLargeText } from '@/services/accessibility'
 
@@ -41,9 +41,9 @@ export function OccurrencePreview({
   return (
     <Card className="gap-2 p-3">
       <View className="px-1">
-        <Text variant="rowTitle">{joinParts([ruleText, formatCount(includedCount, 'date')])}</Text>
+        <Text variant="rowTitle">{ruleText}</Text>
         <Text variant="metadata" color="muted-foreground">
-          Tap a date to skip it.
+          {formatCount(includedCount, 'date')}. Tap a date to skip it.
         </Text>
       </View>
       <View role="group" aria-label="Dates" className="flex-row flex-wrap">

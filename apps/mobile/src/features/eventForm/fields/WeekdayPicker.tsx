@@ -6,6 +6,7 @@ import { Pressable, View } from 'react-native'
 import { FieldFrame } from '@/components/form/FieldFrame'
 import { Text } from '@/components/Text'
 import { toggleItem } from '@/domain/toggleItem'
+import { useIsLargeText } from '@/services/accessibility'
 import { useTheme } from '@/theme/ThemeProvider'
 
 import { WEEKDAY_NAMES } from '../recurrenceFormats'
@@ -17,6 +18,7 @@ interface WeekdayPickerProps {
 
 export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): ReactNode {
   const { shadows } = useTheme()
+  const isLargeText = useIsLargeText()
 
   function toggleWeekday(weekday: number): void {
     void selectionAsync()
@@ -37,7 +39,8 @@ export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): React
               hitSlop={{ left: 5, right: 5 }}
               onPress={() => toggleWeekday(weekday)}
               className={clsx(
-                'min-h-11 min-w-[34px] grow items-center justify-center rounded-full px-0.5 active:opacity-70',
+                'min-h-11 items-center justify-center rounded-full active:opacity-70',
+                isLargeText ? 'min-w-[22%] px-2' : 'flex-1',
                 isSelected ? 'bg-foreground' : 'bg-card',
               )}
               style={shadows.card}
