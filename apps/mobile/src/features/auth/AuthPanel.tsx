@@ -1,10 +1,14 @@
 import { clsx } from 'clsx'
 import type { PropsWithChildren, ReactNode } from 'react'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 
 import { Cover } from '@/components/Cover'
 import { useIsDetailPane } from '@/components/screens/SplitView'
 import { Text } from '@/components/Text'
+import { useIsLargeText } from '@/services/accessibility'
+
+/** In a shorter window, a full-width picture would push the submit button out of view. */
+const MIN_FULL_PICTURE_WINDOW_HEIGHT = 740
 
 interface AuthPanelProps extends PropsWithChildren {
   illustrationKey: string
@@ -14,14 +18,29 @@ interface AuthPanelProps extends PropsWithChildren {
 /** The narrow column of an account form, under a picture and an explanation. */
 export function AuthPanel({ illustrationKey, message, children }: AuthPanelProps): ReactNode {
   const isDetailPane = useIsDetailPane()
+  const isLargeText = useIsLargeText()
+  const isShortWindow = useWindowDimensions().height < MIN_FULL_PICTURE_WINDOW_HEIGHT
   return (
     <View className={clsx('w-full max-w-[480px] gap-4', !isDetailPane && 'self-center')}>
-      <View className="aspect-[9/4] overflow-hidden rounded-hero bg-muted">
-        <Cover source={{ illustrationKey }} />
+      <View className={isShortWindow ? 'flex-row items-center gap-2.5' : 'gap-4'}>
+        {!isLargeText && (
+          <View
+            className={clsx(
+              'overflow-hidden bg-muted',
+              isShortWindow ? 'size-[72px] rounded-full' : 'aspect-[3/2] rounded-hero',
+            )}
+          >
+            <Cover source={{ illustrationKey }} />
+          </View>
+        )}
+        <Text
+          variant={isShortWindow ? 'note' : 'body'}
+          color="body-foreground"
+          className="shrink px-1"
+        >
+          {message}
+        </Text>
       </View>
-      <Text color="body-foreground" className="px-1">
-        {message}
-      </Text>
       {children}
     </View>
   )

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react'
 
 import { getErrorStatus } from '@/api/errors'
 import { signOut } from '@/api/generated/sdk.gen'
-import { Button } from '@/components/Button'
+import { ActionRow } from '@/components/ActionRow'
 import { useShowToast } from '@/components/ToastProvider'
 import { useServices } from '@/services/ServicesProvider'
 
@@ -41,10 +41,10 @@ export function SignOutButton(): ReactNode {
   }
 
   return (
-    <Button
+    <ActionRow
       label="Sign out"
       icon={LogOut}
-      variant="destructive"
+      isDestructive
       isPending={mutation.isPending}
       onPress={confirmSignOut}
     />

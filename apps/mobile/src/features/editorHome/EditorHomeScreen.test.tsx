@@ -14,8 +14,8 @@ it('shows the counts', async () => {
   await renderAsEditor('/editor')
 
   expect(screen.getByText('12 waiting')).toBeOnTheScreen()
-  expect(screen.getByText('9 upcoming · 3 featured')).toBeOnTheScreen()
-  expect(screen.getByText('6 published · 1 draft')).toBeOnTheScreen()
+  expect(screen.getByText('9 upcoming, 3 featured')).toBeOnTheScreen()
+  expect(screen.getByText('6 published, 1 draft')).toBeOnTheScreen()
 })
 
 it('groups the digits of a count', async () => {

@@ -29,7 +29,7 @@ export function EditorHomeScreen(): ReactNode {
         <Notice
           icon={CalendarClock}
           variant="destructive"
-          message={`The calendar takes no dates after ${formatDate(summary.maxEventDate, 'monthDayYear')}. Ask whoever runs the server to move MAX_EVENT_DATE.`}
+          message={`The calendar takes no dates after ${formatDate(summary.maxEventDate, 'monthDayYear')}. Ask whoever runs the server to extend it.`}
         />
       )}
       <ReviewSummaryCard query={query} />
@@ -59,8 +59,8 @@ export function EditorHomeScreen(): ReactNode {
           label="Change password"
           onPress={() => router.navigate('/editor/password')}
         />
+        <SignOutButton />
       </RowGroup>
-      <SignOutButton />
     </ScrollScreen>
   )
 }

@@ -9,7 +9,7 @@ import type { ReactNode } from 'react'
 import type { EditorSummary } from '@/api/generated/types.gen'
 import { RowGroup } from '@/components/Card'
 import { NavigationRow } from '@/components/NavigationRow'
-import { formatCount, formatNumber, joinParts } from '@/domain/textFormats'
+import { formatCount, formatNumber } from '@/domain/textFormats'
 
 /** Links to the record lists. They work without `summary`, which only supplies the counts. */
 export function RecordListRows({ summary }: { summary: EditorSummary | undefined }): ReactNode {
@@ -53,15 +53,16 @@ function formatWeekendCounts({
   upcomingWeekendCount,
   featuredWeekendCount,
 }: EditorSummary): string {
-  return joinParts([
-    `${upcomingWeekendCount} upcoming`,
-    featuredWeekendCount > 0 && `${featuredWeekendCount} featured`,
-  ])
+  const text = `${upcomingWeekendCount} upcoming`
+  return featuredWeekendCount > 0 ? appendCount(text, `${featuredWeekendCount} featured`) : text
 }
 
 function formatGuideCounts({ publishedGuideCount, draftGuideCount }: EditorSummary): string {
-  return joinParts([
-    `${publishedGuideCount} published`,
-    draftGuideCount > 0 && formatCount(draftGuideCount, 'draft'),
-  ])
+  const text = `${publishedGuideCount} published`
+  return draftGuideCount > 0 ? appendCount(text, formatCount(draftGuideCount, 'draft')) : text
+}
+
+/** A no-break space keeps the number of `countText` on the line of its word. */
+function appendCount(text: string, countText: string): string {
+  return `${text}, ${countText.replace(' ', '\u00A0')}`
 }
