@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query'
-import { useState } from 'react'
+import { useEffect, useRef, useState } from 'react'
 
 import { getErrorMessage } from '@/api/errors'
 import { zUploadedImage } from '@/api/generated/zod.gen'
@@ -13,8 +13,9 @@ export const UPLOAD_MUTATION_KEY = [EDITOR_KEY, 'upload']
 /** The server's limit, checked here too so that a refusal does not wait for a slow upload. */
 const MAX_UPLOAD_MEGABYTES = 20
 
-interface ImageUpload {
+export interface ImageUpload {
   chooseImage: () => void
+  cancelUpload: () => void
   /** From 0 to 1 during an upload, otherwise undefined. */
   progress: number | undefined
   errorMessage: string | undefined
@@ -24,35 +25,54 @@ interface ImageUpload {
 export function useImageUpload(onUploaded: (url: string) => void): ImageUpload {
   const { filePicker } = useServices()
   const [progress, setProgress] = useState(0)
-  const [errorMessage, setErrorMessage] = useState<string>()
+  const [fileErrorMessage, setFileErrorMessage] = useState<string>()
+  const abortControllerRef = useRef<AbortController>(null)
   const upload = useMutation({
     mutationKey: UPLOAD_MUTATION_KEY,
     async mutationFn(file: PickedFile) {
       setProgress(0)
+      const abortController = new AbortController()
+      abortControllerRef.current = abortController
       return zUploadedImage.parse(
-        await postFile({ url: '/uploads', file, onProgress: setProgress }),
+        await postFile({ url: '/uploads', file, abortController, onProgress: setProgress }),
       )
     },
-    onError: (error) => setErrorMessage(getErrorMessage(error)),
   })
+
+  // An upload that outlived its form would disable Save in the next form.
+  useEffect(() => () => abortControllerRef.current?.abort(), [])
 
   function uploadFile(file: PickedFile): void {
     if ((file.byteCount ?? 0) > MAX_UPLOAD_MEGABYTES * BYTES_PER_MEGABYTE) {
-      setErrorMessage(`This picture is too large. Choose one of up to ${MAX_UPLOAD_MEGABYTES} MB.`)
+      setFileErrorMessage(
+        `This picture is too large. Choose one of up to ${MAX_UPLOAD_MEGABYTES} MB.`,
+      )
       return
     }
     upload.mutate(file, { onSuccess: (image) => onUploaded(image.url) })
   }
 
   async function chooseImage(): Promise<void> {
-    setErrorMessage(undefined)
+    upload.reset()
+    setFileErrorMessage(undefined)
     try {
       const file = await filePicker.pickImage()
       if (file) uploadFile(file)
     } catch {
-      setErrorMessage('We couldn’t open that photo. Try another one.')
+      setFileErrorMessage('We couldn’t open that photo. Try another one.')
     }
   }
 
-  return { chooseImage, progress: upload.isPending ? progress : undefined, errorMessage }
+  function cancelUpload(): void {
+    // The reset detaches this hook from the request, so the abort is not shown as an error.
+    upload.reset()
+    abortControllerRef.current?.abort()
+  }
+
+  return {
+    chooseImage,
+    cancelUpload,
+    progress: upload.isPending ? progress : undefined,
+    errorMessage: upload.isError ? getErrorMessage(upload.error) : fileErrorMessage,
+  }
 }
