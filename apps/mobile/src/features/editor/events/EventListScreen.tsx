@@ -19,12 +19,24 @@ const STATUS_OPTIONS: Option<ReviewStatus | null>[] = [
   { value: 'rejected', label: 'Rejected' },
 ]
 
+const NO_EVENTS_STATE = {
+  illustrationKey: 'lanterns',
+  title: 'No events yet',
+  message: 'Add one date, or a whole season.',
+}
+
 export function EventListScreen(): ReactNode {
   const today = useToday()
   const [status, setStatus] = useState<ReviewStatus | null>(null)
   const list = useRecordList(['events', status], (query) =>
     listEditorEvents({ query: { ...query, status } }),
   )
+  const noMatchesState = {
+    illustrationKey: 'fishing',
+    title: 'Nothing here',
+    message: 'No event has that status.',
+    action: { label: 'Show all', onPress: () => setStatus(null) },
+  }
   return (
     <RecordListScreen
       title="Events"
@@ -40,13 +52,8 @@ export function EventListScreen(): ReactNode {
           onChange={setStatus}
         />
       }
-      emptyState={{
-        illustrationKey: 'lanterns',
-        title: status ? 'No events like that' : 'No events yet',
-        message: status
-          ? 'Choose All to see the whole calendar.'
-          : 'Add one date, or a whole season of them at once.',
-      }}
+      isFiltered={status !== null}
+      emptyState={status ? noMatchesState : NO_EVENTS_STATE}
     />
   )
 }

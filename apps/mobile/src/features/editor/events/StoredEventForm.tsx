@@ -1,11 +1,9 @@
-import Copy from 'lucide-react-native/icons/copy'
 import Repeat from 'lucide-react-native/icons/repeat'
 import { type ReactNode, useState } from 'react'
 
 import { deleteEvent } from '@/api/generated/sdk.gen'
 import type { EditorEvent } from '@/api/generated/types.gen'
-import { Button } from '@/components/Button'
-import { ChipRow } from '@/components/ChipRow'
+import { ChipGroup } from '@/components/form/ChipGroup'
 import { FieldFrame } from '@/components/form/FieldFrame'
 import type { Option } from '@/components/Option'
 import { EventFields } from '@/features/eventForm/EventFields'
@@ -53,20 +51,18 @@ export function StoredEventForm({ event, onDuplicate }: StoredEventFormProps): R
       saveRecord={(request) => submitEvent(request, { scope, isDirty })}
       toFieldName={toFormFieldName}
       isPublished={event.status === 'approved'}
-      actions={
-        <>
-          <Button label="Duplicate" icon={Copy} variant="secondary" onPress={duplicateEvent} />
-          <DeleteButton
-            label={event.seriesId ? DELETE_LABELS[scope] : 'Delete event'}
-            consequence="If it was called off, mark it Canceled instead, so that visitors find out."
-            deleteRecord={() => deleteEvent({ path: { id: event.id }, query: { scope } })}
-          />
-        </>
+      onDuplicate={duplicateEvent}
+      deleteButton={
+        <DeleteButton
+          label={event.seriesId ? DELETE_LABELS[scope] : 'Delete event'}
+          consequence="If it was called off, mark it Canceled instead, so that visitors find out."
+          deleteRecord={() => deleteEvent({ path: { id: event.id }, query: { scope } })}
+        />
       }
     >
       {event.seriesId !== null && (
         <FieldFrame label="This event repeats. Apply changes to">
-          <ChipRow
+          <ChipGroup
             accessibilityLabel="Apply changes to"
             options={SCOPE_OPTIONS}
             value={scope}

@@ -14,12 +14,13 @@ export function summarizeEvent(event: EditorEvent, today: IsoDate): RecordSummar
   const tags = getListingTags(event, { isPast: event.lastDate < today })
   return {
     title: event.title,
-    details: [
-      [formatEventDates(event), event.firstDate === event.lastDate && formatEventTime(event)],
-      [event.place, TOWN_NAMES[event.town]],
+    overline: [
+      formatEventDates(event),
+      event.firstDate === event.lastDate && formatEventTime(event),
     ],
+    details: [event.place, TOWN_NAMES[event.town]],
     tags: event.seriesId ? [...tags, { label: 'Repeats', icon: Repeat }] : tags,
-    thumbnail: (
+    badge: (
       <>
         <Text variant="columnLabel" color="primary-text" className="uppercase">
           {formatDate(event.firstDate, 'shortMonth')}

@@ -18,7 +18,7 @@ export function FormattingSheet({ onClose }: { onClose: () => void }): ReactNode
   return (
     <Sheet title="Formatting" onClose={onClose}>
       <Text color="body-foreground" className="px-1">
-        Type the small line to get what’s below it. A blank line starts a new paragraph.
+        Type the small line to get what’s below it. Put a blank line between paragraphs.
       </Text>
       <RowGroup>
         {MARKDOWN_EXAMPLES.map((markdown) => (

@@ -37,7 +37,7 @@ export function GuideForm({ record }: { record: EditorGuide | undefined }): Reac
       form={form}
       saveRecord={saveRecord}
       isPublished={isPublished}
-      actions={
+      deleteButton={
         record && (
           <DeleteButton
             label="Delete guide"
@@ -47,7 +47,7 @@ export function GuideForm({ record }: { record: EditorGuide | undefined }): Reac
         )
       }
     >
-      <TextField control={control} name="title" label="Title" />
+      <TextField control={control} name="title" label="Title" placeholder="What’s it about?" />
       <SingleChipField
         control={control}
         name="category"
@@ -58,7 +58,7 @@ export function GuideForm({ record }: { record: EditorGuide | undefined }): Reac
         control={control}
         name="seasons"
         label="Seasons"
-        hint="A guide moves to the top of the list in its seasons."
+        hint="It’s listed first during these seasons."
         options={SEASON_OPTIONS}
       />
       <BodyField />

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react'
 
 import { listEditorGuides } from '@/api/generated/sdk.gen'
 import type { EditorGuide } from '@/api/generated/types.gen'
-import { Cover } from '@/components/Cover'
 import { GUIDE_CATEGORY_NAMES } from '@/features/guides/guideCategories'
 
 import { RecordListScreen } from '../records/RecordListScreen'
@@ -35,8 +34,9 @@ function summarizeGuide(guide: EditorGuide): RecordSummary {
   const seasonNames = guide.seasons.map((season) => SEASON_NAMES[season]).join(', ')
   return {
     title: guide.title,
-    details: [[GUIDE_CATEGORY_NAMES[guide.category], isAllYear ? 'All year' : seasonNames]],
+    overline: [GUIDE_CATEGORY_NAMES[guide.category]],
+    details: [isAllYear ? 'All year' : seasonNames],
     tags: guide.published ? [] : [UNPUBLISHED_TAG],
-    thumbnail: <Cover source={guide} />,
+    cover: guide,
   }
 }

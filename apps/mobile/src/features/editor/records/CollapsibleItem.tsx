@@ -32,9 +32,9 @@ export function CollapsibleItem({
 
   if (isExpanded) {
     return (
-      <View className="gap-4 rounded-card bg-muted p-3">
+      <View className="gap-4 rounded-card border border-border p-3">
         {children}
-        <View className="flex-row flex-wrap justify-between gap-2">
+        <View className="flex-row flex-wrap gap-2">
           <Button label="Remove" variant="destructive" size="medium" onPress={onRemove} />
           {onMoveUp && (
             <Button label="Move up" variant="secondary" size="medium" onPress={onMoveUp} />
@@ -43,6 +43,7 @@ export function CollapsibleItem({
             label="Done"
             variant="raised"
             size="medium"
+            className="grow"
             isDisabled={isIncomplete}
             onPress={() => setIsExpanded(false)}
           />

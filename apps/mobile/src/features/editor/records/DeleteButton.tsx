@@ -3,7 +3,7 @@ import Trash from 'lucide-react-native/icons/trash'
 import type { ReactNode } from 'react'
 
 import { getErrorMessage } from '@/api/errors'
-import { Button } from '@/components/Button'
+import { ActionRow } from '@/components/ActionRow'
 import { useShowToast } from '@/components/ToastProvider'
 import { useServices } from '@/services/ServicesProvider'
 
@@ -45,10 +45,10 @@ export function DeleteButton({ label, consequence, deleteRecord }: DeleteButtonP
   }
 
   return (
-    <Button
+    <ActionRow
       label={label}
       icon={Trash}
-      variant="destructive"
+      isDestructive
       isPending={deletion.isPending}
       onPress={confirmDeletion}
     />

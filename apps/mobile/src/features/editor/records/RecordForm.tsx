@@ -1,11 +1,14 @@
 import { useIsMutating } from '@tanstack/react-query'
 import { randomUUID } from 'expo-crypto'
+import Copy from 'lucide-react-native/icons/copy'
 import EyeOff from 'lucide-react-native/icons/eye-off'
 import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react'
 import { type FieldValues, FormProvider, type UseFormReturn } from 'react-hook-form'
 import { Keyboard, View } from 'react-native'
 
+import { ActionRow } from '@/components/ActionRow'
 import { Button, type ButtonProps } from '@/components/Button'
+import { RowGroup } from '@/components/Card'
 import { applyServerErrors } from '@/components/form/applyServerErrors'
 import { Notice } from '@/components/Notice'
 import { FormScreen } from '@/components/screens/FormScreen'
@@ -29,8 +32,8 @@ interface RecordFormProps<Values extends FieldValues> extends PropsWithChildren 
   isPublished?: boolean
   /** Runs after validation. Unpublish is abandoned unless it resolves to true. */
   confirmUnpublish?: () => Promise<boolean>
-  /** Buttons below the fields, such as a `DeleteButton`. */
-  actions?: ReactNode
+  onDuplicate?: () => void
+  deleteButton?: ReactNode
 }
 
 /** The frame of every editor form: its buttons, server errors and conflicts. */
@@ -42,7 +45,8 @@ export function RecordForm<Values extends FieldValues>({
   toFieldName,
   isPublished,
   confirmUnpublish,
-  actions,
+  onDuplicate,
+  deleteButton,
   children,
 }: RecordFormProps<Values>): ReactNode {
   const { setIsDirty } = useFormHost()
@@ -51,7 +55,7 @@ export function RecordForm<Values extends FieldValues>({
   const [id] = useState(() => record?.id ?? randomUUID())
   const { sendRequest, pendingIntent, conflict } = useSaveRecord(recordType, saveRecord, showError)
   const isUploading = useIsMutating({ mutationKey: UPLOAD_MUTATION_KEY }) > 0
-  const { isDirty } = form.formState
+  const isDirty = form.formState.isDirty || isUploading
 
   useEffect(() => setIsDirty(isDirty), [setIsDirty, isDirty])
 
@@ -60,7 +64,7 @@ export function RecordForm<Values extends FieldValues>({
     showToast({ message: message ?? 'Not saved. Check the highlighted field.' })
   }
 
-  function getButtonProps(intent: SaveIntent): Omit<ButtonProps, 'label'> {
+  function getButtonProps(intent: SaveIntent): Omit<ButtonProps, 'label' | 'icon'> {
     return {
       isPending: pendingIntent === intent,
       isDisabled: isUploading || (pendingIntent !== undefined && pendingIntent !== intent),
@@ -96,20 +100,20 @@ export function RecordForm<Values extends FieldValues>({
       {/* An edit made during a save would be lost when the form closes. */}
       <View className="gap-4" pointerEvents={pendingIntent ? 'none' : 'auto'}>
         {record && isPublished === false && (
-          <Notice icon={EyeOff} message="Visitors won’t see this until you publish it." />
+          <Notice icon={EyeOff} message="Hidden until you publish it." />
         )}
         <FormProvider {...form}>{children}</FormProvider>
-        <View className="gap-2 pt-2">
-          {isPublished && (
-            <Button
-              label="Unpublish"
-              icon={EyeOff}
-              variant="secondary"
-              {...getButtonProps('unpublish')}
-            />
-          )}
-          {actions}
-        </View>
+        {record && (
+          <View className="pt-4">
+            <RowGroup>
+              {onDuplicate && <ActionRow label="Duplicate" icon={Copy} onPress={onDuplicate} />}
+              {isPublished && (
+                <ActionRow label="Unpublish" icon={EyeOff} {...getButtonProps('unpublish')} />
+              )}
+              {deleteButton}
+            </RowGroup>
+          </View>
+        )}
       </View>
       {conflict && <ConflictSheet recordName={recordType.name} {...conflict} />}
     </FormScreen>

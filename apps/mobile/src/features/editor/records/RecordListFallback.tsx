@@ -22,7 +22,9 @@ export function RecordListFallback({ list, emptyState }: RecordListFallbackProps
   return (
     <EditorFallback
       query={list.query}
-      emptyState={list.searchText.trim() ? noMatchesState : emptyState}
+      // Placeholder data is the result of the previous search or filter.
+      isEmpty={list.query.data !== undefined && !list.query.isPlaceholderData}
+      emptyState={list.search ? noMatchesState : emptyState}
       skeleton={<RecordRowsSkeleton />}
     />
   )

@@ -24,6 +24,26 @@ describe('list', () => {
     expect(screen.queryByText('Grange Hall')).toBeNull()
   })
 
+  it('does not report an empty list while a search without matches is cleared', async () => {
+    mockVenues()
+    await renderAsEditor('/editor/venues')
+    await enterText('Search venues', 'Lighthouse')
+    await advanceTime(250)
+
+    await pressButton('Show all')
+
+    expect(screen.queryByText('No venues yet')).toBeNull()
+  })
+
+  it('has no search field without records', async () => {
+    mockVenues([])
+
+    await renderAsEditor('/editor/venues')
+
+    expect(screen.getByText('No venues yet')).toBeVisible()
+    expect(screen.queryByLabelText('Search venues')).toBeNull()
+  })
+
   it('loads the next page at the end of the list', async () => {
     mockVenues(['One', 'Two', 'Three', 'Four'])
 

@@ -1,7 +1,8 @@
 import Plus from 'lucide-react-native/icons/plus'
-import type { ReactNode } from 'react'
+import type { ComponentProps, ReactNode } from 'react'
 
 import { Button } from '@/components/Button'
+import type { EmptyState } from '@/components/EmptyState'
 import { SearchInput } from '@/components/form/SearchInput'
 import { ListScreen } from '@/components/screens/ListScreen'
 import { formatCount } from '@/domain/textFormats'
@@ -22,7 +23,10 @@ interface RecordListScreenProps<Item extends VersionedRecord> extends RecordEdit
   summarizeRecord: (record: Item) => RecordSummary
   /** Shown below the search field. */
   filters?: ReactNode
-  emptyState: { illustrationKey: string; title: string; message: string }
+  /** True while `filters` exclude records. */
+  isFiltered?: boolean
+  /** Its `action` defaults to creating a record. */
+  emptyState: ComponentProps<typeof EmptyState>
 }
 
 /** A searchable, paged list of records, with the selected record's form in a wide window. */
@@ -33,6 +37,7 @@ export function RecordListScreen<Item extends VersionedRecord>({
   list,
   summarizeRecord,
   filters,
+  isFiltered = false,
   emptyState,
 }: RecordListScreenProps<Item>): ReactNode {
   const selection = useRecordSelection(recordType, list.items[0]?.id)
@@ -40,6 +45,11 @@ export function RecordListScreen<Item extends VersionedRecord>({
   const countText =
     list.totalCount === undefined ? undefined : formatCount(list.totalCount, recordType.name)
   useAnnouncement(list.searchText.trim() ? countText : undefined)
+
+  const hasCriteria = isFiltered || list.searchText !== '' || list.search !== ''
+  const isLoading = list.query.isPending || list.query.isPlaceholderData
+  const hasControls = list.items.length > 0 || hasCriteria || isLoading
+  const subtitle = list.query.isPending ? 'Loading…' : countText
 
   const createAction = {
     label: `New ${recordType.name}`,
@@ -50,7 +60,7 @@ export function RecordListScreen<Item extends VersionedRecord>({
     <RecordSplitView selection={selection} recordType={recordType} Form={Form}>
       <ListScreen
         title={title}
-        subtitle={list.query.isPending ? 'Loading…' : countText}
+        subtitle={hasControls ? subtitle : undefined}
         parentHref="/editor"
         actions={
           <Button
@@ -62,14 +72,16 @@ export function RecordListScreen<Item extends VersionedRecord>({
           />
         }
         controls={
-          <>
-            <SearchInput
-              placeholder={`Search ${recordType.name}s`}
-              value={list.searchText}
-              onChangeText={list.setSearchText}
-            />
-            {filters}
-          </>
+          hasControls && (
+            <>
+              <SearchInput
+                placeholder={`Search ${recordType.name}s`}
+                value={list.searchText}
+                onChangeText={list.setSearchText}
+              />
+              {filters}
+            </>
+          )
         }
         items={list.items}
         keyExtractor={(record) => record.id}
@@ -83,7 +95,7 @@ export function RecordListScreen<Item extends VersionedRecord>({
         onEndReached={list.loadNextPage}
         listFooter={<NextPageButton list={list} />}
         fallback={
-          <RecordListFallback list={list} emptyState={{ ...emptyState, action: createAction }} />
+          <RecordListFallback list={list} emptyState={{ action: createAction, ...emptyState }} />
         }
       />
     </RecordSplitView>

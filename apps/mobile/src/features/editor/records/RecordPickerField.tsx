@@ -1,4 +1,4 @@
-import { skipToken, useQuery } from '@tanstack/react-query'
+import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query'
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import { type ReactNode, useState } from 'react'
 import type { FieldValues } from 'react-hook-form'
@@ -25,10 +25,12 @@ export function RecordPickerField<Values extends FieldValues, Item extends Versi
   onPick,
   ...source
 }: RecordPickerFieldProps<Values, Item>): ReactNode {
+  const queryClient = useQueryClient()
   const [isSheetOpen, setIsSheetOpen] = useState(false)
   const { value: id, onChange, isInvalid, frameProps } = useField({ control, name, label, hint })
+  const keyPrefix = [EDITOR_KEY, 'reference', source.recordType.name]
   const query = useQuery({
-    queryKey: [EDITOR_KEY, 'reference', source.recordType.name, id],
+    queryKey: [...keyPrefix, id],
     queryFn: id ? () => source.recordType.loadRecord(id) : skipToken,
   })
   const fallbackText = query.isError ? 'Chosen, but it didn’t load' : 'Loading…'
@@ -36,6 +38,7 @@ export function RecordPickerField<Values extends FieldValues, Item extends Versi
 
   function pickRecord(record: Item): void {
     setIsSheetOpen(false)
+    queryClient.setQueryData([...keyPrefix, record.id], record)
     onChange(record.id)
     onPick?.(record)
   }

@@ -1,12 +1,12 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right'
+import { clsx } from 'clsx'
 import EyeOff from 'lucide-react-native/icons/eye-off'
 import type { ReactNode } from 'react'
 import { Pressable, View } from 'react-native'
 
 import { Card } from '@/components/Card'
-import { Icon } from '@/components/Icon'
+import { Cover, type CoverSource } from '@/components/Cover'
 import { MetadataLine } from '@/components/MetadataLine'
-import { useIsWideWindow } from '@/components/screens/layout'
+import { useIsCompactList } from '@/components/screens/layout'
 import { Skeleton, SkeletonBlock } from '@/components/Skeleton'
 import { Tag, type TagProps } from '@/components/Tag'
 import { Text } from '@/components/Text'
@@ -17,11 +17,15 @@ export const UNPUBLISHED_TAG: TagProps = { label: 'Unpublished', icon: EyeOff, v
 
 export interface RecordSummary {
   title: string
-  /** The parts of each line. Empty parts are omitted. */
-  details: (string | false | null)[][]
+  /** The parts of the line above the title. Empty parts are omitted. */
+  overline?: (string | false | null)[]
+  /** The parts of the line below the title. */
+  details: (string | false | null)[]
   tags?: TagProps[]
-  /** Decorative content of the square at the leading edge. */
-  thumbnail?: ReactNode
+  /** Fills the square at the leading edge. */
+  cover?: CoverSource
+  /** Decorative content of that square. A compact list gives its width to the text instead. */
+  badge?: ReactNode
   /** Decorative content across the top. */
   banner?: ReactNode
 }
@@ -33,37 +37,45 @@ interface RecordRowProps extends RecordSummary {
 
 export function RecordRow({
   title,
+  overline = [],
   details,
   tags = [],
-  thumbnail,
+  cover,
+  badge,
   banner,
   isSelected = false,
   onPress,
 }: RecordRowProps): ReactNode {
   const isLargeText = useIsLargeText()
-  const isWideWindow = useIsWideWindow()
+  const isCompactList = useIsCompactList()
+  const hasThumbnail = !isLargeText && Boolean(cover || (badge && !isCompactList))
+  const tagLabels = tags.map((tag) => tag.label)
   return (
     <Card isSelected={isSelected}>
       <Pressable
         role="button"
-        aria-label={joinParts([title, ...details.flat(), ...tags.map((tag) => tag.label)], ', ')}
+        aria-label={joinParts([title, ...overline, ...details, ...tagLabels], ', ')}
         accessibilityState={{ selected: isSelected }}
         onPress={() => onPress()}
         className="min-h-11 gap-2.5 p-3 active:opacity-60"
       >
         {banner}
-        <View className="flex-row items-center gap-3">
-          {Boolean(thumbnail) && !isLargeText && (
-            <View className="size-14 items-center justify-center self-start overflow-hidden rounded-2xl bg-muted">
-              {thumbnail}
+        <View className="flex-row items-center gap-2">
+          {hasThumbnail && (
+            <View
+              className={clsx(
+                'size-16 items-center justify-center self-start overflow-hidden rounded-2xl',
+                isSelected ? 'bg-card' : 'bg-background',
+              )}
+            >
+              {cover ? <Cover source={cover} /> : badge}
             </View>
           )}
-          <View className="flex-1 gap-1.5 px-0.5">
+          <View className="flex-1 gap-1.5 pl-1">
             <View>
+              <MetadataLine parts={overline} variant="metadataStrong" color="primary-text" />
               <Text variant="rowTitle">{title}</Text>
-              {details.map((parts, index) => (
-                <MetadataLine key={index} parts={parts} />
-              ))}
+              <MetadataLine parts={details} />
             </View>
             {tags.length > 0 && (
               <View className="flex-row flex-wrap gap-1.5">
@@ -73,7 +85,6 @@ export function RecordRow({
               </View>
             )}
           </View>
-          {!isWideWindow && <Icon icon={ChevronRight} size={18} color="muted-foreground" />}
         </View>
       </Pressable>
     </Card>
@@ -85,9 +96,10 @@ export function RecordRowsSkeleton(): ReactNode {
     <Skeleton>
       {[0, 1, 2, 3, 4].map((index) => (
         <Card key={index} className="flex-row items-center gap-3 p-3">
-          <SkeletonBlock className="size-14 rounded-2xl" />
+          <SkeletonBlock className="size-16 rounded-2xl" />
           <View className="flex-1 gap-2">
-            <SkeletonBlock className="h-5 w-2/3 rounded-full" />
+            <SkeletonBlock className="h-3 w-1/3 rounded-full" />
+            <SkeletonBlock className="h-5 w-3/4 rounded-full" />
             <SkeletonBlock className="h-3 w-1/2 rounded-full" />
           </View>
         </Card>

@@ -29,6 +29,8 @@ export interface RecordList<Item> {
   totalCount: number | undefined
   searchText: string
   setSearchText: (text: string) => void
+  /** The debounced `searchText` that `query` applies. */
+  search: string
   loadNextPage: () => void
   query: UseInfiniteQueryResult
 }
@@ -58,6 +60,7 @@ export function useRecordList<Item extends VersionedRecord>(
     totalCount: pages[0]?.totalCount,
     searchText,
     setSearchText,
+    search,
     loadNextPage() {
       if (query.hasNextPage && !query.isFetching) void query.fetchNextPage()
     },

@@ -1,8 +1,7 @@
-import Repeat from 'lucide-react-native/icons/repeat'
 import type { ReactNode } from 'react'
 
 import type { EditorSeries } from '@/api/generated/types.gen'
-import { Notice } from '@/components/Notice'
+import { Text } from '@/components/Text'
 import { EventFields } from '@/features/eventForm/EventFields'
 import { toFormFieldName } from '@/features/eventForm/eventFormValues'
 
@@ -30,10 +29,9 @@ function StoredSeriesForm({ series }: { series: EditorSeries }): ReactNode {
       toFieldName={toFormFieldName}
       isPublished={series.referenceEvent.status === 'approved'}
     >
-      <Notice
-        icon={Repeat}
-        message={`What you change applies to every date${publishedText}. A date you leave out is deleted.`}
-      />
+      <Text variant="note" color="body-foreground" className="px-1">
+        What you change applies to every date{publishedText}. A date you leave out is deleted.
+      </Text>
       <EventFields canRepeat />
     </RecordForm>
   )

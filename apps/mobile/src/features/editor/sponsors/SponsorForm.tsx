@@ -1,13 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import type { ReactNode } from 'react'
-import { useForm, useWatch } from 'react-hook-form'
+import { useForm } from 'react-hook-form'
 
 import { deleteSponsor, saveSponsor } from '@/api/generated/sdk.gen'
 import type { EditorSponsor } from '@/api/generated/types.gen'
-import { SingleChipField } from '@/components/form/ChipFields'
-import { DateTimeField } from '@/components/form/DateTimeField'
-import { FieldRow } from '@/components/form/FieldFrame'
-import { TextField, URL_INPUT_PROPS } from '@/components/form/TextField'
 import { formatDate } from '@/domain/dateFormats'
 import { useToday } from '@/services/ClockProvider'
 import { useServices } from '@/services/ServicesProvider'
@@ -15,8 +11,7 @@ import { useServices } from '@/services/ServicesProvider'
 import { DeleteButton } from '../records/DeleteButton'
 import { RecordForm } from '../records/RecordForm'
 import type { SaveRequest } from '../records/useSaveRecord'
-import { BannerField } from './BannerField'
-import { SPONSOR_SLOT_OPTIONS } from './sponsorSlots'
+import { SponsorFields } from './SponsorFields'
 import { SPONSOR_TYPE } from './sponsorType'
 import { endActiveDates, sponsorSchema, type SponsorValues, toSponsorValues } from './sponsorValues'
 
@@ -27,8 +22,6 @@ export function SponsorForm({ record }: { record: EditorSponsor | undefined }): 
     resolver: zodResolver(sponsorSchema),
     defaultValues: toSponsorValues(record, today),
   })
-  const { control } = form
-  const activeFrom = useWatch({ control, name: 'activeFrom' })
   const isActive = record !== undefined && record.activeFrom <= today && today <= record.activeTo
 
   function confirmUnpublish(): Promise<boolean> {
@@ -57,7 +50,7 @@ export function SponsorForm({ record }: { record: EditorSponsor | undefined }): 
       // An inactive sponsor has no Publish button: saving new dates publishes it.
       isPublished={isActive ? true : undefined}
       confirmUnpublish={confirmUnpublish}
-      actions={
+      deleteButton={
         record && (
           <DeleteButton
             label="Delete sponsor"
@@ -67,32 +60,7 @@ export function SponsorForm({ record }: { record: EditorSponsor | undefined }): 
         )
       }
     >
-      <TextField control={control} name="name" label="Name" autoCapitalize="words" />
-      <BannerField />
-      <TextField
-        control={control}
-        name="linkUrl"
-        label="Website"
-        hint="Where a tap on the banner leads."
-        {...URL_INPUT_PROPS}
-      />
-      <FieldRow>
-        <DateTimeField control={control} name="activeFrom" label="First day" mode="date" />
-        <DateTimeField
-          control={control}
-          name="activeTo"
-          label="Last day"
-          mode="date"
-          suggestedValue={activeFrom}
-        />
-      </FieldRow>
-      <SingleChipField
-        control={control}
-        name="slot"
-        label="Tab"
-        hint="The banner shows there from its first day through its last."
-        options={SPONSOR_SLOT_OPTIONS}
-      />
+      <SponsorFields />
     </RecordForm>
   )
 }

@@ -12,7 +12,7 @@ export function summarizeSponsor(sponsor: EditorSponsor, today: IsoDate): Record
   return {
     title: name,
     details: [
-      [`${formatDate(activeFrom, 'monthDayYear')} – ${formatDate(activeTo, 'monthDayYear')}`],
+      `${formatDate(activeFrom, 'monthDayYear')} – ${formatDate(activeTo, 'monthDayYear')}`,
     ],
     tags: [
       getActivityTag(sponsor, today),

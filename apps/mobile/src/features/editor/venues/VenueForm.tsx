@@ -12,6 +12,7 @@ import { TOWN_OPTIONS } from '@/domain/towns'
 import { DeleteButton } from '../records/DeleteButton'
 import { RecordForm } from '../records/RecordForm'
 import type { SaveRequest } from '../records/useSaveRecord'
+import { PinPreview } from './PinPreview'
 import { VENUE_TYPE } from './venueType'
 import {
   toVenueFieldName,
@@ -31,7 +32,7 @@ export function VenueForm({ record }: { record: PublicVenue | undefined }): Reac
       form={form}
       saveRecord={saveRecord}
       toFieldName={toVenueFieldName}
-      actions={
+      deleteButton={
         record && (
           <DeleteButton
             label="Delete venue"
@@ -41,7 +42,13 @@ export function VenueForm({ record }: { record: PublicVenue | undefined }): Reac
         )
       }
     >
-      <TextField control={control} name="name" label="Name" autoCapitalize="words" />
+      <TextField
+        control={control}
+        name="name"
+        label="Name"
+        placeholder="A hall, a farm…"
+        autoCapitalize="words"
+      />
       <SingleChipField control={control} name="town" label="Town" options={TOWN_OPTIONS} />
       <TextField
         control={control}
@@ -54,17 +61,19 @@ export function VenueForm({ record }: { record: PublicVenue | undefined }): Reac
         control={control}
         name="coordinates"
         label="Coordinates (optional)"
-        hint="For the pin on the map. Drop a pin in your maps app, then copy and paste its numbers."
+        hint="Copy them from a pin in your maps app."
         placeholder="Latitude, longitude"
         icon={MapPin}
         keyboardType="numbers-and-punctuation"
         autoCorrect={false}
       />
+      <PinPreview />
       <TextField
         control={control}
         name="aliases"
         label="Other names (optional)"
-        hint="One per line. They help match imported events to this venue."
+        hint="They help match imported events."
+        placeholder="One per line"
         autoCapitalize="words"
         multiline
       />

@@ -11,8 +11,9 @@ export function summarizeVenue(venue: PublicVenue): RecordSummary {
   const hasPin = venue.lat !== null
   return {
     title: venue.name,
-    details: [[venue.address, TOWN_NAMES[venue.town], !hasPin && 'No map pin']],
-    thumbnail: (
+    overline: [TOWN_NAMES[venue.town]],
+    details: [venue.address, !hasPin && 'No map pin'],
+    badge: (
       <Icon
         icon={hasPin ? MapPin : MapPinOff}
         size={22}

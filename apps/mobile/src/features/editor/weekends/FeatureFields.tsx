@@ -22,14 +22,14 @@ export function FeatureFields(): ReactNode {
         control={control}
         name="featured"
         label="Featured"
-        hint="Shows in the carousel on the Weekends tab"
+        hint="In the Weekends carousel"
       />
       {(isFeatured || errors.featureOrder) && (
         <TextField
           control={control}
           name="featureOrder"
           label="Order in the carousel"
-          hint="Lower numbers come first. Equal numbers go by date."
+          hint="Lowest first. Ties go by date."
           inputMode="numeric"
           selectTextOnFocus
         />

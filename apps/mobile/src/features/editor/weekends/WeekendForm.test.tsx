@@ -10,7 +10,7 @@ import {
   SAVED_VERSION,
 } from '@tests/editorRecords'
 import { buildScheduleItem } from '@tests/factories'
-import { getRequestBodies } from '@tests/mockApi'
+import { getRequestBodies, mockApi } from '@tests/mockApi'
 
 async function openWeekend(overrides) {
   const weekend = buildEditorWeekend(overrides)
@@ -39,6 +39,17 @@ it('features a weekend with an order and a sponsor', async () => {
   await pressButton('Save')
 
   expect(getSavedBody()).toMatchObject({ featured: true, featureOrder: 2, sponsorId: sponsor.id })
+})
+
+it('names a picked sponsor although its reload fails', async () => {
+  mockApi.onGet(/^\/editor\/sponsors\//).networkErrorOnce()
+  mockEditorRecords('sponsors', [buildEditorSponsor()])
+  await openWeekend()
+  await pressButton('Sponsor (optional), None')
+
+  await pressButton(/^Harbor Cycles/)
+
+  expect(screen.getByRole('button', { name: 'Sponsor (optional), Harbor Cycles' })).toBeVisible()
 })
 
 it('fills a schedule item from its linked event', async () => {

@@ -37,7 +37,7 @@ export function WeekendForm({ record }: { record: EditorWeekend | undefined }): 
       form={form}
       saveRecord={saveRecord}
       isPublished={record?.status === 'approved'}
-      actions={
+      deleteButton={
         record && (
           <DeleteButton
             label="Delete weekend"

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react'
 
 import { listEditorWeekends } from '@/api/generated/sdk.gen'
 import type { EditorWeekend } from '@/api/generated/types.gen'
-import { Cover } from '@/components/Cover'
 import { formatDateRange } from '@/domain/dateFormats'
 import type { IsoDate } from '@/domain/dates'
+import { TOWN_NAMES } from '@/domain/towns'
 import { useToday } from '@/services/ClockProvider'
 
 import { getListingTags } from '../listings/getListingTags'
@@ -39,8 +39,9 @@ function summarizeWeekend(weekend: EditorWeekend, today: IsoDate): RecordSummary
   const label = weekend.featureOrder > 0 ? `Featured #${weekend.featureOrder}` : 'Featured'
   return {
     title: weekend.title,
-    details: [[formatDateRange(weekend.startDate, weekend.endDate)]],
+    overline: [formatDateRange(weekend.startDate, weekend.endDate)],
+    details: [weekend.town ? TOWN_NAMES[weekend.town] : 'Island-wide'],
     tags: weekend.featured ? [{ label, icon: Star }, ...tags] : tags,
-    thumbnail: <Cover source={weekend} />,
+    cover: weekend,
   }
 }

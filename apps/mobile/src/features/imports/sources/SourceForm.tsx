@@ -51,7 +51,7 @@ export function SourceForm({ record }: { record: EditorImportSource | undefined 
       record={record}
       form={form}
       saveRecord={saveRecord}
-      actions={
+      deleteButton={
         record && (
           <DeleteButton
             label="Delete source"
