@@ -14,6 +14,12 @@ defineScreen('sign-in-error', async ({ app }) => {
   await expect(app.getControl('alert')).toBeVisible()
 })
 
+defineScreen('sign-in-expired', async ({ app, api }) => {
+  await api.sendRequest('POST', '/auth/logout')
+  await app.openUrl('/editor', { isSignedIn: true })
+  await expect(app.getText(/You’ve been signed out/).first()).toBeVisible()
+})
+
 defineScreen('reset-password', async ({ app }) => {
   await app.openUrl('/reset-password')
   await expect(app.getControl('button', 'Email me a code')).toBeVisible()

@@ -43,6 +43,18 @@ defineScreen('editor-events-error', async ({ app, page }) => {
   await expect(app.getText('That didn’t load')).toBeVisible()
 })
 
+defineScreen('editor-events-offline', async ({ app }) => {
+  await app.openUrl('/editor/events', { isSignedIn: true, isOffline: true })
+  await expect(app.getText('Connect to continue')).toBeVisible()
+})
+
+defineScreen('editor-events-no-matches', async ({ app, api }) => {
+  await api.createEvent()
+  await openEditorUrl(app, 'events')
+  await app.getControl('searchbox', 'Search events').fill('Regatta')
+  await expect(app.getText('No matches')).toBeVisible()
+})
+
 defineScreen('editor-events-longest-title', async ({ app, api }) => {
   await api.createSeries({ title: LONGEST_TITLE, status: 'pending', scheduleStatus: 'postponed' })
   await openEditorUrl(app, 'events')
@@ -57,6 +69,18 @@ defineScreen('editor-guides-empty', async ({ app }) => {
 defineScreen('editor-event-form', (fixtures) =>
   openSampleRecord(fixtures, 'events', (event) => event.seriesId),
 )
+
+defineScreen('editor-event-new-errors', async ({ app }) => {
+  await openEditorUrl(app, 'events/new')
+  await app.pressButton('Publish')
+  await expect(app.getText('Enter a title.')).toBeVisible()
+})
+
+defineScreen('editor-event-stale-pin', async ({ app, api }) => {
+  await openSampleRecord({ app, api }, 'events', (event) => event.lat)
+  await app.getControl('textbox', 'Address (optional)').fill('12 Barnes Road')
+  await scrollToTop(app.getText('Address (optional)'))
+})
 
 defineScreen('editor-event-canceled', async ({ app, api }) => {
   await openSampleRecord({ app, api }, 'events', (event) => event.status === 'approved')
@@ -91,6 +115,10 @@ defineScreen('editor-series-form', async ({ app, api }) => {
   await expect(app.getControl('button', 'Publish')).toBeVisible()
 })
 
+defineScreen('editor-weekend-form', (fixtures) =>
+  openSampleRecord(fixtures, 'weekends', (weekend) => weekend.status === 'pending'),
+)
+
 defineScreen('editor-weekend-cover', async (fixtures) => {
   await openFeaturedWeekend(fixtures)
   await scrollToTop(fixtures.app.getText('Cover'))
@@ -114,6 +142,14 @@ defineScreen('editor-weekend-schedule', async ({ app, api }) => {
   await expect(app.getText('Loading…')).toHaveCount(0)
 })
 
+defineScreen('editor-weekend-moved', async ({ app, api }) => {
+  const schedule = [{ day: '2027-08-12', time: '10:15', title: 'Opening parade' }]
+  const weekend = await api.createWeekend({ schedule })
+  await openEditorUrl(app, `weekends/${weekend.id}`)
+  await app.pickDate('First day', 'August 13, 2027')
+  await scrollToTop(app.getText('Schedule'))
+})
+
 defineScreen('editor-weekend-event-picker', async ({ app, api }) => {
   await openFeaturedWeekend({ app, api })
   await app.pressButton('Add to the schedule')
@@ -134,6 +170,14 @@ defineScreen('editor-guide-formatting', async ({ app }) => {
   await openEditorUrl(app, 'guides/new')
   await app.pressButton('Formatting')
   await expect(app.getSheet('Formatting')).toBeVisible()
+})
+
+defineScreen('editor-guide-uploading', async ({ app, api, page }) => {
+  await openSampleRecord({ app, api }, 'guides', (guide) => guide.places.length > 0)
+  await stallRequests(page, '/uploads')
+  await chooseFile(page, 'Upload photo', TEXT_FILE)
+  await expect(app.getControl('progressbar', 'Uploading')).toBeVisible()
+  await scrollToTop(app.getText('Cover'))
 })
 
 defineScreen('editor-guide-place-error', async ({ app, api }) => {
@@ -159,3 +203,8 @@ defineScreen('editor-sponsor-upload-refused', async ({ app, page }) => {
 defineScreen('editor-venue-form', (fixtures) =>
   openSampleRecord(fixtures, 'venues', (venue) => venue.lat && venue.aliases.length > 0),
 )
+
+defineScreen('editor-venue-pin', async ({ app, api }) => {
+  await openSampleRecord({ app, api }, 'venues', (venue) => venue.lat)
+  await scrollToTop(app.getText('Coordinates (optional)'))
+})

@@ -1,4 +1,4 @@
-import { defineScreen, failRequests } from '../support/defineScreen'
+import { defineScreen, failRequests, stallRequests } from '../support/defineScreen'
 import { expect } from '../support/fixtures'
 
 defineScreen('editor-home', async ({ app, api }) => {
@@ -14,6 +14,12 @@ defineScreen('editor-home-date-warning', async ({ app, api, page }) => {
   await page.route('**/editor/summary', (route) => route.fulfill({ json }))
   await app.openUrl('/editor', { isSignedIn: true })
   await expect(app.getText(/no dates after Aug\s31, 2027/)).toBeVisible()
+})
+
+defineScreen('editor-home-loading', async ({ app, page }) => {
+  await stallRequests(page, '/editor/summary')
+  await app.openUrl('/editor', { isSignedIn: true })
+  await expect(app.getControl('progressbar', 'Loading')).toBeVisible()
 })
 
 defineScreen('editor-home-error', async ({ app, page }) => {

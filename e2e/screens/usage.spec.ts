@@ -1,4 +1,4 @@
-import { defineScreen, stallRequests } from '../support/defineScreen'
+import { defineScreen, failRequests, stallRequests } from '../support/defineScreen'
 import { expect } from '../support/fixtures'
 
 async function openUsage({ app, api }) {
@@ -19,6 +19,12 @@ defineScreen('usage-loading', async ({ app, page }) => {
   await stallRequests(page, '/editor/usage')
   await app.openUrl('/editor/usage', { isSignedIn: true })
   await expect(app.getControl('progressbar', 'Loading')).toBeVisible()
+})
+
+defineScreen('usage-error', async ({ app, page }) => {
+  await failRequests(page, '/editor/usage')
+  await app.openUrl('/editor/usage', { isSignedIn: true })
+  await expect(app.getText('That didn’t load')).toBeVisible()
 })
 
 defineScreen('usage-empty', async ({ app }) => {
