@@ -29,6 +29,12 @@ def test_distinguishes_repeated_hour_at_end_of_dst(client):
     assert "DTSTART:20271107T053000Z\r\nDTEND:20271107T063000Z" in body
 
 
+def test_location_names_the_town_once(client):
+    EventFactory(place="Edgartown", address=None, town="edgartown")
+
+    assert fetch_entries(client)[0]["LOCATION"] == "Edgartown, MA"
+
+
 def test_omits_unknown_end(client):
     EventFactory(ends_at=None)
 

@@ -44,7 +44,9 @@ def format_town(town: Town | None) -> str:
 
 
 def format_location(town: Town | None, place: str | None = None, address: str | None = None) -> str:
-    return ", ".join(filter(None, [place, address, format_town(town), "MA"]))
+    # An event that was imported without a place has the name of its town as `place`.
+    unique_parts = dict.fromkeys([place, address, format_town(town), "MA"])
+    return ", ".join(filter(None, unique_parts))
 
 
 def format_date(day: date) -> str:
