@@ -2,8 +2,9 @@ import { AppState } from 'react-native'
 
 const listeners = new Set()
 
-/** Makes the preset's `AppState` mock track its listeners. */
+/** Makes the preset's `AppState` mock track the listeners of the current test. */
 export function installFakeAppState() {
+  listeners.clear()
   AppState.currentState = 'active'
   AppState.addEventListener.mockImplementation((_type, listener) => {
     listeners.add(listener)

@@ -12,7 +12,11 @@ const OPEN_PACKET = '0{"sid":"a","upgrades":[],"pingInterval":25000,"pingTimeout
 const CONNECT_PACKET = '40{"sid":"b"}'
 const CONTENT_CHANGED_PACKET = '42["contentChanged"]'
 
-const push = createPushService('https://tidings.example')
+let push
+
+beforeEach(() => {
+  push = createPushService('https://tidings.example')
+})
 
 function getWebSocket() {
   return WebSocket.mock.results.at(-1).value
@@ -28,11 +32,15 @@ async function changeAppState(state) {
   await jest.advanceTimersByTimeAsync(0)
 }
 
-async function openConnection() {
-  await push.register()
+async function completeHandshake() {
   getWebSocket().onopen()
   await receivePacket(OPEN_PACKET)
   await receivePacket(CONNECT_PACKET)
+}
+
+async function openConnection() {
+  await push.register()
+  await completeHandshake()
   return getWebSocket()
 }
 
@@ -53,6 +61,18 @@ it('reports a contentChanged event', async () => {
   await openConnection()
 
   await receivePacket(CONTENT_CHANGED_PACKET)
+
+  expect(listener.mock.calls).toEqual([[{ type: 'contentChanged' }]])
+})
+
+it('reports a change after restoring a dropped connection', async () => {
+  const listener = jest.fn()
+  push.onMessage(listener)
+  const webSocket = await openConnection()
+
+  webSocket.onclose()
+  await jest.advanceTimersByTimeAsync(2000)
+  await completeHandshake()
 
   expect(listener.mock.calls).toEqual([[{ type: 'contentChanged' }]])
 })

@@ -27,7 +27,12 @@ export function createPushService(apiUrl: string): PushService {
     onMessage(listener) {
       const reportChange = (): void => listener({ type: 'contentChanged' })
       socket.on('contentChanged', reportChange)
-      return () => socket.off('contentChanged', reportChange)
+      // The server does not replay the messages that it sent during a dropped connection.
+      socket.io.on('reconnect', reportChange)
+      return () => {
+        socket.off('contentChanged', reportChange)
+        socket.io.off('reconnect', reportChange)
+      }
     },
   }
 }
