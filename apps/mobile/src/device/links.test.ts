@@ -19,8 +19,16 @@ it('passes a phone number to the system', async () => {
 
 it('rejects when no app handles a URL', async () => {
   Linking.openURL.mockRejectedValueOnce(new Error('Unable to open URL'))
+  Linking.canOpenURL.mockResolvedValueOnce(false)
 
   await expect(links.openExternalApp('tel:+15085550142')).rejects.toThrow('Unable to open URL')
+})
+
+it('resolves when the user cancels a phone call', async () => {
+  Linking.openURL.mockRejectedValueOnce(new Error('Unable to open URL'))
+  Linking.canOpenURL.mockResolvedValueOnce(true)
+
+  await expect(links.openExternalApp('tel:+15085550142')).resolves.toBeUndefined()
 })
 
 it('opens directions to coordinates', async () => {

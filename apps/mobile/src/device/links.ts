@@ -1,4 +1,4 @@
-import { openSettings, openURL } from 'expo-linking'
+import { canOpenURL, openSettings, openURL } from 'expo-linking'
 import { openBrowserAsync } from 'expo-web-browser'
 import { Platform } from 'react-native'
 
@@ -12,7 +12,13 @@ export const links: LinkService = {
   },
 
   async openExternalApp(url) {
-    await openURL(lowercaseScheme(url))
+    const normalizedUrl = lowercaseScheme(url)
+    try {
+      await openURL(normalizedUrl)
+    } catch (error) {
+      // iOS also rejects when the user cancels its confirmation of a phone call.
+      if (!(await canOpenURL(normalizedUrl))) throw error
+    }
   },
 
   async openDirections(destination) {
