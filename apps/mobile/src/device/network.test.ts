@@ -1,14 +1,14 @@
 import { emitAppState } from '@tests/fakeAppState'
-// Runs NetInfo's own JavaScript over a mock of its native module.
 import { NativeModules, Platform } from 'react-native'
 
 import { createNetworkService } from './network'
 
-function mockConnection(isConnected) {
+/** Mocks only the native module, so that NetInfo's own JavaScript runs. */
+function mockConnection(isConnected, { isInternetReachable = isConnected } = {}) {
   NativeModules.RNCNetInfo.getCurrentState.mockResolvedValue({
     isConnected,
     // Only Android's module reports reachability.
-    ...Platform.select({ android: { isInternetReachable: isConnected } }),
+    ...Platform.select({ android: { isInternetReachable } }),
   })
 }
 
@@ -80,6 +80,16 @@ it('reads the connection again on returning to the foreground', async () => {
   const listener = await subscribeToStatus()
 
   mockConnection(true)
+  emitAppState('active')
+  await jest.advanceTimersByTimeAsync(0)
+
+  expect(listener).toHaveBeenLastCalledWith(true)
+})
+
+it('reports online when the health check succeeds on a network that Android has not validated', async () => {
+  const listener = await subscribeToStatus()
+
+  mockConnection(true, { isInternetReachable: false })
   emitAppState('active')
   await jest.advanceTimersByTimeAsync(0)
 
