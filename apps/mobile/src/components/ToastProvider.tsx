@@ -1,5 +1,6 @@
 import { createContext, type PropsWithChildren, type ReactNode, useEffect, useState } from 'react'
 import { Pressable, View } from 'react-native'
+import { useKeyboardState } from 'react-native-keyboard-controller'
 import Animated, { FadeInDown } from 'react-native-reanimated'
 
 import { useAccessibilityState } from '@/services/accessibility'
@@ -7,7 +8,7 @@ import { useServices } from '@/services/ServicesProvider'
 import { useRequiredContext } from '@/services/useRequiredContext'
 import { useTheme } from '@/theme/ThemeProvider'
 
-import { useFloatingBarClearance } from './screens/layout'
+import { SCREEN_MARGIN, useFloatingBarClearance } from './screens/layout'
 import { Text } from './Text'
 
 const SHORT_DURATION_MS = 3500
@@ -50,7 +51,8 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
 
 function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }): ReactNode {
   const { shadows } = useTheme()
-  const bottom = useFloatingBarClearance()
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0))
+  const bottom = Math.max(useFloatingBarClearance(), keyboardHeight + SCREEN_MARGIN)
 
   function handleActionPress(): void {
     onDismiss()
