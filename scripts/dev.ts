@@ -28,7 +28,8 @@ async function startDevServers(): Promise<void> {
 
   const host = await getHost(options.lan)
   const apiPort = readPort('API_PORT', 8000)
-  const metroCommand = await prepareMetroCommand({ host, apiUrl: `http://${host}:${apiPort}` })
+  const apiUrl = `http://${host}:${apiPort}`
+  const metroCommand = await prepareMetroCommand({ host, apiUrl, hasSocket: true })
   const apiArguments = ['-m', 'dev', `--host=${host}`, `--port=${apiPort}`]
   if (options.empty) apiArguments.push('--empty')
 

@@ -10,7 +10,8 @@ async function startDevServers(): Promise<void> {
   const { values: options } = parseArgs({ options: { lan: { type: 'boolean', default: false } } })
   const host = await getHost(options.lan)
   const apiPort = await readFreePort('API_PORT', 8000)
-  const metroCommand = await prepareMetroCommand({ host, apiUrl: `http://${host}:${apiPort}` })
+  const apiUrl = `http://${host}:${apiPort}`
+  const metroCommand = await prepareMetroCommand({ host, apiUrl, hasSocket: false })
 
   console.log(`App:        ${metroCommand.url}`)
   await runCommands([

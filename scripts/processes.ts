@@ -8,7 +8,7 @@ export interface Command {
 
 /** Runs `commands` until one exits or this process receives a signal, then stops all of them. */
 export async function runCommands(commands: Command[]): Promise<void> {
-  // raw: Expo shows its QR code and keyboard shortcuts only when it inherits the terminal.
+  // raw: Expo shows its keyboard shortcuts only when it inherits the terminal.
   const { result } = concurrently(commands, { raw: true, killOthersOn: ['success', 'failure'] })
   try {
     await result

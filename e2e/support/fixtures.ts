@@ -8,7 +8,7 @@ import { createApiDriver } from './apiDriver'
 import { createAppDriver } from './appDriver'
 
 /** A Saturday, 10 AM on the island. The server's clock and the browser's both start here. */
-export const START_TIME = '2027-07-10T10:00:00-04:00'
+const START_TIME = '2027-07-10T10:00:00-04:00'
 
 const API_DIRECTORY = path.join(__dirname, '../../apps/api')
 const PREVIEW_DIRECTORY = path.join(__dirname, '../../apps/mobile/dev/dist')
@@ -17,6 +17,8 @@ const PREVIEW_DIRECTORY = path.join(__dirname, '../../apps/mobile/dev/dist')
 export const test = base.extend({
   fontScale: [1, { option: true }],
   screenshotDirectory: [null, { option: true }],
+  // A live update refetches after a random delay, which would race with a test's next step.
+  isSocketEnabled: [false, { option: true }],
 
   serverUrl: [
     async ({}, use) => {
@@ -50,9 +52,10 @@ export const test = base.extend({
     { auto: true },
   ],
 
-  async app({ page, api, fontScale }, use) {
+  async app({ page, api, fontScale, isSocketEnabled }, use) {
     const uncaughtErrors = []
     page.on('pageerror', (error) => uncaughtErrors.push(error))
+    if (!isSocketEnabled) await page.routeWebSocket(/socket\.io/, () => {})
     await page.clock.install({ time: START_TIME })
     await use(createAppDriver({ page, accessToken: api.editor.accessToken, fontScale }))
     expect(uncaughtErrors).toEqual([])

@@ -1,10 +1,11 @@
-import type { ConfirmationRequest, Services } from '@/services/Services'
+import type { ConfirmationRequest, PushService, Services } from '@/services/Services'
 
-import { notificationTaps, pushMessages } from './deviceEvents'
+import { notificationTaps } from './deviceEvents'
 import { PreviewDateTimePicker } from './PreviewDateTimePicker'
 import { previewFilePicker } from './previewFilePicker'
 import { createPreviewNetwork } from './previewNetwork'
 import { PreviewPinMap } from './PreviewPinMap'
+import { createPreviewPush } from './previewPush'
 import { useDeviceSettings, useDeviceState } from './previewState'
 
 const TOKEN_KEY = 'preview:token'
@@ -14,7 +15,7 @@ const PERMISSION_PROMPTS = {
   notificationPermission: '“Tidings” would like to send you notifications',
 }
 
-export function createPreviewServices(apiUrl: string): Services {
+export function createPreviewServices(apiUrl: string, serverPush: PushService | null): Services {
   return {
     apiUrl,
     accessibility: {
@@ -59,7 +60,7 @@ export function createPreviewServices(apiUrl: string): Services {
         useDeviceState.setState({ scheduledNotifications }),
       onOpen: notificationTaps.subscribe,
     },
-    push: { register: () => Promise.resolve(), onMessage: pushMessages.subscribe },
+    push: createPreviewPush(serverPush),
     shareSheet: { shareText: ({ message }) => showExternalApp('Share', message) },
     tokenStore: {
       getToken: async () => localStorage.getItem(TOKEN_KEY),

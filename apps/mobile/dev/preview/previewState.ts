@@ -11,7 +11,7 @@ import type {
 
 type PermissionStatus = 'undetermined' | 'granted' | 'denied'
 
-export interface DeviceSettings extends AccessibilityState {
+interface DeviceSettings extends AccessibilityState {
   isOffline: boolean
   isMapCrashEnabled: boolean
   calendarPermission: PermissionStatus

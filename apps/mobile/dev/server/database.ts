@@ -8,7 +8,7 @@ import type {
 } from '@/api/generated/types.gen'
 
 /** A submission has the id of the event or weekend that it created. */
-export interface Submission {
+interface Submission {
   kind: SubmissionKind
   contact: string | null
   createdAt: string
