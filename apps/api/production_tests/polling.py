@@ -2,7 +2,7 @@ import time
 from collections.abc import Callable
 from typing import TypeVar
 
-# Generous, because it only bounds a failing test; it also covers the one-minute beat interval.
+# Must exceed Celery beat's one-minute interval. Only a failing test reaches it.
 TIMEOUT_SECONDS = 150
 POLL_INTERVAL_SECONDS = 0.1
 

@@ -16,7 +16,7 @@ def drop_connections(database):
 def send_requests(visitor_client):
     """Return a function that sends one read and one write, and returns their status codes."""
 
-    def send(index=0):
+    def send_read_and_write(index=0):
         # Distinct addresses keep the requests under the per-address limit.
         headers = {"X-Forwarded-For": f"198.51.100.{index}"}
         return (
@@ -26,10 +26,10 @@ def send_requests(visitor_client):
             ).status_code,
         )
 
-    return send
+    return send_read_and_write
 
 
-def test_connections_dropped_under_load_give_at_worst_503(database, send_requests):
+def test_connections_dropped_under_load_cause_no_error_status_but_503(database, send_requests):
     status_codes = set()
 
     with ThreadPoolExecutor(4) as executor:
