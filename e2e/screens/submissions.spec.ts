@@ -15,6 +15,12 @@ const WEEKLY = buildRecurrence({
   skippedDates: ['2027-08-10'],
 })
 
+const REJECTED_RECEIPT = buildReceipt({
+  status: 'rejected',
+  note: 'The library lists this for July 24. Could you check the date?',
+  values: { title: 'Book Sale', startDate: '2027-07-17', town: 'westTisbury' },
+})
+
 async function openWithUserData({ app, page }, url, { draft, receipts, ...deviceSettings }) {
   await page.addInitScript(
     (items) => Object.assign(localStorage, items),
@@ -79,6 +85,12 @@ defineScreen('submit-refused', async ({ app, page }) => {
   await expect(app.getText(/Enter a web address/)).toBeInViewport()
 })
 
+defineScreen('submit-after-rejection', async ({ app, page }) => {
+  await openWithUserData({ app, page }, '/submissions', { receipts: [REJECTED_RECEIPT] })
+  await app.pressButton(/^Edit and send again/)
+  await expect(app.getText(/^From the editor/)).toBeVisible()
+})
+
 defineScreen('submit-sent', async ({ app, page }) => {
   await openWithUserData({ app, page }, '/more', { draft: buildDraft({ recurrence: WEEKLY }) })
   await app.pressButton('Submit an event')
@@ -94,11 +106,7 @@ defineScreen('submit-queued', async ({ app, page }) => {
 
 defineScreen('submissions', async ({ app, page }) => {
   const receipts = [
-    buildReceipt({
-      status: 'rejected',
-      note: 'The library lists this for July 24. Could you check the date?',
-      values: { title: 'Book Sale', startDate: '2027-07-17', town: 'westTisbury' },
-    }),
+    REJECTED_RECEIPT,
     buildReceipt({
       status: 'approved',
       recordId: randomUUID(),
@@ -121,6 +129,16 @@ defineScreen('submissions-offline-longest-title', async ({ app, page }) => {
   ]
   await openWithUserData({ app, page }, '/submissions', { receipts, isOffline: true })
   await expect(app.getText('Queued')).toBeVisible()
+})
+
+defineScreen('submissions-finished', async ({ app, page }) => {
+  const receipts = [
+    buildReceipt({ status: 'rejected', isReplaced: true, values: { startDate: '2027-06-21' } }),
+    buildReceipt({ status: 'approved', values: { startDate: '2027-06-22' } }),
+  ]
+  await openWithUserData({ app, page }, '/more', { receipts })
+  await app.pressButton('My submissions')
+  await expect(app.getText('This date has passed.')).toBeVisible()
 })
 
 defineScreen('submissions-empty', async ({ app }) => {

@@ -5,7 +5,7 @@ import type { SubmissionReceipt } from '@/api/generated/types.gen'
 import type { IsoDate } from '@/domain/dates'
 import type { UserDataEntry } from '@/storage/userData'
 
-import { submissionValuesSchema } from './submissionValues'
+import { getLastDate, submissionValuesSchema } from './submissionValues'
 
 export const MAX_DAILY_SUBMISSION_COUNT = 5
 
@@ -20,6 +20,8 @@ const receiptSchema = z.object({
   recordId: z.string().nullable(),
   /** True once an edited copy has been submitted. */
   isReplaced: z.boolean(),
+  /** True once the user has removed it from the list. See `removeReceipt`. */
+  isRemoved: z.boolean().default(false),
 })
 
 export type Receipt = z.infer<typeof receiptSchema>
@@ -36,6 +38,16 @@ export const RECEIPTS: UserDataEntry<Receipt[]> = {
 
 export function toReceiptState({ status, reviewNote, recordId }: SubmissionReceipt): ReceiptState {
   return { status, note: reviewNote, recordId }
+}
+
+/** A replaced receipt stays listed if it reached the editor, who can undo the rejection. */
+export function isReceiptListed({ status, isReplaced, isRemoved }: Receipt): boolean {
+  return !isRemoved && !(isReplaced && status === 'failed')
+}
+
+/** True if the last submitted date is before `today`. */
+export function isReceiptPast({ values }: Receipt, today: IsoDate): boolean {
+  return getLastDate(values) < today
 }
 
 /** A failed submission does not count, because the server did not store it. */

@@ -2,8 +2,7 @@ import { getSubmission } from '@/api/generated/sdk.gen'
 import type { IsoDate } from '@/domain/dates'
 import type { UserDataStore } from '@/storage/userDataStore'
 
-import { type Receipt, RECEIPTS, toReceiptState } from './receipts'
-import { getLastDate } from './submissionValues'
+import { isReceiptPast, type Receipt, RECEIPTS, toReceiptState } from './receipts'
 
 /** Stores the server's current state of each receipt. One whose request fails stays unchanged. */
 export async function refreshReceipts(store: UserDataStore, today: IsoDate): Promise<void> {
@@ -25,6 +24,7 @@ export async function refreshReceipts(store: UserDataStore, today: IsoDate): Pro
 }
 
 /** A decided receipt is included until its event is over, because a decision can be undone. */
-function needsRefresh({ status, values }: Receipt, today: IsoDate): boolean {
-  return status !== 'queued' && status !== 'failed' && getLastDate(values) >= today
+function needsRefresh(receipt: Receipt, today: IsoDate): boolean {
+  const isOnServer = receipt.status !== 'queued' && receipt.status !== 'failed'
+  return isOnServer && !receipt.isRemoved && !isReceiptPast(receipt, today)
 }

@@ -24,6 +24,7 @@ export async function enqueueSubmission(
     note: null,
     recordId: null,
     isReplaced: false,
+    isRemoved: false,
   }
   await store.updateValue(RECEIPTS, (receipts) => {
     if (receipts.some((stored) => stored.id === id)) return receipts

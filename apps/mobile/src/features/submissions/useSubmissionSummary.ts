@@ -3,8 +3,7 @@ import { useToday } from '@/services/ClockProvider'
 import { useUserData } from '@/storage/UserDataProvider'
 
 import { STATUS_TAGS } from './receiptFormats'
-import { type Receipt, RECEIPTS } from './receipts'
-import { getLastDate } from './submissionValues'
+import { isReceiptPast, type Receipt, RECEIPTS } from './receipts'
 
 const STATUSES_BY_PRIORITY: Receipt['status'][] = [
   'failed',
@@ -14,12 +13,12 @@ const STATUSES_BY_PRIORITY: Receipt['status'][] = [
   'sent',
 ]
 
-/** A tag such as "1 approved" for the most notable status among the submissions not yet over. */
+/** A tag such as "1 approved" for the highest-priority status among the upcoming submissions. */
 export function useSubmissionSummary(): TagProps | undefined {
   const [receipts] = useUserData(RECEIPTS)
   const today = useToday()
   const currentReceipts = receipts.filter(
-    ({ isReplaced, values }) => !isReplaced && getLastDate(values) >= today,
+    (receipt) => !receipt.isReplaced && !receipt.isRemoved && !isReceiptPast(receipt, today),
   )
   for (const status of STATUSES_BY_PRIORITY) {
     const count = currentReceipts.filter((receipt) => receipt.status === status).length

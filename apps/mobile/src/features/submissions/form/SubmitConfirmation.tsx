@@ -1,6 +1,7 @@
 import { router } from 'expo-router'
 import Plus from 'lucide-react-native/icons/plus'
 import type { ReactNode } from 'react'
+import { View } from 'react-native'
 
 import { useIsOnline } from '@/api/useIsOnline'
 import { Button } from '@/components/Button'
@@ -46,18 +47,23 @@ export function SubmitConfirmation({
       parentHref="/more"
       footer={<Button label="My submissions" onPress={openSubmissions} className="grow" />}
     >
-      <EmptyState {...outcome} />
-      <Card className="p-4">
-        <ReceiptHeading receipt={receipt} />
-      </Card>
-      <Button
-        label="Submit another"
-        icon={Plus}
-        variant="plain"
-        size="medium"
-        onPress={onSubmitAnother}
-        className="self-center"
-      />
+      <View className="w-full max-w-[420px] grow justify-center gap-1 self-center">
+        {/* Without this view, EmptyState would grow and push the card away. */}
+        <View className="-mb-6">
+          <EmptyState {...outcome} />
+        </View>
+        <Card className="p-4">
+          <ReceiptHeading receipt={receipt} />
+        </Card>
+        <Button
+          label="Submit another"
+          icon={Plus}
+          variant="plain"
+          size="medium"
+          onPress={onSubmitAnother}
+          className="self-center"
+        />
+      </View>
     </FormScreen>
   )
 }

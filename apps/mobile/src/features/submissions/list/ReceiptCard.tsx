@@ -1,5 +1,4 @@
 import { router } from 'expo-router'
-import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
@@ -8,10 +7,13 @@ import { Button } from '@/components/Button'
 import { Card } from '@/components/Card'
 import { Text } from '@/components/Text'
 import { ReportChangeButton } from '@/features/links/ReportChangeButton'
+import { useToday } from '@/services/ClockProvider'
 
 import { formatDatesAndTown, formatQueueReason } from '../receiptFormats'
 import { ReceiptHeading } from '../ReceiptHeading'
-import type { Receipt } from '../receipts'
+import { isReceiptPast, type Receipt } from '../receipts'
+import { canRemoveReceipt } from '../removeReceipt'
+import { RemoveReceiptButton } from './RemoveReceiptButton'
 import { ResubmitButton } from './ResubmitButton'
 
 interface ReceiptProps {
@@ -19,22 +21,42 @@ interface ReceiptProps {
 }
 
 export function ReceiptCard({ receipt }: ReceiptProps): ReactNode {
-  const { status } = receipt
+  const today = useToday()
   return (
     <Card className="gap-2.5 p-4">
       <ReceiptHeading receipt={receipt} />
-      {status === 'queued' && <QueueReason receipt={receipt} />}
-      {(status === 'sent' || status === 'approved') && <ListingButtons receipt={receipt} />}
-      {(status === 'rejected' || status === 'failed') && <RefusalDetails receipt={receipt} />}
+      {isRefused(receipt) && (
+        <View className="rounded-2xl bg-background px-3.5 py-3">
+          <StatusText text={receipt.note ?? 'The editor chose not to list this.'} />
+        </View>
+      )}
+      <View className="flex-row items-center gap-1">
+        <View className="flex-1">
+          <NextStep receipt={receipt} />
+        </View>
+        {canRemoveReceipt(receipt, today) && <RemoveReceiptButton receipt={receipt} />}
+      </View>
     </Card>
   )
 }
 
-function QueueReason({ receipt }: ReceiptProps): ReactNode {
+/** The receipt's actions or, if it has none, the reason. */
+function NextStep({ receipt }: ReceiptProps): ReactNode {
   const isOnline = useIsOnline()
+  const today = useToday()
+  if (receipt.status === 'queued') return <StatusText text={formatQueueReason(receipt, isOnline)} />
+  if (isRefused(receipt)) {
+    if (receipt.isReplaced) return <StatusText text="You sent a new version." />
+    return <ResubmitButton receipt={receipt} />
+  }
+  if (isReceiptPast(receipt, today)) return <StatusText text="This date has passed." />
+  return <ListingButtons receipt={receipt} />
+}
+
+function StatusText({ text }: { text: string }): ReactNode {
   return (
     <Text variant="note" color="body-foreground">
-      {formatQueueReason(receipt, isOnline)}
+      {text}
     </Text>
   )
 }
@@ -42,43 +64,26 @@ function QueueReason({ receipt }: ReceiptProps): ReactNode {
 function ListingButtons({ receipt: { id, status, recordId, values } }: ReceiptProps): ReactNode {
   const { kind, title } = values
   return (
-    <View className="-my-1.5 flex-row flex-wrap items-center justify-between">
-      <ReportChangeButton
-        title={title}
-        referenceLines={[formatDatesAndTown(values), `Submission ${id}`]}
-        className="-ml-4"
-      />
+    <View className="-my-1.5 flex-row flex-wrap items-center gap-x-4">
       {status === 'approved' && recordId !== null && (
         <Button
           label="View"
           accessibilityLabel={`View ${kind}: ${title}`}
           variant="subtle"
           size="small"
-          trailingIcon={ChevronRight}
-          onPress={() =>
-            router.push(kind === 'event' ? `/events/${recordId}` : `/weekends/${recordId}`)
-          }
+          onPress={() => router.push(`/${kind}s/${recordId}`)}
+          className="my-1"
         />
       )}
+      <ReportChangeButton
+        title={title}
+        referenceLines={[formatDatesAndTown(values), `Submission ${id}`]}
+        className="-mx-4"
+      />
     </View>
   )
 }
 
-function RefusalDetails({ receipt }: ReceiptProps): ReactNode {
-  return (
-    <>
-      <View className="rounded-2xl bg-background px-3.5 py-3">
-        <Text variant="note" color="body-foreground">
-          {receipt.note ?? 'The editor decided not to list this one.'}
-        </Text>
-      </View>
-      {receipt.isReplaced ? (
-        <Text variant="metadata" color="muted-foreground">
-          You sent a new version.
-        </Text>
-      ) : (
-        <ResubmitButton receipt={receipt} />
-      )}
-    </>
-  )
+function isRefused({ status }: Receipt): boolean {
+  return status === 'rejected' || status === 'failed'
 }

@@ -43,6 +43,7 @@ export function ResubmitButton({ receipt }: { receipt: Receipt }): ReactNode {
       variant="secondary"
       size="medium"
       onPress={handlePress}
+      className="max-w-[360px]"
     />
   )
 }

@@ -1,3 +1,4 @@
+import { screen } from '@testing-library/react-native'
 import {
   pickDateTime,
   pressButton,
@@ -8,10 +9,10 @@ import {
 import { buildEvent, buildWeekend } from '@tests/factories'
 import { createFakeServices } from '@tests/fakeServices'
 import { mockSubmissionServer } from '@tests/fakeSubmissionServer'
-import { renderApp } from '@tests/renderApp'
+import { renderApp, restartApp } from '@tests/renderApp'
+import { failStorageWrites } from '@tests/storageFaults'
 import { buildDraft, buildReceipt } from '@tests/submissionFactories'
 import { fillEventForm, storeSubmissionData } from '@tests/submitActions'
-import { screen } from 'expo-router/testing-library'
 
 let server
 
@@ -140,4 +141,57 @@ test('"Report a change" opens an email that identifies the submission', async ()
   expect(services.links.openExternalApp).toHaveBeenCalledWith(
     expect.stringMatching(`^mailto:hello@tidings.example.*${receipt.id}`),
   )
+})
+
+test('a past submission offers no link to its record', async () => {
+  const values = { kind: 'weekend', startDate: '2027-07-03', endDate: '2027-07-05' }
+
+  await openReceipt(buildReceipt({ status: 'approved', recordId: 'a1', values }))
+
+  expect(screen.queryByRole('button', { name: /^View/ })).not.toBeOnTheScreen()
+})
+
+describe('removing a receipt', () => {
+  const pressRemove = () => pressButton('Remove from this list: Toddler Story Time')
+
+  test('unlists it', async () => {
+    await openReceipt(buildReceipt({ status: 'rejected' }))
+
+    await pressRemove()
+
+    expect(screen.queryByText('Toddler Story Time')).not.toBeOnTheScreen()
+  })
+
+  test('clears its status from More', async () => {
+    await openReceipt(buildReceipt({ status: 'rejected' }))
+
+    await pressRemove()
+    await restartApp('/more')
+
+    expect(screen.queryByText('1 rejected')).not.toBeOnTheScreen()
+  })
+
+  test('keeps it if the user cancels', async () => {
+    const { services } = await openReceipt(buildReceipt({ status: 'rejected' }))
+    services.dialogs.requestConfirmation.mockResolvedValue(false)
+
+    await pressRemove()
+
+    expect(screen.getByText('Toddler Story Time')).toBeOnTheScreen()
+  })
+
+  test('reports a failed write', async () => {
+    await openReceipt(buildReceipt({ status: 'rejected' }))
+    failStorageWrites()
+
+    await pressRemove()
+
+    expect(screen.getByText('That couldn’t be removed. Please try again.')).toBeOnTheScreen()
+  })
+
+  test('is not offered while it awaits review', async () => {
+    await openReceipt(buildReceipt({ status: 'sent' }))
+
+    expect(screen.queryByRole('button', { name: /^Remove/ })).not.toBeOnTheScreen()
+  })
 })

@@ -8,14 +8,15 @@ import { ListScreen } from '@/components/screens/ListScreen'
 import { useScreenView } from '@/features/analytics/usageTracking'
 import { useUserData } from '@/storage/UserDataProvider'
 
-import { type Receipt, RECEIPTS } from '../receipts'
+import { isReceiptListed, RECEIPTS } from '../receipts'
 import { useReceiptRefresh } from '../useSubmissionSync'
 import { ReceiptCard } from './ReceiptCard'
 
 export function SubmissionsScreen(): ReactNode {
   useScreenView('submissions')
   useReceiptRefresh()
-  const [receipts] = useUserData(RECEIPTS)
+  const [storedReceipts] = useUserData(RECEIPTS)
+  const receipts = storedReceipts.filter(isReceiptListed).reverse()
   return (
     <ListScreen
       title="My submissions"
@@ -25,24 +26,19 @@ export function SubmissionsScreen(): ReactNode {
           <IconButton icon={Plus} accessibilityLabel="New submission" onPress={openSubmitForm} />
         )
       }
-      items={receipts.filter(isListed).reverse()}
+      items={receipts}
       keyExtractor={(receipt) => receipt.id}
       renderItem={(receipt) => <ReceiptCard receipt={receipt} />}
       fallback={
         <EmptyState
           illustrationKey="lanterns"
           title="Nothing sent yet"
-          message="Know of something happening? Send it in, and follow its review here."
+          message="Know of something happening? Send it in and follow it here."
           action={{ label: 'Submit an event', onPress: openSubmitForm }}
         />
       }
     />
   )
-}
-
-/** A replaced receipt stays listed if it reached the editor, who can undo the rejection. */
-function isListed({ status, isReplaced }: Receipt): boolean {
-  return !(isReplaced && status === 'failed')
 }
 
 function openSubmitForm(): void {
