@@ -9,7 +9,7 @@ export function hasChangeNotice({ acknowledged, current }: Bookmark): boolean {
   return describeChanges(acknowledged, current).length > 0
 }
 
-/** Returns one phrase for each difference that affects a plan: status, time and location. */
+/** Returns one description for each difference that affects a plan: status, time and location. */
 export function describeChanges(previous: Snapshot, current: Snapshot): string[] {
   if (current.scheduleStatus !== 'scheduled') {
     const isSameStatus = current.scheduleStatus === previous.scheduleStatus
@@ -19,7 +19,7 @@ export function describeChanges(previous: Snapshot, current: Snapshot): string[]
     previous.scheduleStatus === 'scheduled' ? null : 'Back on',
     describeStartChange(previous, current) ?? describeEndChange(previous, current),
     describeLocationChange(previous, current),
-  ].filter((phrase) => phrase !== null)
+  ].filter((description) => description !== null)
 }
 
 function describeStartChange(previous: Snapshot, current: Snapshot): string | null {

@@ -8,7 +8,7 @@ import { createSnapshot, getInterval, type Snapshot } from './snapshot'
 /** How far the device clock may be behind the server's. */
 const MAX_CLOCK_SKEW_MS = 60 * 60_000
 
-/** Asks the server about a listing that the cache lacks. The result is never persisted or reused. */
+/** Fetches a listing that is missing from the cache. The result is never persisted or reused. */
 export function buildLatestSnapshotQuery(snapshot: Snapshot): UseQueryOptions<Snapshot> {
   return {
     queryKey: ['latestSnapshot', snapshot.id, snapshot.updatedAt],

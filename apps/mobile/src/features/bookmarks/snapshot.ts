@@ -2,7 +2,7 @@ import * as z from 'zod'
 
 import { zEventCategory } from '@/api/generated/zod.gen'
 import { SCHEDULE_STATUS_LABELS } from '@/components/ScheduleStatusTag'
-import { shiftDate } from '@/domain/dates'
+import { type IsoDate, shiftDate } from '@/domain/dates'
 import { toInstant } from '@/domain/islandTime'
 import { joinParts } from '@/domain/textFormats'
 import { TOWN_NAMES, TOWNS } from '@/domain/towns'
@@ -55,6 +55,14 @@ export function createSnapshot(listing: Listing): Snapshot {
 
 export function getRoutePath({ kind, id }: Snapshot): string {
   return `/${kind}s/${id}`
+}
+
+/** False if `getRoutePath` leads to "not found". The API serves past events, but no past weekends. */
+export function canOpenDetail(
+  { kind, lastDate, scheduleStatus }: Snapshot,
+  today: IsoDate,
+): boolean {
+  return scheduleStatus !== 'removed' && (kind === 'event' || lastDate >= today)
 }
 
 /** Both bounds are in epoch milliseconds, and `end` is exclusive. */

@@ -49,7 +49,7 @@ export function ReminderSheet({
         onChange={selectLeadTime}
       />
       <Text variant="metadata" color="muted-foreground" className="px-1">
-        If the time changes, your reminder moves with it the next time you open Tidings.
+        If the time changes, your reminder follows when you next open Tidings.
       </Text>
     </Sheet>
   )

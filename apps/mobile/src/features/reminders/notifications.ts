@@ -24,7 +24,7 @@ export function useReminderNotifications(): void {
   useEffect(() => notifications.onOpen((path) => router.navigate(path)), [notifications])
 }
 
-/** Returns the reminders that trigger after `now`, for the listings that go ahead. */
+/** Returns the reminders that trigger after `now`, for the listings whose status is 'scheduled'. */
 function buildNotifications(bookmarks: Bookmark[], now: number): LocalNotification[] {
   return bookmarks
     .flatMap(({ id, current, leadTime }) => {

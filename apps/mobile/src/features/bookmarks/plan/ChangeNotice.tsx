@@ -7,24 +7,24 @@ import { View } from 'react-native'
 
 import { Button } from '@/components/Button'
 import { Card } from '@/components/Card'
-import { Icon } from '@/components/Icon'
-import { Notice } from '@/components/Notice'
 import { Text } from '@/components/Text'
 import { joinParts } from '@/domain/textFormats'
 import { useCalendarCopyStatus } from '@/features/deviceCalendar/calendarCopies'
 import { formatEventDateTime } from '@/features/events/eventFormats'
+import { useToday } from '@/services/ClockProvider'
 
 import type { Bookmark } from '../bookmarks'
 import { describeChanges } from '../changes'
-import { formatLocation, getRoutePath } from '../snapshot'
+import { canOpenDetail, formatLocation, getRoutePath } from '../snapshot'
 import { useBookmarkActions } from '../useBookmarkActions'
+import { IconLabel } from './IconLabel'
 
 export function ChangeNotice({ bookmark }: { bookmark: Bookmark }): ReactNode {
   const { id, acknowledged, current } = bookmark
   const { updateBookmark } = useBookmarkActions()
+  const today = useToday()
   const copyStatus = useCalendarCopyStatus(current)
   const isScheduled = current.scheduleStatus === 'scheduled'
-  const color = isScheduled ? 'primary-text' : 'destructive'
   const summary = isScheduled
     ? `Now ${joinParts([formatEventDateTime(current), formatLocation(current)], '\n')}`
     : `Was ${formatEventDateTime(acknowledged)}`
@@ -33,12 +33,12 @@ export function ChangeNotice({ bookmark }: { bookmark: Bookmark }): ReactNode {
     <Card className="gap-3 p-4">
       <View className="gap-0.5">
         {describeChanges(acknowledged, current).map((change) => (
-          <View key={change} className="flex-row items-center gap-1.5">
-            <Icon icon={isScheduled ? CalendarClock : CalendarX} size={16} color={color} />
-            <Text variant="label" color={color} className="flex-1">
-              {change}
-            </Text>
-          </View>
+          <IconLabel
+            key={change}
+            icon={isScheduled ? CalendarClock : CalendarX}
+            label={change}
+            color={isScheduled ? 'primary-text' : 'destructive'}
+          />
         ))}
         <Text variant="rowTitle">{current.title}</Text>
         <Text variant="note" color="body-foreground">
@@ -51,13 +51,13 @@ export function ChangeNotice({ bookmark }: { bookmark: Bookmark }): ReactNode {
         )}
       </View>
       {copyStatus === 'outdated' && (
-        <Notice
+        <IconLabel
           icon={TriangleAlert}
-          variant="destructive"
-          message="The copy in your calendar is out of date."
+          label="The copy in your calendar is out of date."
+          color="destructive"
         />
       )}
-      <View className="flex-row flex-wrap gap-2">
+      <View className="max-w-[440px] flex-row flex-wrap gap-2">
         <Button
           label="Got it"
           accessibilityLabel={`Got it, dismiss the change to ${current.title}`}
@@ -66,7 +66,7 @@ export function ChangeNotice({ bookmark }: { bookmark: Bookmark }): ReactNode {
           onPress={() => updateBookmark(id, { acknowledged: current })}
           className="grow"
         />
-        {current.scheduleStatus !== 'removed' && (
+        {canOpenDetail(current, today) && (
           <Button
             label="Details"
             accessibilityLabel={`Details of ${current.title}`}

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { screen } from '@testing-library/react-native'
 import { pressButton } from '@tests/actions'
-import { renderSaved, restartOffline } from '@tests/bookmarkFixtures'
+import { editRecord, renderSaved, restartOffline } from '@tests/bookmarkFixtures'
 import { buildEvent, buildWeekend } from '@tests/factories'
 import { renderApp } from '@tests/renderApp'
 
@@ -59,6 +59,27 @@ it('marks an event that ended earlier today', async () => {
   })
 
   expect(screen.getByText('Ended')).toBeOnTheScreen()
+})
+
+it('offers no Details in the change notice of a past weekend', async () => {
+  const weekend = buildWeekend({ endDate: '2027-08-15' })
+  await renderSaved({ weekends: [weekend] })
+  await editRecord(weekend, { scheduleStatus: 'canceled' })
+
+  jest.setSystemTime(new Date('2027-08-16T09:00:00-04:00'))
+  await restartOffline('/saved')
+
+  expect(screen.getByRole('button', { name: /^Got it/ })).toBeOnTheScreen()
+  expect(screen.queryByRole('button', { name: /^Details/ })).not.toBeOnTheScreen()
+})
+
+it('offers one reminder for a weekend that is listed under two days', async () => {
+  await renderSaved({
+    weekends: [buildWeekend({ title: 'Fair', startDate: '2027-08-12', endDate: '2027-08-15' })],
+    events: [buildEvent({ startsAt: '2027-08-14T19:00:00-04:00' })],
+  })
+
+  expect(screen.getAllByRole('button', { name: 'Remind me about Fair' })).toHaveLength(1)
 })
 
 it('removes a bookmark', async () => {

@@ -132,7 +132,7 @@ function EmptyPlan(): ReactNode {
     <EmptyState
       illustrationKey="beach"
       title="Nothing saved yet"
-      message="Tap the bookmark on any event or weekend. We’ll lay out your days here and tell you if something changes."
+      message="Tap the bookmark on any event or weekend to plan your days."
       action={{ label: 'See what’s on', onPress: () => openTab('/events') }}
     />
   )

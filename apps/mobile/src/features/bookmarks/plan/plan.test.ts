@@ -41,6 +41,23 @@ describe('buildPlan', () => {
     ])
   })
 
+  it('lists a canceled weekend on its first day only', () => {
+    const plan = buildPlanAt('2027-07-10T10:00:00-04:00', [
+      buildEventSnapshot({ title: 'Concert', startsAt: '2027-08-14T19:00:00-04:00' }),
+      buildWeekendSnapshot({
+        title: 'Fair',
+        startDate: '2027-08-12',
+        endDate: '2027-08-15',
+        scheduleStatus: 'canceled',
+      }),
+    ])
+
+    expect(listTitlesByDate(plan)).toEqual([
+      ['2027-08-12', ['Fair']],
+      ['2027-08-14', ['Concert']],
+    ])
+  })
+
   it('lists a running multi-day event under today, after the day’s own events', () => {
     const plan = buildPlanAt('2027-07-10T10:00:00-04:00', [
       buildEventSnapshot({

@@ -1,4 +1,4 @@
-// Lays bookmarks out day by day.
+// Groups bookmarks by date and finds their overlaps.
 import { areIntervalsOverlapping } from 'date-fns/areIntervalsOverlapping'
 
 import type { IsoDate } from '@/domain/dates'
@@ -30,11 +30,13 @@ export function buildPlan(bookmarks: Bookmark[], now: number, today: IsoDate): P
     ({ current }) => current.lastDate >= today || !isEventPast(current, now, today),
   )
   const clampToToday = (date: IsoDate): IsoDate => (date < today ? today : date)
+  const getLastListedDate = ({ scheduleStatus, firstDate, lastDate }: Snapshot): IsoDate =>
+    clampToToday(scheduleStatus === 'scheduled' ? lastDate : firstDate)
   const dates = new Set(upcoming.map(({ current }) => clampToToday(current.firstDate)))
   const days = [...dates].map((date) => ({
     date,
     bookmarks: upcoming
-      .filter(({ current }) => current.firstDate <= date && date <= clampToToday(current.lastDate))
+      .filter(({ current }) => current.firstDate <= date && date <= getLastListedDate(current))
       .sort((a, b) => getGroupIndex(a.current) - getGroupIndex(b.current)),
   }))
   return { upcoming, days, past: excludeBookmarks(sorted, upcoming).reverse() }
