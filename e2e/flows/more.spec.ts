@@ -36,7 +36,9 @@ test('subscribes to the events of one town and category', async ({ app, api, req
   await api.createEvent({ title: 'Dock Dance', town: 'chilmark', category: 'music' })
   await app.openUrl('/subscribe')
   await app.getControl('radio', 'Events').click()
+  await app.pressButton(/^Town/)
   await app.getControl('radio', 'Edgartown').click()
+  await app.pressButton(/^Kind/)
   await app.getControl('radio', 'Music').click()
 
   const feedText = await subscribeToFeed({ app, request })

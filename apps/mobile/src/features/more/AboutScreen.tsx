@@ -27,24 +27,24 @@ export function AboutScreen(): ReactNode {
     <CoverScreen title="About" parentHref="/more" cover={{ illustrationKey: 'ferry' }}>
       <AboutHeading />
       <Text color="body-foreground">
-        What’s on across Martha’s Vineyard: the big weekends worth a ferry ticket, everyday events
-        in all six towns, and guides for the time in between.
+        What’s on across Martha’s Vineyard: the big weekends worth a ferry ticket, daily events in
+        all six towns, and local guides.
       </Text>
       <RowGroup>
         <InfoRow
           icon={BadgeCheck}
           title="Every date is checked"
-          message="An editor reviews each listing before it appears."
+          message="An editor looks over each listing before you ever see it."
         />
         <InfoRow
           icon={CloudOff}
           title="Works without a signal"
-          message="The whole calendar stays on your phone, even up-island."
+          message="The whole calendar comes with you, even up-island."
         />
         <InfoRow
           icon={Store}
           title="Free to use"
-          message="Local sponsors help keep it that way, and they’re always labeled."
+          message="Local sponsors, always labeled, help keep it that way."
         />
       </RowGroup>
       <ContactCard />

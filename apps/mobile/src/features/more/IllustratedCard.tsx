@@ -1,8 +1,10 @@
+import { clsx } from 'clsx'
 import type { PropsWithChildren, ReactNode } from 'react'
 import { View } from 'react-native'
 
 import { Card } from '@/components/Card'
 import { Cover } from '@/components/Cover'
+import { useIsTwoColumnLayout } from '@/components/screens/useIsTwoColumnLayout'
 import { Text } from '@/components/Text'
 
 interface IllustratedCardProps extends PropsWithChildren {
@@ -17,12 +19,18 @@ export function IllustratedCard({
   message,
   children,
 }: IllustratedCardProps): ReactNode {
+  const isTwoColumn = useIsTwoColumnLayout()
   return (
-    <Card className="p-1.5">
-      <View className="aspect-[2.4] overflow-hidden rounded-field bg-muted">
+    <Card className={clsx('p-1.5', isTwoColumn && 'flex-row items-center gap-2')}>
+      <View
+        className={clsx(
+          'aspect-[1.7] overflow-hidden rounded-field bg-muted',
+          isTwoColumn && 'w-[45%]',
+        )}
+      >
         <Cover source={{ illustrationKey }} />
       </View>
-      <View className="gap-3 p-2.5">
+      <View className={clsx('gap-3 p-2.5', isTwoColumn && 'flex-1')}>
         <View>
           <Text role="heading" variant="cardTitle">
             {title}

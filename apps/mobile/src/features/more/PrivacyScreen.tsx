@@ -26,21 +26,19 @@ export function PrivacyScreen(): ReactNode {
       <IllustratedCard
         illustrationKey="beach"
         title="No account, no profile"
-        message="Tidings never asks who you are, and nothing it counts is linked to you."
+        message="We never ask who you are, and nothing we count is linked to you."
       />
       <RowGroup>
         <SwitchRow
           label="Share usage and crash data"
-          description={
-            isCollectionEnabled ? 'On. Thanks for helping us improve.' : 'Off. Neither is sent.'
-          }
+          description={isCollectionEnabled ? 'On. Thanks for helping.' : 'Off. Neither is sent.'}
           value={isCollectionEnabled}
           onChange={setIsCollectionEnabled}
         />
         <InfoRow
           icon={ChartNoAxesColumn}
           title="Usage counts"
-          message="Opening a screen, using a filter or visiting a website adds one to that day’s total. No ID, address or time of day is kept."
+          message="Each screen, filter or website you open adds one to that day’s total. No ID, address or time of day is kept."
         />
         <InfoRow
           icon={Bug}
@@ -66,7 +64,7 @@ export function PrivacyScreen(): ReactNode {
         <InfoRow
           icon={CalendarPlus}
           title="Your calendar"
-          message="Tidings adds the events you choose and never reads the others."
+          message="We add the events you choose and never read the rest."
         />
         <InfoRow
           icon={MapPinOff}

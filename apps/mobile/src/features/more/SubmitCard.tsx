@@ -19,6 +19,7 @@ export function SubmitCard({ isSelected, onPress }: SubmitCardProps): ReactNode 
     <Pressable
       role="button"
       aria-label="Submit an event"
+      accessibilityState={{ selected: isSelected }}
       onPress={onPress}
       className="active:opacity-80"
     >

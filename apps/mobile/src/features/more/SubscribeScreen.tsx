@@ -1,37 +1,25 @@
-import CalendarDays from 'lucide-react-native/icons/calendar-days'
 import CalendarSync from 'lucide-react-native/icons/calendar-sync'
 import Laptop from 'lucide-react-native/icons/laptop'
 import Link from 'lucide-react-native/icons/link'
 import RefreshCw from 'lucide-react-native/icons/refresh-cw'
-import Sailboat from 'lucide-react-native/icons/sailboat'
 import { type ReactNode, useState } from 'react'
 import { View } from 'react-native'
 
 import { Button } from '@/components/Button'
 import { RowGroup } from '@/components/Card'
-import { ChipRow } from '@/components/ChipRow'
 import { Icon } from '@/components/Icon'
 import { InfoRow } from '@/components/InfoRow'
-import type { Option } from '@/components/Option'
 import { ScrollScreen } from '@/components/screens/ScrollScreen'
 import { Text } from '@/components/Text'
 import { useShowToast } from '@/components/ToastProvider'
-import { TOWN_OPTIONS } from '@/domain/towns'
-import { useScreenView, useTrackUsage } from '@/features/analytics/usageTracking'
+import { useScreenView } from '@/features/analytics/usageTracking'
 import { usePublicUrl } from '@/features/config/queries'
-import { EVENT_CATEGORY_OPTIONS } from '@/features/events/eventCategories'
 import { ShareButton } from '@/features/sharing/ShareButton'
 import { useServices } from '@/services/ServicesProvider'
 
 import { buildCalendarFeed, type FeedSelection } from './calendarFeeds'
+import { FeedPicker } from './FeedPicker'
 import { IllustratedCard } from './IllustratedCard'
-
-const CONTENT_OPTIONS: Option<FeedSelection['content']>[] = [
-  { value: 'weekends', label: 'Big weekends', icon: Sailboat },
-  { value: 'events', label: 'Events', icon: CalendarDays },
-]
-const TOWN_FILTER_OPTIONS = [{ value: null, label: 'All towns' }, ...TOWN_OPTIONS]
-const CATEGORY_FILTER_OPTIONS = [{ value: null, label: 'All kinds' }, ...EVENT_CATEGORY_OPTIONS]
 
 const INITIAL_SELECTION: FeedSelection = { content: 'weekends', town: null, category: null }
 
@@ -44,7 +32,7 @@ export function SubscribeScreen(): ReactNode {
   return (
     <ScrollScreen
       title="Subscribe"
-      subtitle="Island dates, in the calendar you already use."
+      subtitle="Island dates in your own calendar."
       parentHref="/more"
       actions={<ShareButton title={feed.title} message={feedUrl} />}
       footer={<SubscribeButton feedUrl={feedUrl} />}
@@ -66,56 +54,15 @@ export function SubscribeScreen(): ReactNode {
         <InfoRow
           icon={RefreshCw}
           title="Keeps itself up to date"
-          message="New dates, changes and cancellations arrive whenever your calendar refreshes."
+          message="New dates, changes and cancellations arrive when your calendar refreshes."
         />
         <InfoRow
           icon={Laptop}
           title="Works on a computer too"
-          message="Share the link, then add it by URL in Apple Calendar, Google Calendar or Outlook."
+          message="Share the link, then add it to Apple Calendar, Google Calendar or Outlook."
         />
       </RowGroup>
     </ScrollScreen>
-  )
-}
-
-interface FeedPickerProps {
-  selection: FeedSelection
-  onChange: (selection: FeedSelection) => void
-}
-
-function FeedPicker({ selection, onChange }: FeedPickerProps): ReactNode {
-  const trackUsage = useTrackUsage('subscribe')
-
-  function updateSelection(changes: Partial<FeedSelection>): void {
-    trackUsage('filterUsed')
-    onChange({ ...selection, ...changes })
-  }
-
-  return (
-    <>
-      <ChipRow
-        accessibilityLabel="Calendar"
-        options={CONTENT_OPTIONS}
-        value={selection.content}
-        onChange={(content) => updateSelection({ content })}
-      />
-      {selection.content === 'events' && (
-        <>
-          <ChipRow
-            accessibilityLabel="Town"
-            options={TOWN_FILTER_OPTIONS}
-            value={selection.town}
-            onChange={(town) => updateSelection({ town })}
-          />
-          <ChipRow
-            accessibilityLabel="Kind"
-            options={CATEGORY_FILTER_OPTIONS}
-            value={selection.category}
-            onChange={(category) => updateSelection({ category })}
-          />
-        </>
-      )}
-    </>
   )
 }
 

@@ -19,7 +19,7 @@ interface CalendarFeed {
 const WEEKENDS_FEED: CalendarFeed = {
   path: '/weekends.ics',
   title: 'The island’s big weekends',
-  description: 'Every fair, festival and holiday weekend.',
+  description: 'Every fair, festival and holiday.',
   illustrationKey: 'fair',
 }
 
@@ -42,7 +42,7 @@ export function buildCalendarFeed({ content, town, category }: FeedSelection): C
   return {
     path: joinParts(['/calendar.ics', queryString], '?'),
     title: town ? `${name} in ${TOWN_NAMES[town]}` : `${name} on the island`,
-    description: 'Each event with its time and place. Narrow it down by town and kind.',
+    description: 'Each event with its time and place.',
     illustrationKey,
   }
 }
