@@ -26,6 +26,14 @@ test('Share sends a link to a working share page', async ({ app, api, page }) =>
   )
 })
 
+test('the error page fits a phone at 200% zoom', async ({ page }) => {
+  await page.setViewportSize({ width: 195, height: 422 })
+
+  await page.goto('/share/events/unknown')
+
+  expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(195)
+})
+
 test('ical.js reads /calendar.ics back to the same titles and instants across DST', async ({
   api,
   request,

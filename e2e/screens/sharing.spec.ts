@@ -1,9 +1,32 @@
 import { defineScreen, LONGEST_TITLE } from '../support/defineScreen'
-import { expect } from '../support/fixtures'
+import { expect, test } from '../support/fixtures'
+
+// A web page takes its text size from the browser's default font size, which is 16px at 100%.
+test.beforeEach(async ({ page, fontScale }) => {
+  const session = await page.context().newCDPSession(page)
+  await session.send('Page.setFontSizes', { fontSizes: { standard: 16 * fontScale } })
+})
 
 async function openSharePage({ app, page }, routePath) {
   await page.goto(`/share${routePath}`)
   await expect(app.getControl('link', 'Open in Tidings')).toBeVisible()
+}
+
+async function openSampleWeekend({ app, api, page }) {
+  await api.loadSampleData()
+  const weekends = await api.sendRequest('GET', '/weekends')
+  const weekend = weekends.find(({ title }) => title === 'Agricultural Fair')
+  await openSharePage({ app, page }, `/weekends/${weekend.id}`)
+}
+
+async function openSampleGuide({ app, api, page }) {
+  await api.loadSampleData()
+  const [guide] = await api.sendRequest('GET', '/guides')
+  await openSharePage({ app, page }, `/guides/${guide.id}`)
+}
+
+function scrollToEnd(page) {
+  return page.getByRole('contentinfo').scrollIntoViewIfNeeded()
 }
 
 defineScreen('share-page-event', async ({ app, api, page }) => {
@@ -27,17 +50,18 @@ defineScreen('share-page-event-canceled', async ({ app, api, page }) => {
   await openSharePage({ app, page }, `/events/${event.id}`)
 })
 
-defineScreen('share-page-weekend', async ({ app, api, page }) => {
-  await api.loadSampleData()
-  const weekends = await api.sendRequest('GET', '/weekends')
-  const weekend = weekends.find(({ schedule }) => schedule.length > 0)
-  await openSharePage({ app, page }, `/weekends/${weekend.id}`)
+defineScreen('share-page-weekend', openSampleWeekend)
+
+defineScreen('share-page-weekend-schedule', async ({ app, api, page }) => {
+  await openSampleWeekend({ app, api, page })
+  await scrollToEnd(page)
 })
 
-defineScreen('share-page-guide', async ({ app, api, page }) => {
-  await api.loadSampleData()
-  const [guide] = await api.sendRequest('GET', '/guides')
-  await openSharePage({ app, page }, `/guides/${guide.id}`)
+defineScreen('share-page-guide', openSampleGuide)
+
+defineScreen('share-page-guide-places', async ({ app, api, page }) => {
+  await openSampleGuide({ app, api, page })
+  await scrollToEnd(page)
 })
 
 defineScreen('share-page-not-found', async ({ app, page }) => {

@@ -36,7 +36,7 @@
 }
 
 .tag {
-  padding: 4px 10px;
+  padding: 0.33em 0.85em;
   font-size: 0.75rem;
 }
 
@@ -54,7 +54,7 @@
 .chip {
   position: relative;
   min-height: 36px;
-  padding-inline: 14px;
+  padding: 0.3em 1em;
   font-size: 0.875rem;
 }
 
@@ -67,7 +67,7 @@
 
 .button {
   min-height: 50px;
-  padding-inline: 28px;
+  padding: 0.4em 28px;
   background: var(--muted);
   color: var(--foreground);
 }
@@ -160,4 +160,20 @@
 
 .notice-destructive :is(.icon, .label) {
   color: var(--destructive);
+}
+
+/* A phone with large text or page zoom: the text of a row takes its whole width. */
+@media (max-width: 19rem) {
+  :is(.row, .notice) > .icon:first-child {
+    display: none;
+  }
+
+  .row-time {
+    width: 100%;
+  }
+
+  /* Leaves room for a chevron. */
+  .row-text {
+    flex-basis: 75%;
+  }
 }

@@ -6,7 +6,6 @@ html {
 }
 
 body {
-  position: relative;
   display: flex;
   flex-direction: column;
   max-width: 45rem;
@@ -21,49 +20,35 @@ main {
 }
 
 .site-header {
-  position: absolute;
-  top: 16px;
-  left: 16px;
   display: flex;
   align-items: baseline;
-  gap: 10px;
-  padding: 5px 16px 7px;
-  border-radius: var(--capsule-radius);
-  background: var(--card);
-}
-
-.site-header .caption {
-  display: none;
+  justify-content: space-between;
+  padding: 12px 16px;
 }
 
 .wordmark {
-  font: 1.5rem/1.25 var(--serif);
+  font: 1.875rem/1.25 var(--serif);
 }
 
 .site-footer {
-  padding: 4px 32px 28px;
+  padding: 4px 16px 28px;
   text-align: center;
   text-wrap: balance;
 }
 
-.cover {
-  display: block;
-  width: 100%;
-  aspect-ratio: 8 / 5;
-  max-height: 22rem;
-  background: var(--muted);
-  object-fit: cover;
-}
-
-.sheet {
-  position: relative;
+.record {
   display: flex;
   flex-direction: column;
   gap: 16px;
-  margin-top: -32px;
-  padding: 20px 16px 0;
-  border-radius: 32px 32px 0 0;
-  background: var(--background);
+  padding-inline: 16px;
+}
+
+.cover {
+  width: 100%;
+  aspect-ratio: 1200 / 630;
+  border-radius: 24px;
+  background: var(--muted);
+  object-fit: cover;
 }
 
 .section-header {
@@ -107,19 +92,18 @@ main {
 }
 
 .error-state {
-  display: grid;
-  place-content: center;
-  justify-items: center;
+  align-items: center;
+  justify-content: center;
   gap: 12px;
   max-width: 26rem;
   margin-inline: auto;
-  padding: 80px 24px 48px;
+  padding: 16px 16px 40px;
   text-align: center;
 }
 
 .error-state img {
-  width: 200px;
-  height: 200px;
+  width: min(200px, 24vh);
+  aspect-ratio: 1;
   margin-bottom: 8px;
   border-radius: 50%;
   object-fit: cover;
@@ -140,35 +124,32 @@ main {
   }
 }
 
+/* A phone with large text or page zoom. */
+@media (max-width: 19rem) {
+  .wordmark {
+    font-size: 1.25rem;
+  }
+
+  .site-header .caption {
+    display: none;
+  }
+
+  /* The buttons stack, and would cover a third of the viewport. */
+  .action-bar {
+    position: static;
+  }
+}
+
 @media (min-width: 45rem) {
   h1 {
     font-size: 2.75rem;
   }
 
   .site-header {
-    position: static;
-    justify-content: space-between;
-    padding: 20px 16px 16px;
-    background: none;
-  }
-
-  .site-header .caption {
-    display: inline;
-  }
-
-  .wordmark {
-    font-size: 1.875rem;
+    padding-block: 20px 16px;
   }
 
   .cover {
-    width: calc(100% - 32px);
-    margin-inline: auto;
-    aspect-ratio: 1200 / 630;
-    max-height: none;
     border-radius: 30px;
-  }
-
-  .sheet {
-    margin-top: 4px;
   }
 }

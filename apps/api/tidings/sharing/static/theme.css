@@ -34,7 +34,7 @@
   --border: rgb(18 32 42 / 10%);
   --shadow: 0 6px 20px rgb(74 56 24 / 7%);
   --serif: 'Instrument Serif', Georgia, serif;
-  --capsule-radius: 2rem;
+  --capsule-radius: 36px;
 }
 
 @media (prefers-color-scheme: dark) {
@@ -67,10 +67,16 @@ body {
     system-ui,
     sans-serif;
   overflow-wrap: anywhere;
+  text-wrap: pretty;
 }
 
+/* Headings grow less than body text under large text, so that a long word still fits. */
 h1 {
-  font: 2.25rem/1.25 var(--serif);
+  font: clamp(1.625rem, 9.5vw, 2.25rem) / 1.25 var(--serif);
+}
+
+:is(h1, h2, h3, .label) {
+  text-wrap: balance;
 }
 
 a {
@@ -95,7 +101,7 @@ a:active {
   font-size: 0.8125rem;
 }
 
-.struck {
+.strikethrough {
   color: var(--muted-foreground);
   text-decoration: line-through;
 }
@@ -115,11 +121,11 @@ a:active {
 
 .prose :is(h2, h3, h4, h5, h6) {
   color: var(--foreground);
-  font: 1.375rem/1.25 var(--serif);
+  font: clamp(1.1875rem, 6.5vw, 1.375rem) / 1.25 var(--serif);
 }
 
 .prose h2 {
-  font-size: 1.625rem;
+  font-size: clamp(1.375rem, 7.5vw, 1.625rem);
 }
 
 .prose > * + :is(h2, h3) {

@@ -26,10 +26,10 @@
 {% endmacro %}
 
 {# The body of a call block becomes the row's trailing control. #}
-{% macro render_row(icon_name, label, caption=none, is_struck=false) %}
+{% macro render_row(icon_name, label, caption=none, has_strikethrough=false) %}
   <li class="row">
     {{ render_icon(icon_name) }}
-    <div class="row-text {{ 'struck' if is_struck }}">
+    <div class="row-text {{ 'strikethrough' if has_strikethrough }}">
       <p class="label">{{ label }}</p>
       {% if caption %}<p class="caption">{{ caption }}</p>{% endif %}
     </div>

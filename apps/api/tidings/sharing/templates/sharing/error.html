@@ -2,7 +2,7 @@
 
 {% block main %}
   <main class="error-state">
-    <img src="{{ url_for('share.static', filename='covers/harbor.webp') }}" alt="">
+    <img src="{{ url_for('share.static', filename='covers/fishing.webp') }}" alt="">
     <h1>{{ self.title() }}</h1>
     <p class="prose">{% block message %}{% endblock %}</p>
     {% block action %}{% endblock %}

@@ -36,9 +36,9 @@
       "clock",
       formatting.format_date_range(event.first_date, event.last_date),
       formatting.format_event_times(event),
-      is_struck=event.schedule_status != "scheduled",
+      has_strikethrough=event.schedule_status != "scheduled",
     ) }}
-    {% set address = [event.address, formatting.format_town(event.town)] | select | join(" · ") %}
+    {% set address = [event.address, formatting.format_town(event.town)] | select | join(", ") %}
     {% call components.render_row("map-pin", event.place, address) %}
       <a class="chip" href="{{ urls.build_event_directions_url(event) }}">Directions</a>
     {% endcall %}

@@ -17,8 +17,10 @@
 
 {% block main %}
   <main>
-    <img class="cover" src="{{ metadata.cover_path }}" alt="">
-    <article class="sheet">{% block content %}{% endblock %}</article>
+    <article class="record">
+      <img class="cover" src="{{ metadata.cover_path }}" alt="">
+      {% block content %}{% endblock %}
+    </article>
     <div class="action-bar">
       <nav aria-label="Actions">{% block actions %}{% endblock %}</nav>
     </div>

@@ -17,7 +17,7 @@
     {{ components.render_row(
       "calendar",
       formatting.format_date_range(weekend.start_date, weekend.end_date),
-      is_struck=weekend.schedule_status != "scheduled",
+      has_strikethrough=weekend.schedule_status != "scheduled",
     ) }}
     {% call components.render_row("map-pin", formatting.format_town(weekend.town)) %}
       {% if weekend.town %}
@@ -65,7 +65,7 @@
         {{ render_icon("clock") }}
         <div>
           <p class="label">Schedule coming soon</p>
-          <p>The day-by-day plan will appear here.</p>
+          <p>We’ll add it here once the organizers announce it.</p>
         </div>
       </div>
     {% endif %}
