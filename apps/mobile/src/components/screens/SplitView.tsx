@@ -8,10 +8,10 @@ import {
   useCallback,
   useState,
 } from 'react'
-import { useWindowDimensions, View } from 'react-native'
+import { View } from 'react-native'
 
 import { EmptyPane } from './EmptyPane'
-import { useIsWideWindow, useListPaneWidth } from './layout'
+import { useIsWideWindow, useListPaneWidth, useSafeAreaWidth } from './layout'
 
 const IsDetailPaneContext = createContext(false)
 
@@ -19,9 +19,9 @@ export function useIsDetailPane(): boolean {
   return use(IsDetailPaneContext)
 }
 
-/** The width of the enclosing detail pane or, outside one, of the window. */
+/** The width of the enclosing detail pane or, outside one, of the safe area. */
 export function useScreenWidth(): number {
-  const { width } = useWindowDimensions()
+  const width = useSafeAreaWidth()
   const listPaneWidth = useListPaneWidth()
   return useIsDetailPane() ? width - listPaneWidth : width
 }
@@ -60,14 +60,22 @@ export function SplitView({
 
 /**
  * The selection of a split view, which is undefined in a narrow window. There, selecting pushes
- * `getHref(selection)` instead. `getHref` must be referentially stable.
+ * `getHref(selection)` instead. `getHref` must be referentially stable. A change of `resetKey`
+ * restores `defaultSelection`.
  */
 export function useSplitSelection<Selection>(
   defaultSelection: Selection | undefined,
   getHref: (selection: Selection) => Href,
+  resetKey?: string | null,
 ): [selection: Selection | undefined, select: (selection: Selection) => void] {
   const isWideWindow = useIsWideWindow()
   const [selection, setSelection] = useState<Selection>()
+  const [previousResetKey, setPreviousResetKey] = useState(resetKey)
+  if (resetKey !== previousResetKey) {
+    setPreviousResetKey(resetKey)
+    setSelection(undefined)
+  }
+
   const select = useCallback(
     (nextSelection: Selection) => {
       setSelection(nextSelection)

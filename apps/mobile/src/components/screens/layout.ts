@@ -16,11 +16,16 @@ export function useIsWideWindow(): boolean {
   return useWindowDimensions().width >= MIN_WIDE_WINDOW_WIDTH
 }
 
+export function useSafeAreaWidth(): number {
+  const insets = useSafeAreaInsets()
+  return useWindowDimensions().width - insets.left - insets.right
+}
+
 /** The width of the list pane of a split view: the whole safe area if the window is narrow. */
 export function useListPaneWidth(): number {
   const { width } = useWindowDimensions()
-  const insets = useSafeAreaInsets()
-  if (width < MIN_WIDE_WINDOW_WIDTH) return width - insets.left - insets.right
+  const safeAreaWidth = useSafeAreaWidth()
+  if (width < MIN_WIDE_WINDOW_WIDTH) return safeAreaWidth
   return width < MIN_LARGE_TABLET_WIDTH ? 320 : 400
 }
 

@@ -73,6 +73,7 @@ export const EventRow = memo(function EventRow({
       <Pressable
         role="button"
         aria-label={accessibilityLabel}
+        accessibilityState={{ selected: isSelected }}
         onPress={() => onPress({ eventId: event.id, date })}
         className={clsx('px-4 py-3.5 active:opacity-60', !isStacked && 'flex-1')}
       >

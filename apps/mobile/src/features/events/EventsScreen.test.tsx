@@ -55,6 +55,30 @@ it('shows the first event beside the list on a tablet', async () => {
   expect(screen.getByRole('heading', { name: 'Harbor Band Concert' })).toBeOnTheScreen()
 })
 
+it('marks the row of the detail pane as selected', async () => {
+  const events = [buildEvent(), buildEvent({ title: 'Dock Dance' })]
+
+  await renderApp('/events', { events, window: TABLET_WINDOW })
+
+  expect(screen.getByRole('button', { selected: true })).toHaveTextContent(/Harbor Band Concert/)
+})
+
+it.each(['Chilmark', 'Sunday, July 11, 2027'])(
+  'resets the detail pane to the first row when "%s" is selected',
+  async (filterName) => {
+    const events = [
+      buildEvent(),
+      buildEvent({ title: 'Dock Dance', town: 'chilmark', startsAt: '2027-07-11T19:00:00-04:00' }),
+    ]
+    await renderApp('/events', { events, window: TABLET_WINDOW })
+    await pressButton(/^Harbor Band Concert/)
+
+    await pressControl('radio', filterName)
+
+    expect(screen.getByRole('heading', { name: 'Dock Dance' })).toBeOnTheScreen()
+  },
+)
+
 it('labels a row with its status, title, date, time, category and location', async () => {
   await renderApp('/events', { events: [buildEvent({ scheduleStatus: 'canceled' })] })
 

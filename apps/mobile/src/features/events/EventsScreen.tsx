@@ -29,6 +29,7 @@ export function EventsScreen(): ReactNode {
   const [selection, selectEvent] = useSplitSelection<EventSelection>(
     firstRow && { eventId: firstRow.event.id, date: firstRow.date },
     getEventHref,
+    `${selectedDate}/${filter.town}/${filter.category}`,
   )
 
   const isFocused = useIsFocused()

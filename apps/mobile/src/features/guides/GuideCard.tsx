@@ -41,6 +41,7 @@ export function GuideCard({ guide, isSelected, onPress }: GuideCardProps): React
     <Pressable
       role="button"
       aria-label={accessibilityLabel}
+      accessibilityState={{ selected: isSelected }}
       onPress={onPress}
       className="active:opacity-80"
     >

@@ -81,6 +81,15 @@ it('shows the first guide beside the list on a tablet', async () => {
   expect(screen.getByRole('heading', { name: 'Beach days' })).toBeOnTheScreen()
 })
 
+it('resets the detail pane to the first guide when the category changes', async () => {
+  await renderApp('/guides', { guides, window: TABLET_WINDOW })
+  await pressButton(/Quiet days/)
+
+  await pressControl('radio', 'Kids')
+
+  expect(screen.getByRole('heading', { name: 'Beach days' })).toBeOnTheScreen()
+})
+
 it('keeps the selection across a rotation', async () => {
   await renderApp('/guides', { guides, window: TABLET_WINDOW })
   await pressButton(/Quiet days/)

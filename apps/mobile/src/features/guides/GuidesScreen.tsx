@@ -34,7 +34,7 @@ export function GuidesScreen(): ReactNode {
   const [category, setCategory] = useState<GuideCategory | null>(null)
   const allGuides = sortGuidesBySeason(query.data ?? [], useToday())
   const guides = allGuides.filter((guide) => !category || guide.category === category)
-  const [selectedId, selectGuide] = useSplitSelection(guides[0]?.id, getGuideHref)
+  const [selectedId, selectGuide] = useSplitSelection(guides[0]?.id, getGuideHref, category)
 
   const listProps = useTabListProps<PublicGuide>()
   const trackUsage = useTrackUsage('guides')

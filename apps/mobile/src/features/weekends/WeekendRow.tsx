@@ -57,6 +57,7 @@ export function WeekendRow({
       <Pressable
         role="button"
         aria-label={accessibilityLabel}
+        accessibilityState={{ selected: isSelected }}
         onPress={() => onPress()}
         className={clsx(
           'gap-3 active:opacity-60',
