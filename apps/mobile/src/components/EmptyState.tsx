@@ -4,6 +4,7 @@ import { clamp } from 'react-native-reanimated'
 
 import { Button } from './Button'
 import { Cover } from './Cover'
+import { preventOrphan } from './lineBreaks'
 import { Text } from './Text'
 
 const MIN_ILLUSTRATION_SIZE = 96
@@ -36,10 +37,10 @@ export function EmptyState({
         <Cover source={{ illustrationKey }} />
       </View>
       <Text role="heading" aria-level={1} variant="heroTitle" className="text-center">
-        {title}
+        {preventOrphan(title)}
       </Text>
       <Text color="body-foreground" className="text-center">
-        {message}
+        {preventOrphan(message)}
       </Text>
       {action && <Button {...action} className="mt-3 min-w-28" />}
     </View>

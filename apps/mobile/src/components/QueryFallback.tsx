@@ -36,7 +36,7 @@ export function QueryFallback({
     <EmptyState
       illustrationKey="harbor"
       title="That didn’t load"
-      message="The problem is on our side. Try again soon."
+      message="The problem is on our side, so please try again in a few minutes."
       action={action}
     />
   )

@@ -18,6 +18,7 @@ import { useScrollThreshold } from './useScrollThreshold'
 const CONTENT_OVERLAP = 30
 const TOP_BAR_HEIGHT = 52
 const COVER_ASPECT_RATIO = 1.18
+const MAX_COVER_HEIGHT = 560
 /** Keeps the heading visible in landscape. */
 const MAX_COVER_WINDOW_FRACTION = 0.6
 /** In a wider screen, a full-bleed cover would crop its subject. */
@@ -91,6 +92,6 @@ export function CoverScreen({
 }
 
 function useCoverHeight(): number {
-  const preferredHeight = useScreenWidth() / COVER_ASPECT_RATIO
+  const preferredHeight = Math.min(useScreenWidth() / COVER_ASPECT_RATIO, MAX_COVER_HEIGHT)
   return Math.min(preferredHeight, useWindowDimensions().height * MAX_COVER_WINDOW_FRACTION)
 }

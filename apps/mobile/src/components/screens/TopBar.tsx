@@ -1,12 +1,15 @@
+import { clsx } from 'clsx'
 import type { Href } from 'expo-router'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Animated, { FadeIn } from 'react-native-reanimated'
 
+import { useIsLargeText } from '@/services/accessibility'
+
 import { OfflineBar } from '../OfflineBar'
 import { Text } from '../Text'
 import { BackButton } from './BackButton'
-import { useTopInset } from './layout'
+import { useIsWideWindow, useTopInset } from './layout'
 import { useIsDetailPane } from './SplitView'
 
 export interface ScreenProps {
@@ -38,6 +41,9 @@ export function TopBar({
 }: TopBarProps): ReactNode {
   const paddingTop = useTopInset()
   const isDetailPane = useIsDetailPane()
+  const isLargeText = useIsLargeText()
+  // Where there is room, both sides fit two buttons, which centers the title.
+  const sideClasses = useIsWideWindow() ? 'min-w-24' : 'min-w-11'
   return (
     <View pointerEvents="box-none" style={{ paddingTop }}>
       {isScrolled && (
@@ -47,7 +53,7 @@ export function TopBar({
       )}
       {!isDetailPane && <OfflineBar />}
       <View pointerEvents="box-none" className="min-h-[52px] flex-row items-center gap-3 px-4 pb-2">
-        <View className="min-w-11">
+        <View className={clsx(sideClasses, 'items-start')}>
           {!isDetailPane && <BackButton parentHref={parentHref} isForm={isForm} onBack={onBack} />}
         </View>
         <View pointerEvents="none" className="flex-1">
@@ -57,12 +63,17 @@ export function TopBar({
             </Text>
           )}
           {!isForm && isScrolled && (
-            <Text aria-hidden variant="bodyStrong" numberOfLines={1} className="text-center">
+            <Text
+              aria-hidden
+              variant={isLargeText ? 'tag' : 'bodyStrong'}
+              numberOfLines={1}
+              className="text-center"
+            >
               {title}
             </Text>
           )}
         </View>
-        <View className="min-w-11 flex-row justify-end gap-2">{actions}</View>
+        <View className={clsx(sideClasses, 'flex-row justify-end gap-2')}>{actions}</View>
       </View>
     </View>
   )
