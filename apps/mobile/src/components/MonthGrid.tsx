@@ -60,8 +60,8 @@ export function MonthGrid({ selectedDate, onSelect, bounds, hasDot }: MonthGridP
           </View>
         ))}
       </View>
-      {/* The height fits six weeks, so that the month buttons stay in place. */}
-      <View className="min-h-[336px] flex-row flex-wrap">
+      {/* The height is fixed, so that the month buttons do not move between months. */}
+      <View className="h-[312px] flex-row flex-wrap content-around">
         {WEEKDAY_NAMES.slice(0, getWeekdayIndex(from)).map((name) => (
           <View key={name} className={COLUMN_CLASSES} />
         ))}
@@ -77,7 +77,7 @@ export function MonthGrid({ selectedDate, onSelect, bounds, hasDot }: MonthGridP
               onPress={() => onSelect(date)}
               className={clsx(
                 COLUMN_CLASSES,
-                'min-h-14 active:opacity-60',
+                'min-h-12 active:opacity-60',
                 isDisabled && 'opacity-30',
               )}
             >

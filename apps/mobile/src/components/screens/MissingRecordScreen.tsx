@@ -4,7 +4,6 @@ import type { ReactNode } from 'react'
 
 import { EmptyState } from '../EmptyState'
 import { QueryFallback, type RetryableQuery } from '../QueryFallback'
-import { Skeleton, SkeletonBlock } from '../Skeleton'
 import { ScrollScreen } from './ScrollScreen'
 import { useIsDetailPane } from './SplitView'
 
@@ -13,6 +12,7 @@ interface MissingRecordScreenProps {
   parentHref: Href
   /** The query whose result lacks the record. */
   query: RetryableQuery & Pick<UseQueryResult, 'isSuccess' | 'isFetching'>
+  skeleton: ReactNode
 }
 
 /** Replaces a detail screen while its record is loading, cannot be loaded, or does not exist. */
@@ -20,6 +20,7 @@ export function MissingRecordScreen({
   recordName,
   parentHref,
   query,
+  skeleton,
 }: MissingRecordScreenProps): ReactNode {
   const isDetailPane = useIsDetailPane()
   const browseAction = {
@@ -36,21 +37,8 @@ export function MissingRecordScreen({
           action={isDetailPane ? undefined : browseAction}
         />
       ) : (
-        <QueryFallback query={query} skeleton={<DetailSkeleton />} />
+        <QueryFallback query={query} skeleton={skeleton} />
       )}
     </ScrollScreen>
-  )
-}
-
-function DetailSkeleton(): ReactNode {
-  return (
-    <Skeleton>
-      <SkeletonBlock className="h-6 w-20 rounded-full" />
-      <SkeletonBlock className="h-10 w-3/4 rounded-xl" />
-      <SkeletonBlock className="h-28 rounded-card" />
-      <SkeletonBlock className="h-64 rounded-card" />
-      <SkeletonBlock className="h-4 rounded-full" />
-      <SkeletonBlock className="h-4 w-2/3 rounded-full" />
-    </Skeleton>
   )
 }

@@ -18,11 +18,7 @@ export function ListingFooter({ listing }: { listing: Listing }): ReactNode {
   return (
     <>
       {url !== null && (
-        <VisitButton
-          url={url}
-          screen={`${listing.kind}Detail`}
-          className={isScheduled ? undefined : 'grow'}
-        />
+        <VisitButton url={url} screen={`${listing.kind}Detail`} isPrimary={!isScheduled} />
       )}
       {isScheduled && <AddToCalendarButton listing={listing} />}
     </>

@@ -18,6 +18,7 @@ import { useToday } from '@/services/ClockProvider'
 import { findEvent } from './calendarLookup'
 import { useCalendar } from './CalendarProvider'
 import { EventBody } from './detail/EventBody'
+import { EventDetailSkeleton } from './detail/EventDetailSkeleton'
 import { EventHeading } from './detail/EventHeading'
 import { SameDaySection } from './detail/SameDaySection'
 import { formatEventDateTime } from './eventFormats'
@@ -58,7 +59,12 @@ export function EventDetail({
     // A month that is still being read from storage may contain the event.
     const error = isCalendarLoading ? null : query.error
     return (
-      <MissingRecordScreen recordName="event" parentHref="/events" query={{ ...query, error }} />
+      <MissingRecordScreen
+        recordName="event"
+        parentHref="/events"
+        query={{ ...query, error }}
+        skeleton={<EventDetailSkeleton />}
+      />
     )
   }
 

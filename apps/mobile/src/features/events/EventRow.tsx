@@ -7,7 +7,7 @@ import type { AnalyticsScreen, PublicEvent } from '@/api/generated/types.gen'
 import { Icon } from '@/components/Icon'
 import { MetadataLine } from '@/components/MetadataLine'
 import { SCHEDULE_STATUS_LABELS, ScheduleStatusTag } from '@/components/ScheduleStatusTag'
-import { useIsCompactList } from '@/components/screens/layout'
+import { useIsCompactList, useIsWideWindow } from '@/components/screens/layout'
 import { Tag } from '@/components/Tag'
 import { Text } from '@/components/Text'
 import { formatDate } from '@/domain/dateFormats'
@@ -21,6 +21,23 @@ import { EVENT_CATEGORY_ICONS } from './eventCategories'
 import { EVENT_CATEGORY_NAMES } from './eventCategoryNames'
 import { formatEventDateTime, formatEventTimeOnDate } from './eventFormats'
 import type { EventSelection } from './eventSelection'
+
+/** The classes of a row's parts, by the position of its Site button. */
+const LAYOUTS = {
+  trailing: {
+    row: 'flex-row',
+    content: 'flex-1 py-3.5',
+    timeLine: '',
+    site: '-ml-2 justify-center pr-3.5',
+  },
+  corner: {
+    row: '',
+    content: 'pb-3.5 pt-2.5',
+    timeLine: 'min-h-9 content-center pr-24',
+    site: 'absolute right-3 top-2.5',
+  },
+  below: { row: '', content: 'py-3.5', timeLine: '', site: 'items-start px-4 pb-3.5' },
+}
 
 interface EventRowProps {
   event: PublicEvent
@@ -46,10 +63,8 @@ export const EventRow = memo(function EventRow({
   isSelected = false,
   onPress,
 }: EventRowProps): ReactNode {
-  const isLargeText = useIsLargeText()
-  const isCompactList = useIsCompactList()
-  // In a compact list, a date and a time range do not fit beside Site.
-  const isStacked = isLargeText || (isCompactList && !date)
+  const sitePosition = useSitePosition({ screen, date })
+  const layout = LAYOUTS[event.url === null ? 'trailing' : sitePosition]
   const showsEnded = hasEnded && event.scheduleStatus === 'scheduled'
   const statusLabel = showsEnded ? 'Ended' : SCHEDULE_STATUS_LABELS[event.scheduleStatus]
   const timeText = date ? formatEventTimeOnDate(event, date) : formatEventDateTime(event)
@@ -69,15 +84,20 @@ export const EventRow = memo(function EventRow({
   )
 
   return (
-    <View className={clsx(!isStacked && 'flex-row', isSelected ? 'bg-primary-subtle' : 'bg-card')}>
+    <View className={clsx(layout.row, isSelected ? 'bg-primary-subtle' : 'bg-card')}>
       <Pressable
         role="button"
         aria-label={accessibilityLabel}
         accessibilityState={{ selected: isSelected }}
         onPress={() => onPress({ eventId: event.id, date })}
-        className={clsx('px-4 py-3.5 active:opacity-60', !isStacked && 'flex-1')}
+        className={clsx('px-4 active:opacity-60', layout.content)}
       >
-        <View className="mb-0.5 flex-row flex-wrap items-center gap-x-2 gap-y-1">
+        <View
+          className={clsx(
+            'mb-0.5 flex-row flex-wrap items-center gap-x-2 gap-y-1',
+            layout.timeLine,
+          )}
+        >
           <View className="shrink flex-row items-center gap-1.5">
             <Icon icon={EVENT_CATEGORY_ICONS[event.category]} size={15} color={timeColor} />
             <Text variant="metadataStrong" color={timeColor} className="shrink">
@@ -94,10 +114,29 @@ export const EventRow = memo(function EventRow({
         <MetadataLine parts={[event.place, TOWN_NAMES[event.town]]} />
       </Pressable>
       {event.url !== null && (
-        <View className={isStacked ? 'items-start px-4 pb-3.5' : '-ml-2 justify-center pr-3.5'}>
-          <SiteButton title={event.title} url={event.url} screen={screen} />
+        <View className={layout.site}>
+          <SiteButton
+            title={event.title}
+            url={event.url}
+            screen={screen}
+            isRowSelected={isSelected}
+          />
         </View>
       )}
     </View>
   )
 })
+
+function useSitePosition({
+  screen,
+  date,
+}: Pick<EventRowProps, 'screen' | 'date'>): keyof typeof LAYOUTS {
+  const isLargeText = useIsLargeText()
+  const isCompactList = useIsCompactList()
+  const isInWideDetail =
+    useIsWideWindow() && (screen === 'eventDetail' || screen === 'weekendDetail')
+  if (isLargeText) return 'below'
+  if (!isCompactList || isInWideDetail) return 'trailing'
+  // Without `date`, the time line includes the event's dates and does not fit beside Site.
+  return date ? 'corner' : 'below'
+}

@@ -8,6 +8,7 @@ import { Pressable, View } from 'react-native'
 import type { PublicGuide } from '@/api/generated/types.gen'
 import { Card } from '@/components/Card'
 import { Cover } from '@/components/Cover'
+import { preventOrphan } from '@/components/lineBreaks'
 import { Tag } from '@/components/Tag'
 import { Text } from '@/components/Text'
 import { joinParts } from '@/domain/textFormats'
@@ -53,7 +54,7 @@ export function GuideCard({ guide, isSelected, onPress }: GuideCardProps): React
           )}
         </View>
         <View className="px-2.5 pb-3 pt-2">
-          <Text variant="cardTitle">{guide.title}</Text>
+          <Text variant="cardTitle">{preventOrphan(guide.title)}</Text>
           <GuideMetadata guide={guide} />
         </View>
       </Card>

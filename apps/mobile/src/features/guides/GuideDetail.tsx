@@ -5,6 +5,7 @@ import { View } from 'react-native'
 
 import { RowGroup } from '@/components/Card'
 import { CoverScreen } from '@/components/screens/CoverScreen'
+import { CoverScreenSkeleton } from '@/components/screens/CoverScreenSkeleton'
 import { DetailTitle } from '@/components/screens/DetailTitle'
 import { MissingRecordScreen } from '@/components/screens/MissingRecordScreen'
 import { SectionHeader } from '@/components/SectionHeader'
@@ -30,7 +31,16 @@ export function GuideDetail({ guideId }: { guideId: string }): ReactNode {
   useScreenView('guideDetail')
 
   const guide = query.data?.find(({ id }) => id === guideId)
-  if (!guide) return <MissingRecordScreen recordName="guide" parentHref="/guides" query={query} />
+  if (!guide) {
+    return (
+      <MissingRecordScreen
+        recordName="guide"
+        parentHref="/guides"
+        query={query}
+        skeleton={<CoverScreenSkeleton />}
+      />
+    )
+  }
 
   const shareUrl = buildShareUrl(publicUrl, `/guides/${guide.id}`)
   return (

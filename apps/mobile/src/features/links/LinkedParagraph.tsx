@@ -7,6 +7,8 @@ import { useAccessibilityState } from '@/services/accessibility'
 
 import { useLinks } from './useLinks'
 
+const NON_BREAKING_HYPHEN = '\u2011'
+
 export interface TextLink {
   text: string
   url: string
@@ -42,9 +44,10 @@ export function LinkedParagraph({
 
 export function InlineLink({ link }: { link: TextLink }): ReactNode {
   const { openUrl } = useLinks()
+  const isPhoneNumber = link.url.startsWith('tel:')
   return (
     <Text role="link" color="primary-text" onPress={() => openUrl(link.url)} className="underline">
-      {link.text}
+      {isPhoneNumber ? link.text.replaceAll('-', NON_BREAKING_HYPHEN) : link.text}
     </Text>
   )
 }

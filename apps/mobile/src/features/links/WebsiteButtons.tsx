@@ -13,14 +13,21 @@ interface WebsiteButtonProps {
   screen: AnalyticsScreen
 }
 
-/** The compact control of a list row. `title` names the row for a screen reader. */
-export function SiteButton({ title, ...props }: WebsiteButtonProps & { title: string }): ReactNode {
+interface SiteButtonProps extends WebsiteButtonProps {
+  /** Names the row for a screen reader. */
+  title: string
+  /** A selected row has the button's default background color. */
+  isRowSelected?: boolean
+}
+
+/** The compact control of a list row. */
+export function SiteButton({ title, isRowSelected = false, ...props }: SiteButtonProps): ReactNode {
   const openWebsite = useOpenWebsite(props)
   return (
     <Button
       label="Site"
       accessibilityLabel={`Site for ${title}`}
-      variant="subtle"
+      variant={isRowSelected ? 'raised' : 'subtle'}
       size="small"
       trailingIcon={ArrowUpRight}
       onPress={openWebsite}
@@ -30,17 +37,17 @@ export function SiteButton({ title, ...props }: WebsiteButtonProps & { title: st
 
 /** The control in the footer of a detail screen. */
 export function VisitButton({
-  className,
+  isPrimary,
   ...props
-}: WebsiteButtonProps & { className?: string }): ReactNode {
+}: WebsiteButtonProps & { isPrimary: boolean }): ReactNode {
   const openWebsite = useOpenWebsite(props)
   return (
     <Button
       label="Visit"
-      variant="secondary"
+      variant={isPrimary ? 'primary' : 'secondary'}
       trailingIcon={ArrowUpRight}
       onPress={openWebsite}
-      className={className}
+      className={isPrimary ? 'grow' : undefined}
     />
   )
 }

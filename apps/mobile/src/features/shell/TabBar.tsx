@@ -10,10 +10,11 @@ import { Platform, Pressable, View, type ViewProps } from 'react-native'
 
 import { FloatingBar } from '@/components/FloatingBar'
 import { Icon } from '@/components/Icon'
-import { useListPaneWidth } from '@/components/screens/layout'
+import { useIsCompactList, useListPaneWidth } from '@/components/screens/layout'
 import { Text } from '@/components/Text'
 import { ChangeDot } from '@/features/bookmarks/ChangeDot'
 import { useBookmarkCounts } from '@/features/bookmarks/useBookmarkCounts'
+import { useIsLargeText } from '@/services/accessibility'
 
 export const TABS = [
   { routeName: 'index', label: 'Weekends', icon: Sailboat },
@@ -28,6 +29,10 @@ const TAB_BAR_ROLE_PROPS: ViewProps =
 
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const width = useListPaneWidth()
+  const isCompactList = useIsCompactList()
+  const isLargeText = useIsLargeText()
+  // Where the longest label would fill an equal share, each tab is sized by its label.
+  const tabWidthClass = isCompactList || isLargeText ? 'grow' : 'flex-1'
   const { changedCount } = useBookmarkCounts()
   const selectedRouteName = state.routes[state.index]?.name
 
@@ -54,7 +59,8 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
               aria-selected={isSelected}
               onPress={() => selectTab(routeName)}
               className={clsx(
-                'min-h-[52px] flex-1 items-center justify-center gap-0.5 rounded-full active:opacity-70',
+                'min-h-[52px] items-center justify-center gap-0.5 rounded-full active:opacity-70',
+                tabWidthClass,
                 isSelected && 'bg-foreground',
               )}
             >

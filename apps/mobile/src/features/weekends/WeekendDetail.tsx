@@ -7,6 +7,7 @@ import type { PublicWeekend } from '@/api/generated/types.gen'
 import { MetadataLine } from '@/components/MetadataLine'
 import { ScheduleStatusNotice } from '@/components/ScheduleStatusNotice'
 import { CoverScreen } from '@/components/screens/CoverScreen'
+import { CoverScreenSkeleton } from '@/components/screens/CoverScreenSkeleton'
 import { DetailTitle } from '@/components/screens/DetailTitle'
 import { MissingRecordScreen } from '@/components/screens/MissingRecordScreen'
 import { Tag } from '@/components/Tag'
@@ -38,7 +39,16 @@ export function WeekendDetail({ weekendId }: { weekendId: string }): ReactNode {
   useScreenView('weekendDetail')
 
   const weekend = listUpcomingWeekends(query.data ?? [], today).find(({ id }) => id === weekendId)
-  if (!weekend) return <MissingRecordScreen recordName="weekend" parentHref="/" query={query} />
+  if (!weekend) {
+    return (
+      <MissingRecordScreen
+        recordName="weekend"
+        parentHref="/"
+        query={query}
+        skeleton={<CoverScreenSkeleton />}
+      />
+    )
+  }
 
   const listing: Listing = { kind: 'weekend', weekend }
   return (
@@ -65,7 +75,7 @@ function WeekendHeading({ weekend }: { weekend: PublicWeekend }): ReactNode {
     <View className="gap-1">
       <View className="flex-row flex-wrap gap-2">
         <CountdownTag weekend={weekend} />
-        {holiday && <Tag variant="neutral" label={`Long weekend · ${holiday.name}`} />}
+        {holiday && <Tag variant="neutral" label={`Long weekend: ${holiday.name}`} />}
       </View>
       <DetailTitle title={weekend.title} />
       <MetadataLine

@@ -92,7 +92,12 @@ export function WeekendRow({
       </Pressable>
       {weekend.url !== null && (
         <View className={isInline ? '-ml-1 justify-center pr-3.5' : 'px-2.5 pb-2.5'}>
-          <SiteButton title={weekend.title} url={weekend.url} screen={screen} />
+          <SiteButton
+            title={weekend.title}
+            url={weekend.url}
+            screen={screen}
+            isRowSelected={isSelected}
+          />
         </View>
       )}
     </Card>

@@ -34,8 +34,13 @@ export function EventLocationCard({ event }: { event: PublicEvent }): ReactNode 
           <PinMap lat={lat} lng={lng} />
         </View>
       )}
-      <View className={clsx('gap-3 p-2.5', isLargeText ? 'items-start' : 'flex-row items-center')}>
-        <View accessible className={clsx(!isLargeText && 'flex-1')}>
+      <View
+        className={clsx(
+          'gap-3 p-2.5',
+          isLargeText ? 'items-start' : 'flex-row flex-wrap items-center',
+        )}
+      >
+        <View accessible className={clsx(!isLargeText && 'min-w-40 flex-1')}>
           <Text variant="bodyStrong">{name}</Text>
           <MetadataLine parts={details} />
         </View>

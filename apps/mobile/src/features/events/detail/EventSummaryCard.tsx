@@ -19,6 +19,7 @@ import { joinParts } from '@/domain/textFormats'
 import { buildPhoneUrl } from '@/features/links/phoneUrl'
 import { useLinks } from '@/features/links/useLinks'
 import { weekendsQuery } from '@/features/weekends/queries'
+import { useIsLargeText } from '@/services/accessibility'
 import { useToday } from '@/services/ClockProvider'
 
 import { formatEventDates, formatEventTime, formatEventTimeWithZone } from '../eventFormats'
@@ -51,9 +52,11 @@ export function EventSummaryCard({ event }: { event: PublicEvent }): ReactNode {
 
 function PhoneRow({ phone }: { phone: string }): ReactNode {
   const { openUrl } = useLinks()
+  // Under large text, the number would otherwise wrap at a hyphen.
+  const label = useIsLargeText() ? `Call\n${phone}` : `Call ${phone}`
   const phoneUrl = buildPhoneUrl(phone)
   if (phoneUrl === undefined) return <SummaryRow icon={Phone} text={phone} />
-  return <NavigationRow icon={Phone} label={`Call ${phone}`} onPress={() => openUrl(phoneUrl)} />
+  return <NavigationRow icon={Phone} label={label} onPress={() => openUrl(phoneUrl)} />
 }
 
 interface SummaryRowProps {

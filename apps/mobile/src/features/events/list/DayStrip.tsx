@@ -4,10 +4,11 @@ import { FlatList, Pressable, View } from 'react-native'
 
 import { Button } from '@/components/Button'
 import { DayNumber } from '@/components/DayNumber'
-import { useListPaneWidth } from '@/components/screens/layout'
+import { useIsCompactList, useListPaneWidth } from '@/components/screens/layout'
 import { Text } from '@/components/Text'
 import { formatDate, formatMonthRange } from '@/domain/dateFormats'
 import { clampDate, countDaysBetween, type IsoDate, listDates, shiftDate } from '@/domain/dates'
+import { useIsLargeText } from '@/services/accessibility'
 import { useToday } from '@/services/ClockProvider'
 
 import { computeDayStripLayout } from './dayStripLayout'
@@ -22,6 +23,8 @@ interface DayStripProps {
 /** The days from today through `lastDate`, in pages of up to a week. */
 export function DayStrip({ selectedDate, lastDate, hasDot, onSelect }: DayStripProps): ReactNode {
   const today = useToday()
+  const isLargeText = useIsLargeText()
+  const isCompactList = useIsCompactList()
   const { daysPerPage, columnWidth } = computeDayStripLayout(useListPaneWidth())
   const pageWidth = daysPerPage * columnWidth
   const getPageIndex = (date: IsoDate): number =>
@@ -72,7 +75,8 @@ export function DayStrip({ selectedDate, lastDate, hasDot, onSelect }: DayStripP
         <Text variant="label">{formatMonthRange(...getPageBounds(visiblePageIndex))}</Text>
         {selectedDate !== today && (
           <Button
-            label="Back to today"
+            label={isLargeText || isCompactList ? 'Today' : 'Back to today'}
+            accessibilityLabel="Back to today"
             variant="plain"
             size="small"
             onPress={() => selectDate(today)}

@@ -20,9 +20,9 @@ export function EmptyCalendar({ failedQuery }: { failedQuery?: RetryableQuery })
           <QueryFallback query={failedQuery} skeleton={null} />
         ) : (
           <EmptyState
-            illustrationKey="sailing"
+            illustrationKey="market"
             title="No events yet"
-            message="Concerts, markets and talks appear here as soon as they’re reviewed."
+            message="Concerts, markets and talks show up here as soon as their dates are checked."
             action={{ label: 'Submit an event', onPress: () => router.navigate('/submit') }}
           />
         )}

@@ -41,7 +41,7 @@ function EndOfList(): ReactNode {
   return (
     <View className="items-center pt-2">
       <Text variant="note" color="muted-foreground" className="text-center">
-        That’s everything for now. Know of something else?
+        {'That’s everything for now.\nKnow of something else?'}
       </Text>
       <Button
         label="Submit an event"

@@ -17,6 +17,7 @@ import { ScreenTitle } from '@/components/screens/ScreenTitle'
 import { Sheet } from '@/components/Sheet'
 import type { IsoDate } from '@/domain/dates'
 import { TOWN_OPTIONS } from '@/domain/towns'
+import { useIsLargeText } from '@/services/accessibility'
 
 import { EVENT_CATEGORY_OPTIONS } from '../eventCategories'
 import { EVENT_CATEGORY_NAMES } from '../eventCategoryNames'
@@ -104,10 +105,12 @@ interface CategoryButtonProps {
 
 function CategoryButton({ category, onPress }: CategoryButtonProps): ReactNode {
   const isCompactList = useIsCompactList()
+  const isLargeText = useIsLargeText()
   const label = category ? EVENT_CATEGORY_NAMES[category] : ALL_CATEGORIES_OPTION.label
   const buttonProps = { accessibilityLabel: `Kind of event, ${label}`, onPress }
-  if (isCompactList)
+  if (isCompactList || isLargeText) {
     return <IconButton {...buttonProps} icon={Funnel} isActive={category !== null} />
+  }
   return (
     <Button
       {...buttonProps}

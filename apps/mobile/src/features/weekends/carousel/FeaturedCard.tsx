@@ -11,6 +11,7 @@ import Animated, {
 import type { PublicWeekend } from '@/api/generated/types.gen'
 import { Cover } from '@/components/Cover'
 import { Glass } from '@/components/Glass'
+import { preventOrphan } from '@/components/lineBreaks'
 import { MetadataLine } from '@/components/MetadataLine'
 import { Text } from '@/components/Text'
 import { formatDateRange } from '@/domain/dateFormats'
@@ -82,7 +83,7 @@ export function FeaturedCard({
             className="px-4 pb-3.5 pt-3"
           >
             <Text variant="heroTitle" numberOfLines={3}>
-              {weekend.title}
+              {preventOrphan(weekend.title)}
             </Text>
             <MetadataLine parts={[dateText, townName]} variant="note" color="body-foreground" />
           </Pressable>
