@@ -23,6 +23,12 @@ async function openSampleEvent({ app, api }) {
   await expect(app.getText('Also this day')).toBeVisible()
 }
 
+function scrollToButton(app, name) {
+  return app
+    .getControl('button', name)
+    .evaluate((button) => button.scrollIntoView({ block: 'center' }))
+}
+
 defineScreen('events', openSampleEvents)
 
 defineScreen('events-scrolled', async ({ app, api, page }) => {
@@ -48,6 +54,20 @@ defineScreen('events-town-fallback-offline', async ({ app, api }) => {
   await app.getControl('radio', 'Chilmark').click()
   await app.setDevSwitch('Offline', true)
   await expect(app.getText('Nothing listed in Chilmark today')).toBeVisible()
+})
+
+defineScreen('events-offline-days-later', async ({ app, api, page }) => {
+  await openSampleEvents({ app, api })
+  await page.clock.setSystemTime('2027-07-12T15:00:00-04:00')
+  await app.openUrl('/events', { isOffline: true })
+  await expect(app.getText(/^Offline – last updated Jul/)).toBeVisible()
+  await expect(app.getText('Ended').first()).toBeVisible()
+})
+
+defineScreen('events-list-end', async ({ app, api }) => {
+  await api.createEvent(LONGEST_EVENT)
+  await app.openUrl('/events')
+  await scrollToButton(app, 'Submit an event')
 })
 
 defineScreen('events-category-fallback', async ({ app, api }) => {
@@ -96,6 +116,7 @@ defineScreen('events-month-error', async ({ app, api, page }) => {
   await page.route(/from=2027-08-01/, (route) => route.abort())
   await app.openUrl('/events')
   await expect(app.getText('August didn’t load')).toBeVisible()
+  await scrollToButton(app, 'Retry')
 })
 
 defineScreen('events-first-launch-offline', async ({ app }) => {
@@ -105,15 +126,38 @@ defineScreen('events-first-launch-offline', async ({ app }) => {
 
 defineScreen('event-detail', openSampleEvent)
 
+defineScreen('event-detail-location', async ({ app, api }) => {
+  await openSampleEvent({ app, api })
+  await scrollToButton(app, 'Directions')
+})
+
 defineScreen('event-detail-also-this-day', async ({ app, api }) => {
   await openSampleEvent({ app, api })
-  await app.getControl('button', 'Report a change').evaluate((button) => button.scrollIntoView())
+  await scrollToButton(app, 'Report a change')
 })
 
 defineScreen('event-detail-postponed-longest-title', async ({ app, api }) => {
   const event = await api.createEvent(LONGEST_EVENT)
   await app.openUrl(`/events/${event.id}`)
   await expect(app.getControl('heading', LONGEST_TITLE)).toBeVisible()
+})
+
+defineScreen('event-detail-part-of-weekend', async ({ app, api }) => {
+  const event = await api.createEvent({
+    title: 'Hall Exhibits',
+    startsAt: '2027-08-12T10:00:00-04:00',
+    endsAt: '2027-08-15T17:00:00-04:00',
+    town: 'westTisbury',
+    place: 'Agricultural Hall',
+    category: 'art',
+    description:
+      'Quilts, pies and prize vegetables. Enter at example.com/hall or call 508-555-0142.',
+  })
+  await api.createWeekend({
+    schedule: [{ day: '2027-08-12', title: event.title, eventId: event.id }],
+  })
+  await app.openUrl(`/events/${event.id}`)
+  await expect(app.getText('Part of Agricultural Fair')).toBeVisible()
 })
 
 defineScreen('event-detail-loading', async ({ app, page }) => {

@@ -28,6 +28,13 @@ defineScreen('guides-empty', async ({ app }) => {
   await expect(app.getText('No guides yet')).toBeVisible()
 })
 
+defineScreen('guides-category-empty', async ({ app, api }) => {
+  await api.createGuide()
+  await app.openUrl('/guides')
+  await app.getControl('radio', 'Weddings').click()
+  await expect(app.getText('No guides like that yet')).toBeVisible()
+})
+
 defineScreen('guides-error', async ({ app, page }) => {
   await failRequests(page, '/guides')
   await app.openUrl('/guides')

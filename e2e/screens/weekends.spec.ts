@@ -5,7 +5,7 @@ async function openSampleWeekend({ app, api }, title) {
   await api.loadSampleData()
   const weekends = await api.sendRequest('GET', '/weekends')
   await app.openUrl(`/weekends/${weekends.find((weekend) => weekend.title === title).id}`)
-  await expect(app.getControl('heading', title)).toBeVisible()
+  await expect(app.getControl('heading', 'What else is on')).toBeVisible()
 }
 
 function scrollToCenter(locator) {
@@ -78,6 +78,11 @@ defineScreen('weekends-first-launch-offline', async ({ app }) => {
 
 defineScreen('weekend-detail', (fixtures) => openSampleWeekend(fixtures, 'Agricultural Fair'))
 
+defineScreen('weekend-detail-schedule', async ({ app, api }) => {
+  await openSampleWeekend({ app, api }, 'Agricultural Fair')
+  await scrollToCenter(app.getControl('heading', 'Friday, Aug 13'))
+})
+
 defineScreen('weekend-detail-other-events', async ({ app, api }) => {
   await openSampleWeekend({ app, api }, 'Striped Bass & Bluefish Derby')
   await scrollToCenter(app.getControl('button', /^See everything on/))
@@ -99,6 +104,18 @@ defineScreen('weekend-detail-no-schedule', (fixtures) => openSampleWeekend(fixtu
 defineScreen('weekend-detail-long-weekend', (fixtures) =>
   openSampleWeekend(fixtures, 'Labor Day Weekend'),
 )
+
+defineScreen('weekend-detail-offline', async ({ app, api }) => {
+  await openSampleWeekend({ app, api }, 'Agricultural Fair')
+  await app.setDevSwitch('Offline', true)
+  await expect(app.getText(/^Offline – last updated/).last()).toBeVisible()
+})
+
+defineScreen('weekend-detail-loading', async ({ app, page }) => {
+  await stallRequests(page, '/weekends')
+  await app.openUrl('/weekends/unknown')
+  await expect(app.getControl('progressbar', 'Loading')).toBeVisible()
+})
 
 defineScreen('weekend-not-found', async ({ app }) => {
   await app.openUrl('/weekends/unknown')
