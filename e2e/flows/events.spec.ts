@@ -60,6 +60,19 @@ test('acceptance check 12: Site opens the in-app browser', async ({ app, api }) 
   await expect(app.getSheet('In-app browser')).toContainText('https://example.com/band')
 })
 
+test('the list keeps its scroll offset after Back from an event', async ({ app, api, page }) => {
+  await api.loadSampleData()
+  await app.openUrl('/events')
+  await app.getControl('heading', 'Today').hover()
+  await page.mouse.wheel(0, 2500)
+  const row = app.getControl('button', /^Figure Drawing Studio, Tuesday, Jul 13/)
+  await row.click()
+
+  await app.pressButton('Back')
+
+  await expect(row).toBeInViewport()
+})
+
 test('a July event given in UTC displays in daylight time in January', async ({
   app,
   api,

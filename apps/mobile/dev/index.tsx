@@ -10,6 +10,7 @@ import { Root } from '@/Root'
 import { createPreviewServices } from './preview/createPreviewServices'
 import { DevMenu } from './preview/DevMenu'
 import { LargeTextStyles } from './preview/LargeTextStyles'
+import { StackStyles } from './preview/StackStyles'
 import { SwitchStyles } from './preview/SwitchStyles'
 import { SystemOverlays } from './preview/SystemOverlays'
 
@@ -24,6 +25,7 @@ function PreviewApp(): ReactNode {
       <DevMenu />
       <SystemOverlays />
       <LargeTextStyles />
+      <StackStyles />
       <SwitchStyles />
     </Root>
   )
