@@ -2,6 +2,8 @@ import type { ReactNode } from 'react'
 import { useWindowDimensions, View } from 'react-native'
 import { clamp } from 'react-native-reanimated'
 
+import { useAccessibilityState } from '@/services/accessibility'
+
 import { Button } from './Button'
 import { Cover } from './Cover'
 import { preventOrphan } from './lineBreaks'
@@ -9,7 +11,7 @@ import { Text } from './Text'
 
 const MIN_ILLUSTRATION_SIZE = 96
 const MAX_ILLUSTRATION_SIZE = 200
-/** The part of a short window that the text, the action and the screen's bars need. */
+/** The height of the text, the action and the screen's bars, at the default text size. */
 const RESERVED_HEIGHT = 450
 
 interface EmptyStateProps {
@@ -26,7 +28,8 @@ export function EmptyState({
   message,
   action,
 }: EmptyStateProps): ReactNode {
-  const availableHeight = useWindowDimensions().height - RESERVED_HEIGHT
+  const { fontScale } = useAccessibilityState()
+  const availableHeight = useWindowDimensions().height - RESERVED_HEIGHT * fontScale
   const size = clamp(availableHeight, MIN_ILLUSTRATION_SIZE, MAX_ILLUSTRATION_SIZE)
   return (
     <View className="w-full max-w-[380px] grow items-center justify-center gap-2 self-center px-4 pb-10 pt-4">

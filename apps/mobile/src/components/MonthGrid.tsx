@@ -61,7 +61,7 @@ export function MonthGrid({ selectedDate, onSelect, bounds, hasDot }: MonthGridP
         ))}
       </View>
       {/* The height is fixed, so that the month buttons do not move between months. */}
-      <View className="h-[312px] flex-row flex-wrap content-around">
+      <View className="h-[336px] flex-row flex-wrap content-around">
         {WEEKDAY_NAMES.slice(0, getWeekdayIndex(from)).map((name) => (
           <View key={name} className={COLUMN_CLASSES} />
         ))}

@@ -69,7 +69,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
           <Animated.View style={[PANEL_STYLE, animatedStyle]} onAccessibilityEscape={onClose}>
             <View
               className={clsx(
-                'shrink border-border bg-background',
+                'shrink overflow-hidden border-border bg-background',
                 isWideWindow ? 'mb-12 rounded-sheet border' : 'rounded-t-sheet border-t',
               )}
             >

@@ -19,7 +19,7 @@ export function IslandMap({ children }: PropsWithChildren): ReactNode {
     <View className="overflow-hidden" style={{ aspectRatio: MAP_FRAME.width / MAP_FRAME.height }}>
       {MAP_TILES.map((tile) => (
         <Image
-          key={`${scheme}/${tile.x}/${tile.y}`}
+          key={`${tile.x}/${tile.y}`}
           accessibilityLabel=""
           source={tile[scheme]}
           contentFit="fill"

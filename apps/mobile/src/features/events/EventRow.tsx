@@ -32,9 +32,9 @@ const LAYOUTS = {
   },
   corner: {
     row: '',
-    content: 'pb-3.5 pt-2.5',
+    content: 'pb-3.5 pt-3',
     timeLine: 'min-h-9 content-center pr-24',
-    site: 'absolute right-3 top-2.5',
+    site: 'absolute right-3 top-3',
   },
   below: { row: '', content: 'py-3.5', timeLine: '', site: 'items-start px-4 pb-3.5' },
 }

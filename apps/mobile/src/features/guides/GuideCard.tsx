@@ -1,3 +1,4 @@
+import { clsx } from 'clsx'
 import Flower from 'lucide-react-native/icons/flower'
 import Leaf from 'lucide-react-native/icons/leaf'
 import Snowflake from 'lucide-react-native/icons/snowflake'
@@ -9,6 +10,7 @@ import type { PublicGuide } from '@/api/generated/types.gen'
 import { Card } from '@/components/Card'
 import { Cover } from '@/components/Cover'
 import { preventOrphan } from '@/components/lineBreaks'
+import { useListPaneWidth } from '@/components/screens/layout'
 import { Tag } from '@/components/Tag'
 import { Text } from '@/components/Text'
 import { joinParts } from '@/domain/textFormats'
@@ -19,6 +21,8 @@ import { formatUpdatedDate, GuideMetadata } from './GuideMetadata'
 import { getSeason, isInSeason } from './seasons'
 
 const SEASON_ICONS = { winter: Snowflake, spring: Flower, summer: Sun, fall: Leaf }
+/** From this list width, the cover is beside the title, which it would otherwise push off screen. */
+const MIN_HORIZONTAL_LAYOUT_WIDTH = 560
 
 interface GuideCardProps {
   guide: PublicGuide
@@ -28,6 +32,7 @@ interface GuideCardProps {
 
 export function GuideCard({ guide, isSelected, onPress }: GuideCardProps): ReactNode {
   const today = useToday()
+  const isHorizontal = useListPaneWidth() >= MIN_HORIZONTAL_LAYOUT_WIDTH
   const isSeasonal = isInSeason(guide, today)
   const accessibilityLabel = joinParts(
     [
@@ -46,14 +51,22 @@ export function GuideCard({ guide, isSelected, onPress }: GuideCardProps): React
       onPress={onPress}
       className="active:opacity-80"
     >
-      <Card isSelected={isSelected} className="p-1.5">
-        <View className="aspect-[1.7] overflow-hidden rounded-field bg-muted p-2.5">
+      <Card
+        isSelected={isSelected}
+        className={clsx('p-1.5', isHorizontal && 'flex-row items-center gap-2')}
+      >
+        <View
+          className={clsx(
+            'aspect-[1.7] overflow-hidden rounded-field bg-muted p-2.5',
+            isHorizontal && 'w-64',
+          )}
+        >
           <Cover source={guide} />
           {isSeasonal && (
             <Tag variant="overPicture" icon={SEASON_ICONS[getSeason(today)]} label="In season" />
           )}
         </View>
-        <View className="px-2.5 pb-3 pt-2">
+        <View className={clsx('px-2.5 pb-3 pt-2', isHorizontal && 'flex-1')}>
           <Text variant="cardTitle">{preventOrphan(guide.title)}</Text>
           <GuideMetadata guide={guide} />
         </View>

@@ -37,7 +37,7 @@ export const WeekendLink = memo(function WeekendLink({
             <Cover source={weekend} />
           </View>
         )}
-        <View className="flex-1">
+        <View className="flex-1 py-1">
           <View className="flex-row flex-wrap items-center gap-x-2">
             <Text variant="tag" color="primary-text" className="shrink">
               {joinParts(captionParts)}
