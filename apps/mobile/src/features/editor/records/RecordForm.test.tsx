@@ -27,6 +27,17 @@ describe('saving', () => {
     expect(screen.getByRole('alert')).toHaveTextContent('Too long.')
   })
 
+  it('gives the reason for a refusal in a toast', async () => {
+    mockApi
+      .onPut()
+      .replyOnce(422, { message: 'Name: Too long.', fieldErrors: { name: 'Too long.' } })
+    await fillNewVenue()
+
+    await pressButton('Save')
+
+    expect(screen.getByText('Not saved. Name: Too long.')).toBeOnTheScreen()
+  })
+
   it('retries a create with the same id', async () => {
     mockApi.onPut().networkErrorOnce()
     await fillNewVenue()

@@ -6,6 +6,7 @@ import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'rea
 import { type FieldValues, FormProvider, type UseFormReturn } from 'react-hook-form'
 import { Keyboard, View } from 'react-native'
 
+import { getErrorMessage } from '@/api/errors'
 import { ActionRow } from '@/components/ActionRow'
 import { Button, type ButtonProps } from '@/components/Button'
 import { RowGroup } from '@/components/Card'
@@ -61,7 +62,8 @@ export function RecordForm<Values extends FieldValues>({
 
   function showError(error: unknown): void {
     const message = applyServerErrors(form, error, toFieldName)
-    showToast({ message: message ?? 'Not saved. Check the highlighted field.' })
+    // The toast can cover the error of the last field, so it states the reason too.
+    showToast({ message: message ?? `Not saved. ${getErrorMessage(error)}` })
   }
 
   function getButtonProps(intent: SaveIntent): Omit<ButtonProps, 'label' | 'icon'> {
