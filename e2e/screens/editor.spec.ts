@@ -152,7 +152,7 @@ defineScreen('editor-weekend-moved', async ({ app, api }) => {
 
 defineScreen('editor-weekend-event-picker', async ({ app, api }) => {
   await openFeaturedWeekend({ app, api })
-  await app.pressButton('Add to the schedule')
+  await app.pressButton('Add an item')
   await app.pressButton('Linked event (optional), None')
   await expect(app.getSheet('Choose the event')).toContainText(/[AP]M/)
 })
@@ -164,6 +164,7 @@ defineScreen('editor-guide-form', (fixtures) =>
 defineScreen('editor-guide-preview', async ({ app, api }) => {
   await openSampleRecord({ app, api }, 'guides', (guide) => guide.published)
   await app.getControl('radio', 'Preview').click()
+  await scrollToTop(app.getText('Text'))
 })
 
 defineScreen('editor-guide-formatting', async ({ app }) => {

@@ -21,7 +21,7 @@ export function AuthPanel({ illustrationKey, message, children }: AuthPanelProps
   const isLargeText = useIsLargeText()
   const isShortWindow = useWindowDimensions().height < MIN_FULL_PICTURE_WINDOW_HEIGHT
   return (
-    <View className={clsx('w-full max-w-[480px] gap-4', !isDetailPane && 'self-center')}>
+    <View className={clsx('w-full max-w-[400px] gap-4', !isDetailPane && 'self-center')}>
       <View className={isShortWindow ? 'flex-row items-center gap-2.5' : 'gap-4'}>
         {!isLargeText && (
           <View

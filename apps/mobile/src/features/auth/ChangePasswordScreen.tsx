@@ -32,10 +32,7 @@ export function ChangePasswordScreen(): ReactNode {
 
   return (
     <FormScreen title="Change password" parentHref="/editor">
-      <AuthPanel
-        illustrationKey="sailing"
-        message="You’ll stay signed in here, and be signed out on your other devices."
-      >
+      <AuthPanel illustrationKey="sailing" message="Your other devices will be signed out.">
         <PasswordField
           control={form.control}
           name="currentPassword"

@@ -4,7 +4,7 @@ import { type ReactNode, useState } from 'react'
 import { View } from 'react-native'
 
 import { Button } from '@/components/Button'
-import { ChipRow } from '@/components/ChipRow'
+import { ChipGroup } from '@/components/form/ChipGroup'
 import { FieldFrame } from '@/components/form/FieldFrame'
 import { Input } from '@/components/form/Input'
 import { useField } from '@/components/form/useField'
@@ -30,8 +30,8 @@ export function BodyField(): ReactNode {
   return (
     <FieldFrame {...frameProps}>
       <View className="gap-3">
-        <View className="flex-row flex-wrap items-center justify-between gap-y-3">
-          <ChipRow
+        <View className="flex-row flex-wrap items-center justify-between gap-2">
+          <ChipGroup
             accessibilityLabel="Write or preview"
             options={PREVIEW_OPTIONS}
             value={isPreviewing}

@@ -1,10 +1,10 @@
+import Phone from 'lucide-react-native/icons/phone'
 import Plus from 'lucide-react-native/icons/plus'
 import type { ReactNode } from 'react'
 import { useFieldArray, useFormContext, useFormState, useWatch } from 'react-hook-form'
 import { View } from 'react-native'
 
 import { Button } from '@/components/Button'
-import { FieldRow } from '@/components/form/FieldFrame'
 import { SelectField } from '@/components/form/SelectField'
 import { TextField, URL_INPUT_PROPS } from '@/components/form/TextField'
 import { SectionHeader } from '@/components/SectionHeader'
@@ -59,20 +59,19 @@ function PlaceFields({ index, ...itemActions }: PlaceFieldsProps): ReactNode {
       {...itemActions}
     >
       <TextField control={control} name={`${path}.name`} label="Name" autoCapitalize="words" />
-      <FieldRow>
-        <SelectField
-          control={control}
-          name={`${path}.town`}
-          label="Town (optional)"
-          options={PLACE_TOWN_OPTIONS}
-        />
-        <TextField
-          control={control}
-          name={`${path}.phone`}
-          label="Phone (optional)"
-          inputMode="tel"
-        />
-      </FieldRow>
+      <SelectField
+        control={control}
+        name={`${path}.town`}
+        label="Town (optional)"
+        options={PLACE_TOWN_OPTIONS}
+      />
+      <TextField
+        control={control}
+        name={`${path}.phone`}
+        label="Phone (optional)"
+        icon={Phone}
+        inputMode="tel"
+      />
       <TextField
         control={control}
         name={`${path}.url`}

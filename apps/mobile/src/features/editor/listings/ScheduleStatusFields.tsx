@@ -16,7 +16,7 @@ const STATUS_OPTIONS = zScheduleStatus.options.map((status) => ({
 }))
 
 const STATUS_HINTS: Partial<Record<ScheduleStatus, string>> = {
-  canceled: 'It stays listed as Canceled, so visitors find out.',
+  canceled: 'It stays listed, so visitors find out.',
   postponed: 'For when there’s no new date yet. If there is one, change the date instead.',
 }
 

@@ -32,7 +32,7 @@ export function CollapsibleItem({
 
   if (isExpanded) {
     return (
-      <View className="gap-4 rounded-card border border-border p-3">
+      <View className="gap-4 rounded-card border border-border px-2 pb-2 pt-3">
         {children}
         <View className="flex-row flex-wrap gap-2">
           <Button label="Remove" variant="destructive" size="medium" onPress={onRemove} />

@@ -36,7 +36,7 @@ export function DeleteButton({ label, consequence, deleteRecord }: DeleteButtonP
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await dialogs.requestConfirmation({
       title: `${label}?`,
-      message: `${consequence} This can’t be undone.`,
+      message: `This can’t be undone. ${consequence}`,
       confirmLabel: 'Delete',
       cancelLabel: 'Keep',
       isDestructive: true,

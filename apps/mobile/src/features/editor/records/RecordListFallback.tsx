@@ -16,7 +16,7 @@ export function RecordListFallback({ list, emptyState }: RecordListFallbackProps
   const noMatchesState = {
     illustrationKey: 'fishing',
     title: 'No matches',
-    message: 'Check the spelling, or try fewer words.',
+    message: 'Try fewer or different words.',
     action: { label: 'Show all', onPress: () => list.setSearchText('') },
   }
   return (

@@ -44,7 +44,7 @@ export function RecordLoader<Item extends VersionedRecord>({
         emptyState={{
           illustrationKey: 'fishing',
           title: `This ${recordType.name} is gone`,
-          message: 'Another editor may have deleted it.',
+          message: 'It may have been deleted.',
           action: { label: 'Back to the list', onPress: closeForm },
         }}
         skeleton={<FormSkeleton />}
@@ -56,7 +56,7 @@ export function RecordLoader<Item extends VersionedRecord>({
 function FormSkeleton(): ReactNode {
   return (
     <Skeleton>
-      {[0, 1, 2, 3, 4].map((index) => (
+      {[0, 1, 2, 3, 4, 5, 6].map((index) => (
         <View key={index} className="gap-2 pb-1">
           <SkeletonBlock className="ml-1 h-3.5 w-20 rounded-full" />
           <View className="h-[52px] justify-center rounded-field bg-card px-4">

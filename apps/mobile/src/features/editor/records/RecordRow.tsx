@@ -65,7 +65,7 @@ export function RecordRow({
             <View
               className={clsx(
                 'size-16 items-center justify-center self-start overflow-hidden rounded-2xl',
-                isSelected ? 'bg-card' : 'bg-background',
+                isSelected ? 'bg-card' : 'bg-primary-subtle',
               )}
             >
               {cover ? <Cover source={cover} /> : badge}

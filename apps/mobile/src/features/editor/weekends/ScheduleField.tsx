@@ -37,7 +37,7 @@ export function ScheduleField(): ReactNode {
       <SectionHeader title="Schedule" detail={formatCount(fields.length, 'item')} />
       {dayOffset !== undefined && (
         <Button
-          label={`Move the schedule to start ${formatDate(startDate)}`}
+          label={`Move the schedule to ${formatDate(startDate, 'monthDay')}`}
           icon={CalendarSync}
           size="medium"
           onPress={() => shiftItems(dayOffset)}
@@ -46,7 +46,7 @@ export function ScheduleField(): ReactNode {
       {fields.map(({ id }, index) => (
         <ScheduleItemFields key={id} index={index} onRemove={() => remove(index)} />
       ))}
-      <Button label="Add to the schedule" icon={Plus} variant="subtle" onPress={appendItem} />
+      <Button label="Add an item" icon={Plus} variant="subtle" onPress={appendItem} />
     </View>
   )
 }

@@ -56,7 +56,7 @@ it('fills a schedule item from its linked event', async () => {
   const event = buildEditorEvent({ startsAt: '2027-08-13T19:00:00-04:00' })
   mockEditorRecords('events', [event])
   await openWeekend()
-  await pressButton('Add to the schedule')
+  await pressButton('Add an item')
   await pressButton('Linked event (optional), None')
   await pressButton(/^Harbor Band Concert/)
 
@@ -98,7 +98,7 @@ it('expands a schedule item that is outside the weekend, with its error', async 
 
 it('moves the schedule to the new dates on request', async () => {
   await postponeByOneWeek()
-  await pressButton('Move the schedule to start Thu, Aug 19')
+  await pressButton('Move the schedule to Aug 19')
 
   await pressButton('Save')
 
