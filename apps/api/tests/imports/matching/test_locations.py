@@ -32,9 +32,14 @@ def test_matches_each_spelling_of_a_venue(text):
 
 
 def test_does_not_match_a_venue_of_the_same_name_in_another_town():
-    assert match_location("Grange Hall, Chilmark") == Location(
-        "chilmark", "Grange Hall", "Chilmark"
-    )
+    assert match_location("Grange Hall, Chilmark") == Location("chilmark", "Grange Hall")
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_address"), [("Barn, Chilmark", None), ("Barn, 5 North Rd", "5 North Rd")]
+)
+def test_omits_an_address_that_is_only_the_town(text, expected_address):
+    assert match_location(text).address == expected_address
 
 
 def test_prefers_the_stated_town_to_a_venue():

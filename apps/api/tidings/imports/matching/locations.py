@@ -82,6 +82,8 @@ def _build_venue_location(venue: Venue, room: str = "") -> Location:
 
 def _build_text_location(values: SourceValues, town: Town) -> Location:
     place, _, address = values.location.partition(",")
+    if normalize_name(address) == normalize_name(TOWN_NAMES[town]):
+        address = ""
     lat, lng = values.coordinates or (None, None)
     return Location(
         town=town,

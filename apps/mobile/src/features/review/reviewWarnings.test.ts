@@ -19,17 +19,17 @@ it.each([
   ['Unknown place. Check the town.', buildEventItem({}, { isLocationUnmatched: true })],
   ['Projected dates. Please check.', buildWeekendItem({ hasProjectedDates: true })],
   [
-    'Canceled at its source. Approving marks it Canceled.',
+    'Canceled at its source.\nApproving marks it Canceled.',
     buildSourceUpdateItem({}, { change: 'canceled' }),
   ],
   [
-    'No longer in its source. Approving marks it Canceled.',
+    'No longer in its source.\nApproving marks it Canceled.',
     buildSourceUpdateItem({}, { change: 'removed' }),
   ],
   [
     '1 date differs from the rest',
     buildSeriesItem({ occurrenceDates: ['2027-07-13', '2027-07-20'], exceptions: [{}] }),
   ],
-])('returns the warning "%s"', (message, item) => {
+])('returns the warning %j', (message, item) => {
   expect(listWarnings(item)).toMatchObject([{ message }])
 })

@@ -10,8 +10,8 @@ import { formatCount } from '@/domain/textFormats'
 import { hasProjectedDates, type ReviewItem } from './reviewItem'
 
 const CANCELLATION_MESSAGES = {
-  canceled: 'Canceled at its source. Approving marks it Canceled.',
-  removed: 'No longer in its source. Approving marks it Canceled.',
+  canceled: 'Canceled at its source.\nApproving marks it Canceled.',
+  removed: 'No longer in its source.\nApproving marks it Canceled.',
 }
 
 interface ReviewWarning {

@@ -22,13 +22,15 @@ import { listExceptionFields, listMonthFields, listRecordFields } from './record
 export function RecordBody({ item }: { item: ReviewItem }): ReactNode {
   const today = useToday()
   const isTwoColumnLayout = useIsTwoColumnLayout()
-  const columnClasses = clsx(isTwoColumnLayout && 'flex-1')
+  const columnClasses = clsx('gap-3', isTwoColumnLayout && 'flex-1')
   const { description } = getRecord(item)
   return (
     <>
       <View className={isTwoColumnLayout ? 'flex-row gap-4' : 'gap-3'}>
         <View className={columnClasses}>
           <FieldList fields={listRecordFields(item, today)} />
+          {description !== '' && <SectionHeader title="Description" />}
+          <LinkedText text={description} />
         </View>
         <View className={columnClasses}>
           {item.kind === 'weekend' ? (
@@ -38,8 +40,6 @@ export function RecordBody({ item }: { item: ReviewItem }): ReactNode {
           )}
         </View>
       </View>
-      {description !== '' && <SectionHeader title="Description" />}
-      <LinkedText text={description} />
       {item.kind === 'series' && <SeriesDates item={item} />}
       {item.kind === 'weekend' && item.weekend.schedule.length > 0 && (
         <WeekendSchedule weekend={item.weekend} />

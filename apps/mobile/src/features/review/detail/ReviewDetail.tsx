@@ -23,7 +23,7 @@ import { SourceChanges } from '../SourceChanges'
 import { RecordBody } from './RecordBody'
 import { useSeenItem } from './useSeenItem'
 
-const STALE_MESSAGE = 'This changed a moment ago.'
+const STALE_MESSAGE = 'This just changed.'
 
 interface ReviewDetailProps {
   item: ReviewItem

@@ -44,7 +44,7 @@ function MissingItemScreen({ query }: { query: UseQueryResult }): ReactNode {
         emptyState={{
           illustrationKey: 'fishing',
           title: 'No longer waiting',
-          message: 'This has already been approved, rejected or deleted.',
+          message: 'You or another editor has already approved, rejected or deleted it.',
           action: { label: 'Back to Review', onPress: returnToQueue },
         }}
         skeleton={<FieldListSkeleton />}
