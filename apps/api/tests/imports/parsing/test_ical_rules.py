@@ -10,7 +10,8 @@ from tests.imports.builders import build_vevent, list_skip_reasons, list_starts,
         ("FREQ=DAILY;BYHOUR=9,10,11;BYMINUTE=0,20,40", "It repeats too many times a day."),
         ("FREQ=DAILY;INTERVAL=0", "Its repeat rule has no time between dates."),
         ("FREQ=OFTEN", "Its repeat rule, “FREQ=OFTEN”, isn’t valid."),
-        ("COUNT=2", "Its repeat rule, “COUNT=2”, isn’t valid."),
+        ("COUNT=2", "Its repeat rule doesn’t say how often, as in “FREQ=WEEKLY”."),
+        ("every Tuesday", "Its repeat rule doesn’t say how often, as in “FREQ=WEEKLY”."),
     ],
 )
 def test_skips_an_event_with_an_invalid_rule(rule, expected_reason):

@@ -38,6 +38,9 @@ EASTERN_TZID_PATTERN = re.compile(
 UNUSED_LINE_PATTERN = re.compile(
     r"\n(?:ATTACH|ATTENDEE|CREATED|DTSTAMP|LAST-MODIFIED|ORGANIZER|TRANSP|X-APPLE|X-MICROSOFT).*"
 )
+# Some feeds write an empty RRULE for an event that does not repeat. Once parsed, it would be
+# indistinguishable from an unreadable one.
+EMPTY_RULE_PATTERN = re.compile(r"\nRRULE:(?=\n)")
 TIME_ZONE_DEFINITION_PATTERN = re.compile(r"BEGIN:VTIMEZONE.*?END:VTIMEZONE", re.DOTALL)
 CALENDAR_END_PATTERN = re.compile("END:VCALENDAR", re.IGNORECASE)
 # What icalendar raises on malformed input.
@@ -76,7 +79,7 @@ def _load_calendars(text: str) -> list[Calendar]:
         raise SourceError("This calendar is cut off before its end. Download it again.")
     # Web caches append comments after the last line.
     text = EASTERN_TZID_PATTERN.sub(";TZID=America/New_York", text[: calendar_ends[-1].end()])
-    text = UNUSED_LINE_PATTERN.sub("", text)
+    text = EMPTY_RULE_PATTERN.sub("", UNUSED_LINE_PATTERN.sub("", text))
     try:
         # Bytes, because icalendar may treat a string as a file path.
         calendars = Calendar.from_ical(text.encode(), multiple=True)

@@ -17,6 +17,8 @@ PROBE_BASE_YEAR = 9932
 
 def check_rule(rule: vRecur, start_date: date) -> None:
     """Raise a ValueError with the reason if `rule` cannot be expanded."""
+    if "FREQ" not in rule:
+        raise ValueError("Its repeat rule doesn’t say how often, as in “FREQ=WEEKLY”.")
     if any(interval < 1 for interval in rule.get("INTERVAL", [])):
         raise ValueError("Its repeat rule has no time between dates.")
     daily_count = prod(len(rule.get(part, [])) or 1 for part in TIME_OF_DAY_PARTS)

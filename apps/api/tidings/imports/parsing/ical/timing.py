@@ -37,9 +37,6 @@ def remove_invalid_properties(component: Component) -> None:
             raise ValueError(f"Its {TIMING_PROPERTY_LABELS[name]}, “{value:.60}”, isn’t valid.")
         if name:
             component.pop(name, None)
-    # Some feeds write an empty RRULE for an event that does not repeat.
-    if not component.get("RRULE"):
-        component.pop("RRULE", None)
 
 
 def read_timing(component: Component, calendar_zone: ZoneInfo) -> Timing:
