@@ -2,6 +2,7 @@ import { applyLineBreakRules, preventOrphan } from './lineBreaks'
 
 it.each([
   ['inside a time', 'Ends at 7:00 PM', 'Ends at 7:00\u00A0PM'],
+  ['before a time zone', '7:00 PM ET', '7:00\u00A0PM\u00A0ET'],
   ['inside a date', 'Through Oct 16', 'Through Oct\u00A016'],
   ['beside a separator', 'Grange Hall · West Tisbury', 'Grange Hall\u00A0·\u00A0West Tisbury'],
 ])('prevents a line break %s', (_name, text, expected) => {
