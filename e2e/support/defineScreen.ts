@@ -61,12 +61,16 @@ async function emulateSafeArea(page) {
 
 function waitForStableFrame(page) {
   return page.evaluate(async () => {
-    await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)))
+    const waitForPaint = () =>
+      new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)))
+    await waitForPaint()
     await document.fonts.ready
     const eagerImages = [...document.images].map((image) =>
       Object.assign(image, { loading: 'eager' }),
     )
     await Promise.allSettled(eagerImages.map((image) => image.decode()))
+    // expo-image replaces the previous image one frame after the next one has loaded.
+    await waitForPaint()
     const finiteAnimations = document
       .getAnimations()
       .filter(({ effect }) => effect.getTiming().iterations !== Infinity)
