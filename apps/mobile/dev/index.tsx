@@ -10,6 +10,7 @@ import { Root } from '@/Root'
 import { createPreviewServices } from './preview/createPreviewServices'
 import { DevMenu } from './preview/DevMenu'
 import { LargeTextStyles } from './preview/LargeTextStyles'
+import { LineBreakStyles } from './preview/LineBreakStyles'
 import { StackStyles } from './preview/StackStyles'
 import { SwitchStyles } from './preview/SwitchStyles'
 import { SystemOverlays } from './preview/SystemOverlays'
@@ -26,6 +27,7 @@ function PreviewApp(): ReactNode {
       <SystemOverlays />
       <LargeTextStyles />
       <StackStyles />
+      <LineBreakStyles />
       <SwitchStyles />
     </Root>
   )

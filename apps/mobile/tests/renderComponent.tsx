@@ -10,4 +10,5 @@ export async function renderComponent(element) {
   const services = createFakeServices()
   renderRouter({ index: () => <AppProviders services={services}>{element}</AppProviders> })
   await flushPendingWork()
+  return { services }
 }

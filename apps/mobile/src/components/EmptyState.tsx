@@ -6,7 +6,6 @@ import { useAccessibilityState } from '@/services/accessibility'
 
 import { Button } from './Button'
 import { Cover } from './Cover'
-import { preventOrphan } from './lineBreaks'
 import { Text } from './Text'
 
 const MIN_ILLUSTRATION_SIZE = 96
@@ -40,10 +39,10 @@ export function EmptyState({
         <Cover source={{ illustrationKey }} />
       </View>
       <Text role="heading" aria-level={1} variant="heroTitle" className="text-center">
-        {preventOrphan(title)}
+        {title}
       </Text>
       <Text color="body-foreground" className="text-center">
-        {preventOrphan(message)}
+        {message}
       </Text>
       {action && <Button {...action} className="mt-3 min-w-28" />}
     </View>

@@ -44,6 +44,8 @@ export function Text({
   const { colors } = useTheme()
   const isLargeText = useIsLargeText()
   const { size, classes } = VARIANTS[variant]
+  // A title appears as its author typed it, including any "·".
+  const hasLineBreakRules = typeof children === 'string' && !variant.endsWith('Title')
   return (
     <NativeText
       className={clsx(classes, className)}
@@ -53,7 +55,7 @@ export function Text({
       lineBreakStrategyIOS="standard"
       {...props}
     >
-      {typeof children === 'string' ? applyLineBreakRules(children, isLargeText) : children}
+      {hasLineBreakRules ? applyLineBreakRules(children, isLargeText) : children}
     </NativeText>
   )
 }

@@ -1,5 +1,4 @@
 const NO_BREAK_SPACE = '\u00A0'
-const MAX_UNBREAKABLE_LENGTH = 15
 
 /** Matches "7:00 PM ET", "Jul 10", and the separator of `joinParts`. */
 const UNBREAKABLE_PATTERN =
@@ -12,11 +11,4 @@ const UNBREAKABLE_PATTERN =
 export function applyLineBreakRules(text: string, isLargeText: boolean): string {
   const stackedText = isLargeText ? text.replaceAll(' · ', '\n') : text
   return stackedText.replace(UNBREAKABLE_PATTERN, (match) => match.replaceAll(' ', NO_BREAK_SPACE))
-}
-
-/** Keeps the last two words of `text` on one line, unless they might not fit on it. */
-export function preventOrphan(text: string): string {
-  return text.replace(/\S+ \S+$/, (lastWords) =>
-    lastWords.length > MAX_UNBREAKABLE_LENGTH ? lastWords : lastWords.replace(' ', NO_BREAK_SPACE),
-  )
 }

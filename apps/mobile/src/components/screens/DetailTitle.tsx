@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react'
 
-import { preventOrphan } from '../lineBreaks'
 import { Text } from '../Text'
 
 /** At full size, a longer title would fill the screen of a small phone. */
@@ -13,7 +12,7 @@ export function DetailTitle({ title }: { title: string }): ReactNode {
       role="heading"
       variant={title.length > MAX_FULL_SIZE_LENGTH ? 'heroTitle' : 'detailTitle'}
     >
-      {preventOrphan(title)}
+      {title}
     </Text>
   )
 }

@@ -9,7 +9,6 @@ import { Pressable, View } from 'react-native'
 import type { PublicGuide } from '@/api/generated/types.gen'
 import { Card } from '@/components/Card'
 import { Cover } from '@/components/Cover'
-import { preventOrphan } from '@/components/lineBreaks'
 import { useListPaneWidth } from '@/components/screens/layout'
 import { Tag } from '@/components/Tag'
 import { Text } from '@/components/Text'
@@ -67,7 +66,7 @@ export function GuideCard({ guide, isSelected, onPress }: GuideCardProps): React
           )}
         </View>
         <View className={clsx('px-2.5 pb-3 pt-2', isHorizontal && 'flex-1')}>
-          <Text variant="cardTitle">{preventOrphan(guide.title)}</Text>
+          <Text variant="cardTitle">{guide.title}</Text>
           <GuideMetadata guide={guide} />
         </View>
       </Card>

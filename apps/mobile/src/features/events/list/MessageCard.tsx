@@ -4,7 +4,6 @@ import { useWindowDimensions, View } from 'react-native'
 
 import { RowGroup } from '@/components/Card'
 import { Icon } from '@/components/Icon'
-import { preventOrphan } from '@/components/lineBreaks'
 import { Text } from '@/components/Text'
 import { useAccessibilityState } from '@/services/accessibility'
 
@@ -30,10 +29,10 @@ export function MessageCard({ icon, title, message, children }: MessageCardProps
           </View>
         )}
         <Text role="heading" variant="cardTitle" className="text-center">
-          {preventOrphan(title)}
+          {title}
         </Text>
         <Text color="body-foreground" className="text-center">
-          {preventOrphan(message)}
+          {message}
         </Text>
       </View>
       {children}

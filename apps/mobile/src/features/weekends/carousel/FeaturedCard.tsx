@@ -11,7 +11,6 @@ import Animated, {
 import type { PublicWeekend } from '@/api/generated/types.gen'
 import { Cover } from '@/components/Cover'
 import { Glass } from '@/components/Glass'
-import { preventOrphan } from '@/components/lineBreaks'
 import { MetadataLine } from '@/components/MetadataLine'
 import { Text } from '@/components/Text'
 import { formatDateRange } from '@/domain/dateFormats'
@@ -83,7 +82,7 @@ export function FeaturedCard({
             className="px-4 pb-3.5 pt-3"
           >
             <Text variant="heroTitle" numberOfLines={3}>
-              {preventOrphan(weekend.title)}
+              {weekend.title}
             </Text>
             <MetadataLine parts={[dateText, townName]} variant="note" color="body-foreground" />
           </Pressable>
