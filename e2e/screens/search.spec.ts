@@ -53,6 +53,12 @@ defineScreen('search-no-matches', async ({ app }) => {
   await expect(app.getText('No matches')).toBeVisible()
 })
 
+defineScreen('search-no-filter-matches', async ({ app }) => {
+  await app.openUrl('/search')
+  await app.pressButton(/^Tonight/)
+  await expect(app.getControl('button', 'Clear filters')).toBeVisible()
+})
+
 defineScreen('search-loading', async ({ app, page }) => {
   await stallRequests(page, '/events')
   await openSearch(app, 'jazz')

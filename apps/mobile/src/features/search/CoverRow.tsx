@@ -27,6 +27,7 @@ export function CoverRow({ cover, title, details, isSelected, onPress }: CoverRo
       <Pressable
         role="button"
         aria-label={[title, ...details].join(', ')}
+        accessibilityState={{ selected: isSelected }}
         onPress={() => onPress()}
         className="flex-row items-center gap-3 px-4 py-2.5 active:opacity-60"
       >

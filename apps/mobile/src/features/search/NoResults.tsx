@@ -23,7 +23,7 @@ export function NoResults({ query, isIndexing, onChangeQuery }: NoResultsProps):
     return (
       <EmptyState
         illustrationKey="harbor"
-        title="Nothing like that is listed"
+        title="Nothing listed yet"
         message="There may be more on another day, or at another price."
         action={{ label: 'Clear filters', onPress: () => onChangeQuery({ ...query, filters: [] }) }}
       />

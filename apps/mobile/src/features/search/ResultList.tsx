@@ -70,7 +70,7 @@ export const ResultList = memo(function ResultList({
           {locality?.isAlias && items.length > 0 && (
             <Notice
               icon={MapPin}
-              message={`Including all of ${TOWN_NAMES[locality.town]} for “${locality.name}”`}
+              message={`${locality.name} and all of ${TOWN_NAMES[locality.town]}`}
             />
           )}
           {failedQuery && !isCalendarMissing && (
@@ -82,7 +82,7 @@ export const ResultList = memo(function ResultList({
         </View>
       }
       ListEmptyComponent={
-        <View className="px-4">
+        <View className="px-4 pt-2.5">
           <NoResults query={query} isIndexing={!response} onChangeQuery={onChangeQuery} />
         </View>
       }

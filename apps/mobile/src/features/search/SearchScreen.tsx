@@ -32,9 +32,11 @@ export function SearchScreen(): ReactNode {
   const response = useSearchResponse(query)
 
   const firstResult = useDebouncedValue(response?.sections[0]?.results[0], TYPING_DEBOUNCE_MS)
+  const debouncedCriteria = useDebouncedValue(formatCriteria(query), TYPING_DEBOUNCE_MS)
   const [selection, select] = useSplitSelection<SearchSelection>(
     firstResult && { kind: firstResult.kind, id: firstResult.record.id },
     getSelectionHref,
+    debouncedCriteria,
   )
   const openResult = useCallback(
     (nextSelection: SearchSelection) => {
@@ -104,9 +106,13 @@ function isQueryEmpty({ text, filters }: SearchQuery): boolean {
   return text.trim() === '' && filters.length === 0
 }
 
+/** "jazz, Tonight" */
+function formatCriteria({ text, filters }: SearchQuery): string {
+  return joinParts([text.trim(), ...filters.map((filter) => FILTER_LABELS[filter])], ', ')
+}
+
 /** "3 results for jazz, Tonight" */
-function formatAnnouncement({ text, filters }: SearchQuery, { sections }: SearchResponse): string {
+function formatAnnouncement(query: SearchQuery, { sections }: SearchResponse): string {
   const resultCount = sections.reduce((count, { results }) => count + results.length, 0)
-  const criteria = joinParts([text.trim(), ...filters.map((filter) => FILTER_LABELS[filter])], ', ')
-  return `${formatCount(resultCount, 'result')} for ${criteria}`
+  return `${formatCount(resultCount, 'result')} for ${formatCriteria(query)}`
 }

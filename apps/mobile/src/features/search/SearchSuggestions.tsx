@@ -3,11 +3,12 @@ import type { ReactNode } from 'react'
 import { Keyboard, ScrollView, View } from 'react-native'
 
 import { Button } from '@/components/Button'
-import { useFloatingBarOffset } from '@/components/screens/layout'
+import { useFloatingBarOffset, useIsCompactList } from '@/components/screens/layout'
 import { SectionHeader } from '@/components/SectionHeader'
 import { formatDateRange } from '@/domain/dateFormats'
 import { clampDate } from '@/domain/dates'
 import { TOWN_OPTIONS } from '@/domain/towns'
+import { useIsLargeText } from '@/services/accessibility'
 import { useToday } from '@/services/ClockProvider'
 
 import { CoverRow } from './CoverRow'
@@ -19,13 +20,15 @@ interface SearchSuggestionsProps {
   onSelectText: (text: string) => void
 }
 
-/** What the empty search field offers. */
+/** Replaces the results while the query is empty. */
 export function SearchSuggestions({
   onSelectFilter,
   onSelectText,
 }: SearchSuggestionsProps): ReactNode {
   const today = useToday()
   const paddingBottom = useFloatingBarOffset()
+  const isCompactList = useIsCompactList()
+  const isLargeText = useIsLargeText()
   const { friday, sunday } = getWeekendBounds(today)
   const weekendText = formatDateRange(clampDate(today, friday, sunday), sunday)
   const shortcuts = [
@@ -37,7 +40,7 @@ export function SearchSuggestions({
   return (
     <ScrollView keyboardShouldPersistTaps="handled" onScrollBeginDrag={Keyboard.dismiss}>
       <View className="gap-3 px-4" style={{ paddingBottom }}>
-        <SectionHeader title="Find something to do" />
+        <SectionHeader title="Things to do" />
         {shortcuts.map(({ filter, illustrationKey, description }) => (
           <CoverRow
             key={filter}
@@ -56,13 +59,14 @@ export function SearchSuggestions({
             <Button
               key={label}
               label={label}
-              icon={MapPin}
+              icon={isCompactList ? undefined : MapPin}
               variant="raised"
-              size="small"
+              size="medium"
               onPress={() => {
                 Keyboard.dismiss()
                 onSelectText(label)
               }}
+              className={isLargeText ? 'w-full' : 'w-2/5 grow'}
             />
           ))}
         </View>
