@@ -25,3 +25,9 @@ test('acceptance check 6: the in-memory server lists an offline submission once 
   await app.openUrl('/events')
   await expect(app.getText(EVENT_TITLE)).toBeVisible()
 })
+
+test('the in-memory server lists its sample guide', async ({ app }) => {
+  await app.openUrl('/guides')
+
+  await expect(app.getText('Off the boat')).toBeVisible()
+})

@@ -66,5 +66,6 @@ export function storeSampleRecords(): void {
     bodyMarkdown:
       '## Getting here\n\nThe ferry from Woods Hole runs all year and takes 45 minutes.',
     places: [{ name: 'Ocean Park', town: 'oakBluffs' }],
+    published: true,
   } satisfies GuideInput)
 }
