@@ -103,4 +103,12 @@ describe('towns and villages', () => {
   ])('"%s" finds %j', (text, expectedTitles) => {
     expect(runSearch(content, { text }).map(({ title }) => title)).toEqual(expectedTitles)
   })
+
+  it('keeps date order when the query is only a town’s name', () => {
+    const events = ['Jazz Brunch', 'Oak Bluffs Fireworks'].map((title) =>
+      buildEvent({ title, town: 'oakBluffs' }),
+    )
+
+    expect(runSearch({ events }, { text: 'Oak Bluffs' })).toEqual(events)
+  })
 })

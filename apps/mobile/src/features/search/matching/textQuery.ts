@@ -15,6 +15,8 @@ export interface TextQuery {
   remainingTermsByTown: Partial<Record<Town, SearchTerm[]>>
   /** The town or village that the query names in full. */
   locality: Locality | undefined
+  /** The town whose own name is the whole query. */
+  exactTown: Town | undefined
 }
 
 export function parseTextQuery(words: string[], localities: Locality[]): TextQuery {
@@ -32,11 +34,15 @@ export function parseTextQuery(words: string[], localities: Locality[]): TextQue
       remainingTermsByTown[town] = remainingWords.map(createSearchTerm)
     }
   }
-  return { terms: requiredWords.map(createSearchTerm), remainingTermsByTown, locality }
+  const isTownName = locality?.isAlias === false && locality.words.length === requiredWords.length
+  const exactTown = isTownName ? locality.town : undefined
+  return { terms: requiredWords.map(createSearchTerm), remainingTermsByTown, locality, exactTown }
 }
 
 /** Returns one of `RANKS`, or null if the entry does not match. */
 export function rankEntry({ text, town }: IndexEntry, query: TextQuery): number | null {
+  // One rank for the whole town keeps its entries in date order.
+  if (town === query.exactTown) return RANKS.title
   const offset = findMatchOffset(text, query.terms)
   if (offset !== -1 && offset < text.titleEndOffset) return RANKS.title
   if (offset !== -1 && offset < text.summaryEndOffset) return RANKS.summary
