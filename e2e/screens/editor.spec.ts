@@ -1,6 +1,7 @@
 import { chooseFile } from '../support/chooseFile'
-import { defineScreen, failRequests, LONGEST_TITLE, stallRequests } from '../support/defineScreen'
+import { defineScreen, LONGEST_TITLE } from '../support/defineScreen'
 import { expect } from '../support/fixtures'
+import { failRequests, stallRequests } from '../support/requestStubs'
 
 const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000'
 const TEXT_FILE = { name: 'notes.png', mimeType: 'image/png', buffer: Buffer.from('Not an image') }

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto'
 
 import { buildCalendarFile, buildCsvFile, buildJulyWeekEvents } from '../support/calendarFiles'
-import { defineScreen, failRequests, LONGEST_TITLE, stallRequests } from '../support/defineScreen'
+import { defineScreen, LONGEST_TITLE } from '../support/defineScreen'
 import { expect } from '../support/fixtures'
 import { previewImport } from '../support/previewImport'
+import { failRequests, stallRequests } from '../support/requestStubs'
 
 const SOURCES_PATH = '/editor/import-sources'
 const JULY_WEEK_FILE = buildCalendarFile('July week.ics', buildJulyWeekEvents())

@@ -1,6 +1,7 @@
 import { buildCalendarFile, buildJulyWeekEvents } from '../support/calendarFiles'
-import { defineScreen, failRequests, LONGEST_TITLE, stallRequests } from '../support/defineScreen'
+import { defineScreen, LONGEST_TITLE } from '../support/defineScreen'
 import { expect } from '../support/fixtures'
+import { failRequests, stallRequests } from '../support/requestStubs'
 import { submitEvent } from '../support/submitEvent'
 
 async function openSampleQueue({ app, api }, queryString = '') {

@@ -1,5 +1,6 @@
-import { defineScreen, failRequests, stallRequests } from '../support/defineScreen'
+import { defineScreen } from '../support/defineScreen'
 import { expect } from '../support/fixtures'
+import { failRequests, stallRequests } from '../support/requestStubs'
 
 async function openUsage({ app, api }) {
   await api.loadSampleData()

@@ -1,5 +1,6 @@
-import { defineScreen, failRequests, LONGEST_TITLE, stallRequests } from '../support/defineScreen'
+import { defineScreen, LONGEST_TITLE } from '../support/defineScreen'
 import { expect } from '../support/fixtures'
+import { failRequests, stallRequests } from '../support/requestStubs'
 
 async function openSampleWeekend({ app, api }, title) {
   await api.loadSampleData()

@@ -33,25 +33,6 @@ export function defineScreen(name, openScreen) {
   })
 }
 
-/** Leaves requests for `pathname` unanswered, which holds a screen in its loading state. */
-export function stallRequests(page, pathname) {
-  return routeApiRequests(page, pathname, () => {})
-}
-
-/** Answers requests for `pathname` with an error that the app does not retry. */
-export function failRequests(page, pathname) {
-  return routeApiRequests(page, pathname, (route) =>
-    route.fulfill({ status: 400, json: { message: 'Bad Request' } }),
-  )
-}
-
-function routeApiRequests(page, pathname, handleRoute) {
-  return page.route(
-    (url) => url.pathname === pathname,
-    (route) => (route.request().isNavigationRequest() ? route.continue() : handleRoute(route)),
-  )
-}
-
 async function emulateSafeArea(page) {
   const hasNotch = page.viewportSize().width === 390
   const insets = hasNotch ? { top: 47, bottom: 24 } : { top: 22, bottom: 0 }

@@ -1,6 +1,7 @@
 // Opens the venue screens, through which tests exercise the behavior of all record types.
 import { enterText, PHONE_WINDOW, pressButton, pressControl } from './actions'
-import { LOADED_VERSION, mockEditorRecords, renderAsEditor } from './editorRecords'
+import { LOADED_VERSION } from './editorFactories'
+import { mockEditorRecords, renderAsEditor } from './editorRecords'
 import { buildVenue } from './factories'
 
 export function mockVenues(names = ['Grange Hall', 'Union Chapel']) {

@@ -1,4 +1,4 @@
-import { buildPickedFile } from '@tests/editorRecords'
+import { buildPickedFile } from '@tests/editorFactories'
 import { createFakeServices } from '@tests/fakeServices'
 import { mockApi } from '@tests/mockApi'
 

@@ -1,9 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import { enterText, pressButton, pressControl } from '@tests/actions'
+import { buildEditorEvent, buildEditorSeries, LOADED_VERSION } from '@tests/editorFactories'
 import {
-  buildEditorEvent,
-  buildEditorSeries,
-  LOADED_VERSION,
   mockBatchDecisions,
   mockEditorRecords,
   renderAsEditor,

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import { pressButton, pressControl } from '@tests/actions'
-import { buildEditorEvent, mockEditorRecords, renderAsEditor } from '@tests/editorRecords'
+import { buildEditorEvent } from '@tests/editorFactories'
+import { mockEditorRecords, renderAsEditor } from '@tests/editorRecords'
 import { mockApi } from '@tests/mockApi'
 
 it('clears a status filter without matches on Show all', async () => {

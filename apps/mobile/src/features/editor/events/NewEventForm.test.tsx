@@ -1,11 +1,6 @@
 import { enterText, pickDateTime, pressButton, pressControl } from '@tests/actions'
-import {
-  buildEditorEvent,
-  buildEditorSeries,
-  mockBatchDecisions,
-  mockEditorRecords,
-  renderAsEditor,
-} from '@tests/editorRecords'
+import { buildEditorEvent, buildEditorSeries } from '@tests/editorFactories'
+import { mockBatchDecisions, mockEditorRecords, renderAsEditor } from '@tests/editorRecords'
 import { getRequestBodies, mockApi } from '@tests/mockApi'
 
 beforeEach(mockBatchDecisions)

@@ -1,11 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import { enterText, pressButton, pressControl } from '@tests/actions'
-import {
-  buildEditorGuide,
-  buildPickedFile,
-  mockEditorRecords,
-  renderAsEditor,
-} from '@tests/editorRecords'
+import { buildEditorGuide, buildPickedFile } from '@tests/editorFactories'
+import { mockEditorRecords, renderAsEditor } from '@tests/editorRecords'
 import { buildGuidePlace } from '@tests/factories'
 import { getRequestBodies, mockApi } from '@tests/mockApi'
 

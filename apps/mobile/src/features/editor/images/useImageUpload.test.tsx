@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import { pressButton } from '@tests/actions'
-import { buildPickedFile, renderAsEditor } from '@tests/editorRecords'
+import { buildPickedFile } from '@tests/editorFactories'
+import { renderAsEditor } from '@tests/editorRecords'
 import { mockApi } from '@tests/mockApi'
 
 async function uploadBanner(file = buildPickedFile()) {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native'
 import { pressButton, returnFromBackground } from '@tests/actions'
-import { LOADED_VERSION } from '@tests/editorRecords'
+import { LOADED_VERSION } from '@tests/editorFactories'
 import { buildVenue } from '@tests/factories'
 import { getRequestBodies, mockApi } from '@tests/mockApi'
 import { editFirstVenue, fillNewVenue } from '@tests/venueActions'

@@ -1,10 +1,6 @@
 import { pressButton } from '@tests/actions'
-import {
-  buildEditorSeries,
-  mockBatchDecisions,
-  mockEditorRecords,
-  renderAsEditor,
-} from '@tests/editorRecords'
+import { buildEditorSeries } from '@tests/editorFactories'
+import { mockBatchDecisions, mockEditorRecords, renderAsEditor } from '@tests/editorRecords'
 import { getRequestBodies } from '@tests/mockApi'
 
 beforeEach(mockBatchDecisions)

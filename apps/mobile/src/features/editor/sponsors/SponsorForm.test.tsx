@@ -1,11 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import { enterText, pickDateTime, pressButton, pressControl } from '@tests/actions'
-import {
-  buildEditorSponsor,
-  buildPickedFile,
-  mockEditorRecords,
-  renderAsEditor,
-} from '@tests/editorRecords'
+import { buildEditorSponsor, buildPickedFile } from '@tests/editorFactories'
+import { mockEditorRecords, renderAsEditor } from '@tests/editorRecords'
 import { getRequestBodies, mockApi } from '@tests/mockApi'
 
 async function uploadBanner() {

@@ -1,9 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import { enterText, pickDateTime, pressButton, pressControl, setSwitch } from '@tests/actions'
+import { buildEditorEvent, buildEditorSponsor, buildEditorWeekend } from '@tests/editorFactories'
 import {
-  buildEditorEvent,
-  buildEditorSponsor,
-  buildEditorWeekend,
   mockBatchDecisions,
   mockEditorRecords,
   renderAsEditor,

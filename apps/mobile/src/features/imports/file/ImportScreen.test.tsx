@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native'
 import { pressButton, pressControl, resizeWindow, setOnline, TABLET_WINDOW } from '@tests/actions'
-import { buildPickedFile } from '@tests/editorRecords'
+import { buildPickedFile } from '@tests/editorFactories'
 import { createFakeServices } from '@tests/fakeServices'
 import { buildImportedItem, buildImportResult } from '@tests/importFactories'
 import { mockApi } from '@tests/mockApi'
