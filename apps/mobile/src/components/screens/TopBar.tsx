@@ -42,8 +42,8 @@ export function TopBar({
   const paddingTop = useTopInset()
   const isDetailPane = useIsDetailPane()
   const isLargeText = useIsLargeText()
-  // Where there is room, both sides fit two buttons, which centers the title.
-  const sideClasses = useIsWideWindow() ? 'min-w-24' : 'min-w-11'
+  // Equal sides center the title. A percentage leaves it room in a narrow list pane.
+  const sideClasses = useIsWideWindow() ? 'min-w-[20%]' : 'min-w-11'
   return (
     <View pointerEvents="box-none" style={{ paddingTop }}>
       {isScrolled && (
