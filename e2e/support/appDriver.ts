@@ -18,6 +18,8 @@ export function createAppDriver({ page, accessToken, fontScale }) {
       }),
       ...(isSignedIn && { 'preview:token': accessToken }),
     }
+    // An open app writes its cache from a zero-delay timer, which must fire before it is unloaded.
+    await page.evaluate(() => new Promise((resolve) => setTimeout(resolve)))
     // localStorage is accessible only from a page of the same origin.
     await page.goto('/metadata.json')
     await page.evaluate((items) => Object.assign(localStorage, items), storageItems)
